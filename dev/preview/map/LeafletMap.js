@@ -1,0 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
+const LeafletMap = () => <View style={StyleSheet.absoluteFill} />;
+
+export default LeafletMap;

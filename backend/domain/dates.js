@@ -1,0 +1,48 @@
+import { DateTime } from 'luxon';
+
+const DEFAULT_TERM_DAYS = 30;
+
+const dateFormatByTimeZone = new Map();
+
+// Luxon's named zones need formatToParts, which is unreliable in Hermes.
+const getDateFormat = timeZone => {
+  if (!dateFormatByTimeZone.has(timeZone)) {
+    dateFormatByTimeZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        year: 'numeric',
+        month: '2-digit',
+        day: '2-digit',
+      }),
+    );
+  }
+  return dateFormatByTimeZone.get(timeZone);
+};
+
+export const isValidTimeZone = timeZone => {
+  try {
+    getDateFormat(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+};
+
+/**
+ * Returns the `YYYY-MM-DD` date that `instant` falls on in `timeZone`.
+ * @param {string} timeZone An IANA name.
+ * @param {Date | string | number} [instant] Defaults to now.
+ */
+export const getDateInZone = (timeZone, instant = Date.now()) => {
+  const [month, day, year] = getDateFormat(timeZone)
+    .format(new Date(instant))
+    .match(/\d+/g);
+  return `${year}-${month}-${day}`;
+};
+
+export const addDays = (date, dayCount) =>
+  DateTime.fromISO(date, { zone: 'utc' }).plus({ days: dayCount }).toISODate();
+
+/** Returns the default `validUntil` or `dueDate` of a document made `today`. */
+export const getDefaultTermDate = today => addDays(today, DEFAULT_TERM_DAYS);

@@ -1,4 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['module:react-native-dotenv', 'react-native-worklets/plugin'],
+  plugins: [
+    ['module:react-native-dotenv', { allowlist: ['API_URL'], quiet: true }],
+    'react-native-worklets/plugin',
+  ],
 };

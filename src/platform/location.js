@@ -1,11 +1,8 @@
 import Geolocation from '@react-native-community/geolocation';
 
 const PERMISSION_DENIED_CODE = 1;
-const POSITION_OPTIONS = {
-  enableHighAccuracy: true,
-  timeout: 15000,
-  maximumAge: 30000,
-};
+const POSITION_TIMEOUT_MS = 8000;
+const MAX_POSITION_AGE_MS = 30000;
 
 Geolocation.setRNConfiguration({
   skipPermissionRequests: false,
@@ -13,7 +10,7 @@ Geolocation.setRNConfiguration({
   enableBackgroundLocationUpdates: false,
 });
 
-const getCurrentPosition = () =>
+const requestPosition = ({ enableHighAccuracy }) =>
   new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
@@ -26,8 +23,21 @@ const getCurrentPosition = () =>
         resolve({
           status: code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable',
         }),
-      POSITION_OPTIONS,
+      {
+        enableHighAccuracy,
+        timeout: POSITION_TIMEOUT_MS,
+        maximumAge: MAX_POSITION_AGE_MS,
+      },
     );
   });
+
+// On Android high accuracy uses only GPS, which fails indoors and when the user
+// has granted only approximate location.
+const getCurrentPosition = async () => {
+  const result = await requestPosition({ enableHighAccuracy: true });
+  return result.status === 'unavailable'
+    ? requestPosition({ enableHighAccuracy: false })
+    : result;
+};
 
 export const location = { getCurrentPosition };

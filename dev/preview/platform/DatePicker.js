@@ -1,4 +1,10 @@
 import { useState } from 'react';
+import {
+  colors,
+  radii,
+  spacing,
+  typography,
+} from '../../../src/constants/theme';
 import DatePickerDialog from '../../../src/platform/datePicker/DatePickerDialog';
 import { clampDate } from '../../../src/platform/datePicker/pickerDates';
 
@@ -26,10 +32,22 @@ const DatePicker = ({
         value={inputValue}
         min={minimumDate}
         max={maximumDate}
+        style={inputStyle}
         onChange={event => setInputValue(event.target.value)}
       />
     </DatePickerDialog>
   );
+};
+
+const inputStyle = {
+  minWidth: 220,
+  margin: spacing.xl,
+  padding: spacing.md,
+  border: `1px solid ${colors.border}`,
+  borderRadius: radii.field,
+  color: colors.text,
+  fontFamily: 'system-ui, sans-serif',
+  fontSize: typography.bodyLarge.fontSize,
 };
 
 export default DatePicker;

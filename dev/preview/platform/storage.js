@@ -1,6 +1,17 @@
 import * as keyValue from 'idb-keyval';
 
+// Above this count, one scan of the store is faster than one request per key.
+const MAX_KEY_REQUEST_COUNT = 5000;
+
 const store = keyValue.createStore('yardmark-records', 'records');
+
+const readValues = async keys => {
+  if (keys.length <= MAX_KEY_REQUEST_COUNT) {
+    return keyValue.getMany(keys, store);
+  }
+  const valueByKey = new Map(await keyValue.entries(store));
+  return keys.map(key => valueByKey.get(key));
+};
 
 /** @type {import('../../../src/platform/PlatformContext').KeyValueStorage} */
 export const storage = {
@@ -12,7 +23,7 @@ export const storage = {
   getAllKeys: () => keyValue.keys(store),
 
   async getMany(keys) {
-    const values = await keyValue.getMany(keys, store);
+    const values = await readValues(keys);
     return Object.fromEntries(
       keys.map((key, index) => [key, values[index] ?? null]),
     );

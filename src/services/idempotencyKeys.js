@@ -1,0 +1,27 @@
+/**
+ * Gives each command an Idempotency-Key. A command whose outcome is unknown
+ * keeps its key, so repeating it cannot apply it twice. Any success discards
+ * the kept keys: after that, an identical command is a new intention.
+ *
+ * @param {() => string} createId
+ */
+export const createIdempotencyKeys = createId => {
+  const keysByFingerprint = new Map();
+
+  const runWithKey = async (fingerprint, sendRequest) => {
+    const key = keysByFingerprint.get(fingerprint) ?? createId();
+    keysByFingerprint.set(fingerprint, key);
+    try {
+      const result = await sendRequest(key);
+      keysByFingerprint.clear();
+      return result;
+    } catch (error) {
+      if (!error.isRetryable) {
+        keysByFingerprint.delete(fingerprint);
+      }
+      throw error;
+    }
+  };
+
+  return { runWithKey };
+};

@@ -1,0 +1,73 @@
+import { formatDocumentNumber } from '../../../backend/domain/formatting.js';
+
+export const createDocumentCommands = ({ api }, runCommand) => {
+  const runDocumentCommand = (resultType, sendRequest, subject) =>
+    runCommand(async replica => {
+      const document = await sendRequest(replica);
+      // The command succeeded, so a disk error must not invite a retry. The
+      // sync that follows flushes this write.
+      replica.serverRecords.applyUpdates({
+        records: [{ type: resultType, record: document }],
+      });
+      return document;
+    }, subject);
+
+  const runInvoiceCommand = (id, sendRequest) =>
+    runDocumentCommand('invoices', sendRequest, { type: 'invoices', id });
+
+  return {
+    /** The server refuses if anyone else edited the document since the preview. */
+    sendDocument: (type, { id, version, total }, request) =>
+      runDocumentCommand(
+        type,
+        ({ ownVersions }) =>
+          api.sendDocument(type, id, {
+            ...request,
+            version: ownVersions.rebaseVersion(id, version),
+            expectedTotal: total,
+          }),
+        { type, id },
+      ),
+
+    createRevision: id =>
+      runDocumentCommand('proposals', () => api.createRevision(id), {
+        type: 'proposals',
+        id,
+      }),
+
+    convertProposal: id =>
+      runDocumentCommand('invoices', () => api.convertProposal(id), {
+        type: 'proposals',
+        id,
+      }),
+
+    recordPayment: (id, payment) =>
+      runInvoiceCommand(id, () => api.recordPayment(id, payment)),
+
+    voidInvoice: id => runInvoiceCommand(id, () => api.voidInvoice(id)),
+
+    reversePayment: (paymentId, body) =>
+      runDocumentCommand('invoices', () => api.reversePayment(paymentId, body)),
+
+    createPayLink: id =>
+      runCommand(
+        async ({ serverRecords }) => {
+          const { url, invoice } = await api.createPayLink(id);
+          await serverRecords.saveRecords('invoices', [invoice]);
+          return url;
+        },
+        { type: 'invoices', id },
+      ),
+
+    downloadPdf: (type, id) =>
+      runCommand(
+        ({ view }) =>
+          api.downloadPdf(
+            type,
+            id,
+            `${formatDocumentNumber(view.getRecord(type, id))}.pdf`,
+          ),
+        { type, id },
+      ),
+  };
+};

@@ -1,0 +1,38 @@
+export const createSyncActions = ({ store, api }) => {
+  /** Sends the outbox, then reads the server's changes. Never rejects. */
+  const synchronize = async () => {
+    const { replica, hasNetwork } = store.getState();
+    if (!replica?.isOpen() || !hasNetwork) {
+      return;
+    }
+    let syncError;
+    try {
+      syncError = await replica.pushChanges();
+      await replica.pullChanges();
+    } catch (error) {
+      syncError = error;
+    }
+    if (replica.isOpen()) {
+      store.setState({
+        syncError,
+        isServerReachable: !syncError?.isConnectionError,
+      });
+    }
+  };
+
+  /** Reads one page of a list endpoint into the store. */
+  const loadPage = async (type, params) => {
+    const { replica } = store.getState();
+    const { items, nextCursor } = await api.listRecords(type, params);
+    const changedCount = await replica.serverRecords.saveRecords(type, items);
+    return { nextCursor, changedCount };
+  };
+
+  const setNetworkState = hasNetwork => {
+    if (hasNetwork !== store.getState().hasNetwork) {
+      store.setState({ hasNetwork, isServerReachable: true, syncError: null });
+    }
+  };
+
+  return { synchronize, loadPage, setNetworkState };
+};

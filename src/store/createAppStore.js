@@ -1,0 +1,66 @@
+import { createStore } from 'zustand/vanilla';
+import { createApi } from '../services/createApi.js';
+import { createCommandRunner } from './actions/commandRunner.js';
+import { createDocumentCommands } from './actions/documentCommands.js';
+import { createEditActions } from './actions/editActions.js';
+import { createQueryActions } from './actions/queryActions.js';
+import { createRecordCommands } from './actions/recordCommands.js';
+import { createSessionActions } from './actions/sessionActions.js';
+import { createSettingsCommands } from './actions/settingsCommands.js';
+import { createSyncActions } from './actions/syncActions.js';
+
+const createInitialState = () => ({
+  session: { status: 'loading', user: null, signOutReason: null },
+  // Resolves once the stored session has been read.
+  sessionRestore: null,
+  token: null,
+  company: null,
+  changeSequence: 0,
+
+  // The replica is mutable. Incrementing viewRevision reruns the selectors.
+  replica: null,
+  viewRevision: 0,
+  editCount: 0,
+  queries: {},
+
+  cursor: null,
+  isFirstSync: true,
+  syncError: null,
+  hasNetwork: true,
+  isServerReachable: true,
+});
+
+/**
+ * Creates the store and starts to read the stored session. It has no timers:
+ * startSyncTriggers decides when to sync.
+ *
+ * @param {import('../platform/PlatformContext').Platform} platform
+ * @param {import('axios').CreateAxiosDefaults} [axiosConfig]
+ */
+export const createAppStore = (platform, axiosConfig) => {
+  const store = createStore(createInitialState);
+  const api = createApi({
+    platform,
+    axiosConfig,
+    getToken: () => store.getState().token,
+    onSessionEnded: error => handleRejectedToken(error),
+  });
+  const context = { store, platform, api };
+
+  const { restoreSession, handleRejectedToken, ...sessionActions } =
+    createSessionActions(context);
+  const syncActions = createSyncActions(context);
+  const runCommand = createCommandRunner(context, syncActions.synchronize);
+  const actions = {
+    ...sessionActions,
+    ...syncActions,
+    ...createEditActions(context),
+    ...createQueryActions(context),
+    ...createDocumentCommands(context, runCommand),
+    ...createRecordCommands(context, runCommand),
+    ...createSettingsCommands(context, runCommand),
+  };
+
+  store.setState({ sessionRestore: restoreSession() });
+  return { store, actions, api };
+};

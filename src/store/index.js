@@ -1,0 +1,23 @@
+export {
+  useActivities,
+  useChildRecords,
+  useMeasurements,
+  useRecord,
+  useRecords,
+} from './hooks/recordHooks';
+export {
+  useCompany,
+  useIsOwner,
+  useSession,
+  useToday,
+} from './hooks/sessionHooks';
+export { useActions, useApi } from './hooks/storeContext';
+export {
+  useIsOnline,
+  usePendingChange,
+  usePendingChanges,
+  useSyncStatus,
+} from './hooks/syncHooks';
+export { useCachedQuery } from './hooks/useCachedQuery';
+export { usePaging } from './hooks/usePaging';
+export { default as StoreProvider } from './StoreProvider';

@@ -1,0 +1,135 @@
+import isDeepEqual from 'fast-deep-equal';
+import {
+  areGroupsEqual,
+  createFieldGroup,
+  mergeFields,
+} from './mergeFields.js';
+
+const isLinked = line => line.measurementIds?.length > 0;
+
+const isQuantityDerived = line => isLinked(line) && line.unit !== 'visit';
+
+const isPriceDerived = line =>
+  isLinked(line) && line.unit === 'visit' && Boolean(line.visitPricing);
+
+// Derived values are left out of every comparison: they are nobody's edit.
+const LINE_GROUPS = [
+  ...[
+    'id',
+    'description',
+    'unit',
+    'unitCost',
+    'markupPct',
+    'isTaxable',
+    'isOptional',
+    'isSelected',
+    'priceItemId',
+    'quantityRule',
+    'visitPricing',
+  ].map(field => createFieldGroup(field)),
+  {
+    fields: ['qty', 'measurementIds', 'hasDeletedShapes'],
+    getComparable: line => [
+      isQuantityDerived(line) ? null : line.qty,
+      line.measurementIds ?? [],
+      Boolean(line.hasDeletedShapes),
+    ],
+  },
+  {
+    fields: ['unitPrice'],
+    getComparable: line => (isPriceDerived(line) ? null : line.unitPrice),
+  },
+];
+
+const isSameLine = (first, second) =>
+  areGroupsEqual(LINE_GROUPS, first, second);
+
+export const areLinesEqual = (first = [], second = []) =>
+  first.length === second.length &&
+  first.every((line, index) => isSameLine(line, second[index]));
+
+/** Removes a line's links to deleted shapes, as the server does. */
+export const dropDeletedLinks = (line, isShapeDeleted) => {
+  if (!line.measurementIds?.some(isShapeDeleted)) {
+    return line;
+  }
+  const measurementIds = line.measurementIds.filter(id => !isShapeDeleted(id));
+  return {
+    ...line,
+    measurementIds,
+    hasDeletedShapes: measurementIds.length === 0,
+  };
+};
+
+/** A side is undefined where it lacks the line, and so is a removed `value`. */
+const mergeLine = (sides, preferredSide) => {
+  const { base, mine, theirs } = sides;
+  if (mine && theirs) {
+    return mergeFields(
+      LINE_GROUPS,
+      { base: base ?? {}, mine, theirs },
+      preferredSide,
+    );
+  }
+  const remainingLine = mine ?? theirs;
+  if (!base) {
+    return { value: remainingLine, conflicts: [] };
+  }
+  return isSameLine(base, remainingLine)
+    ? { value: undefined, conflicts: [] }
+    : {
+        value: sides[preferredSide],
+        conflicts: [{ field: 'line', mine, theirs }],
+      };
+};
+
+const indexLines = (lines = []) => new Map(lines.map(line => [line.id, line]));
+
+/** Returns `primaryIds`, with each other id placed before its successor. */
+const interleaveIds = (primaryIds, secondaryIds) => {
+  const ids = [...primaryIds];
+  let insertionIndex = ids.length;
+  for (const id of [...secondaryIds].reverse()) {
+    if (ids.includes(id)) {
+      insertionIndex = ids.indexOf(id);
+    } else {
+      ids.splice(insertionIndex, 0, id);
+    }
+  }
+  return ids;
+};
+
+const mergeOrder = (base, mine, theirs) => {
+  const [myIds, theirIds] = [[...mine.keys()], [...theirs.keys()]];
+  const isMineInBaseOrder = isDeepEqual(
+    myIds.filter(id => base.has(id)),
+    [...base.keys()].filter(id => mine.has(id)),
+  );
+  return isMineInBaseOrder
+    ? interleaveIds(theirIds, myIds)
+    : interleaveIds(myIds, theirIds);
+};
+
+/** Merges the `items` of three versions of a document, by line id and field. */
+export const mergeLines = (sides, preferredSide) => {
+  const base = indexLines(sides.base.items);
+  const mine = indexLines(sides.mine.items);
+  const theirs = indexLines(sides.theirs.items);
+  const results = mergeOrder(base, mine, theirs).map(lineId => ({
+    lineId,
+    ...mergeLine(
+      {
+        base: base.get(lineId),
+        mine: mine.get(lineId),
+        theirs: theirs.get(lineId),
+      },
+      preferredSide,
+    ),
+  }));
+  return {
+    items: results.map(({ value }) => value).filter(Boolean),
+    conflicts: results.flatMap(({ lineId, conflicts }) =>
+      conflicts.map(conflict => ({ ...conflict, lineId })),
+    ),
+  };
+};

@@ -1,0 +1,108 @@
+import { createRecordReader, getRecordKey } from './recordStorage.js';
+import { mapRecordTypes } from './recordTypes.js';
+
+const getTombstoneKey = id => `tombstones/${id}`;
+
+const getReference = ({ type, id, record }) => ({ type, id: id ?? record.id });
+
+/**
+ * The newest known server copy of each record. A deleted record leaves a
+ * tombstone, which stops a late response from restoring it and keeps its last
+ * copy for the pending changes that depend on it.
+ *
+ * @param {import('../userStorage').UserStorage} storage
+ * @param {(references: { type: string, id: string }[]) => void} onChange
+ */
+export const createServerRecords = (storage, onChange) => {
+  const recordsByType = mapRecordTypes(() => new Map());
+  const tombstonesById = new Map();
+
+  const reader = createRecordReader(storage, entries => {
+    entries.forEach(({ type, record }) =>
+      recordsByType[type].set(record.id, record),
+    );
+    onChange(entries.map(getReference));
+  });
+
+  const getRecord = (type, id) => recordsByType[type].get(id);
+
+  const getKnownSequence = (type, id) =>
+    (getRecord(type, id) ?? tombstonesById.get(id))?.changeSequence ?? -1;
+
+  const applyRecord = ({ type, record }) => {
+    recordsByType[type].set(record.id, record);
+    storage.setValue(getRecordKey(type, record), record);
+    if (tombstonesById.delete(record.id)) {
+      storage.removeValue(getTombstoneKey(record.id));
+    }
+  };
+
+  const applyDeletion = ({ type, id, ...details }) => {
+    const record = getRecord(type, id);
+    const tombstone = {
+      type,
+      id,
+      record,
+      ...tombstonesById.get(id),
+      ...details,
+    };
+    tombstonesById.set(id, tombstone);
+    storage.setValue(getTombstoneKey(id), tombstone);
+    if (record) {
+      recordsByType[type].delete(id);
+      storage.removeValue(getRecordKey(type, record));
+    }
+  };
+
+  /**
+   * Applies whatever is newer than the known state, and returns how many
+   * records changed. The stored copies must already be loaded.
+   *
+   * @param {object} updates
+   * @param {{ type: string, record: object }[]} [updates.records]
+   * @param {{ type: string, id: string, changeSequence: number, isOwn?: boolean }[]} [updates.deletions]
+   */
+  const applyUpdates = ({ records = [], deletions = [] }) => {
+    const newRecords = records.filter(
+      ({ type, record }) =>
+        record.changeSequence > getKnownSequence(type, record.id),
+    );
+    newRecords.forEach(applyRecord);
+    const newDeletions = deletions.filter(
+      ({ type, id, changeSequence }) =>
+        changeSequence >= getKnownSequence(type, id),
+    );
+    newDeletions.forEach(applyDeletion);
+    const references = [...newRecords, ...newDeletions].map(getReference);
+    if (references.length > 0) {
+      onChange(references);
+    }
+    return references.length;
+  };
+
+  /** As applyUpdates, but loads the stored copies first and waits for the disk. */
+  const saveUpdates = async ({ records = [], deletions = [] }) => {
+    await reader.loadRecords([...records, ...deletions].map(getReference));
+    const changedCount = applyUpdates({ records, deletions });
+    await storage.flushWrites();
+    return changedCount;
+  };
+
+  const loadTombstones = async keys => {
+    const tombstones = await storage.readValues(keys);
+    tombstones
+      .filter(({ type, id }) => !getRecord(type, id))
+      .forEach(tombstone => tombstonesById.set(tombstone.id, tombstone));
+  };
+
+  return {
+    ...reader,
+    loadTombstones,
+    getRecord,
+    getTombstone: id => tombstonesById.get(id),
+    applyUpdates,
+    saveUpdates,
+    saveRecords: (type, records) =>
+      saveUpdates({ records: records.map(record => ({ type, record })) }),
+  };
+};

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import {
+  formatNumber,
+  formatUnitPrice,
+} from '../../../backend/domain/formatting';
+import {
+  getLocaleDecimalSeparator,
+  parseNumberInput,
+} from '../../../backend/domain/numberInput';
+import BoundTextBox from './BoundTextBox';
+import useFormField from './useFormField';
+
+const MAX_DECIMAL_COUNT = 10;
+
+const validateNumber = value =>
+  Number.isNaN(value) ? 'Enter a number.' : undefined;
+
+/** Omits group separators: deleting the last digit of `1,250` would give 1.25. */
+const formatValue = (value, currency) => {
+  if (!Number.isFinite(value)) {
+    return '';
+  }
+  const text = currency
+    ? formatUnitPrice(value, currency)
+    : formatNumber(value, MAX_DECIMAL_COUNT);
+  return text.replace(/,/g, '').replace('.', getLocaleDecimalSeparator());
+};
+
+/**
+ * The form value is a number, null while blank and NaN while invalid. The
+ * parsed value replaces the typed text when the field loses focus.
+ */
+const NumberField = ({ name, currency, onChange, ...textBoxProps }) => {
+  const field = useFormField(name, validateNumber);
+  const [typedText, setTypedText] = useState(null);
+  const isTypedTextCurrent =
+    typedText !== null && Object.is(parseNumberInput(typedText), field.value);
+
+  const changeText = text => {
+    const value = parseNumberInput(text);
+    setTypedText(text);
+    field.setValue(value);
+    onChange?.(value);
+  };
+
+  const showParsedValue = () => {
+    if (!Number.isNaN(field.value)) {
+      setTypedText(null);
+    }
+  };
+
+  return (
+    <BoundTextBox
+      field={field}
+      value={
+        isTypedTextCurrent ? typedText : formatValue(field.value, currency)
+      }
+      inputMode="decimal"
+      returnKeyType="done"
+      selectTextOnFocus
+      onChangeText={changeText}
+      onBlur={showParsedValue}
+      {...textBoxProps}
+    />
+  );
+};
+
+export default NumberField;

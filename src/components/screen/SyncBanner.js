@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '../../../backend/domain/formatting';
+import { useSyncStatus } from '../../store';
+import Notice from '../Notice';
+import Touchable from '../Touchable';
+
+const getNoticeProps = ({
+  isOnline,
+  pendingCount,
+  problemCount,
+  syncError,
+}) => {
+  if (problemCount > 0) {
+    return {
+      variant: 'error',
+      title: `${formatCount(problemCount, 'change needs', 'changes need')} your attention.`,
+      message: 'Tap to review.',
+    };
+  }
+  const savedMessage = `${formatCount(pendingCount, 'change is', 'changes are')} saved on this phone.`;
+  if (!isOnline) {
+    return {
+      variant: 'warning',
+      icon: 'cloud-off-outline',
+      title: 'Offline.',
+      message: pendingCount > 0 ? savedMessage : 'You can keep working.',
+    };
+  }
+  if (syncError && pendingCount > 0) {
+    return {
+      variant: 'warning',
+      icon: 'cloud-alert-outline',
+      title: 'Not synced yet.',
+      message: savedMessage,
+    };
+  }
+  return null;
+};
+
+const SyncBanner = ({ style }) => {
+  const navigation = useNavigation();
+  const noticeProps = getNoticeProps(useSyncStatus());
+
+  return (
+    noticeProps && (
+      <Touchable
+        accessibilityHint="Opens the list of pending changes"
+        onPress={() => navigation.navigate('PendingChanges')}
+        style={style}
+      >
+        <Notice {...noticeProps} />
+      </Touchable>
+    )
+  );
+};
+
+export default SyncBanner;

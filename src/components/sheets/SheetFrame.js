@@ -1,0 +1,126 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useContext, useEffect, useRef, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  colors,
+  contentColumn,
+  durations,
+  opacities,
+  radii,
+  spacing,
+} from '../../constants/theme';
+import useBackHandler from '../../hooks/useBackHandler';
+import SheetContent from './SheetContent';
+import { SheetPresenceContext } from './SheetPortal';
+
+const HANDLE_HEIGHT = spacing.xl;
+const ANIMATION = { duration: durations.sheet };
+
+/** The scrim and the sliding panel, which shrinks to stay above the keyboard. */
+const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
+  const { isVisible, onHidden } = useContext(SheetPresenceContext);
+  const { top } = useSafeAreaInsets();
+  const sheetRef = useRef(null);
+  const [availableHeight, setAvailableHeight] = useState(null);
+  const scrimOpacity = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.get() }));
+
+  useBackHandler(isVisible, onClose);
+
+  useEffect(() => {
+    scrimOpacity.set(withTiming(isVisible ? opacities.scrim : 0, ANIMATION));
+    if (!isVisible) {
+      sheetRef.current.forceClose();
+    }
+  }, [isVisible, scrimOpacity]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="dialog"
+      aria-label={contentProps.title ?? 'Options'}
+      aria-modal={isVisible}
+      aria-hidden={!isVisible}
+      onAccessibilityEscape={() => onClose()}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={() => onClose()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <View
+        style={[styles.column, { marginTop: top + spacing.lg }]}
+        onLayout={event =>
+          setAvailableHeight(event.nativeEvent.layout.height - HANDLE_HEIGHT)
+        }
+      >
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          enablePanDownToClose={isDraggable}
+          enableContentPanningGesture={false}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={() => !isVisible && onHidden()}
+          onClose={() => (isVisible ? onClose() : onHidden())}
+        >
+          <BottomSheetView>
+            <SheetContent maxHeight={availableHeight} {...contentProps} />
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const SheetBackground = ({ style }) => (
+  <View style={[style, styles.background]} />
+);
+
+const SheetHandle = () => (
+  <View style={styles.handle}>
+    <View style={styles.handleIndicator} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  closing: { pointerEvents: 'none' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: { ...contentColumn, flex: 1, pointerEvents: 'box-none' },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handleIndicator: {
+    width: spacing.xxxl + spacing.xs,
+    height: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+});
+
+export default SheetFrame;

@@ -1,0 +1,84 @@
+import { Portal } from '@gorhom/portal';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { FormikContext } from 'formik';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard } from 'react-native';
+import { ConfirmationContext } from './ConfirmationContext';
+import { SheetCountContext } from './SheetHost';
+
+/** Gives `{ isVisible, onHidden }` to the frame inside the portal. */
+export const SheetPresenceContext = createContext(null);
+
+/**
+ * Mounts its children in the sheet host, afresh at each opening. The last
+ * visible children stay mounted until the closing animation ends.
+ */
+const SheetPortal = ({ isVisible, children }) => {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const form = useContext(FormikContext);
+  const requestConfirmation = useContext(ConfirmationContext);
+  const setOpenSheetCount = useContext(SheetCountContext);
+  const [isMounted, setIsMounted] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+  const lastVisibleChildren = useRef(null);
+  const portalId = useId();
+
+  useEffect(() => {
+    if (isVisible) {
+      lastVisibleChildren.current = children;
+    }
+  });
+
+  useEffect(() => {
+    if (!isVisible) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    setIsMounted(true);
+    setOpeningCount(count => count + 1);
+    setOpenSheetCount(count => count + 1);
+    return () => {
+      Keyboard.dismiss();
+      setOpenSheetCount(count => count - 1);
+    };
+  }, [isVisible, setOpenSheetCount]);
+
+  const presence = useMemo(
+    () => ({ isVisible, onHidden: () => setIsMounted(false) }),
+    [isVisible],
+  );
+
+  if (!isMounted) {
+    return null;
+  }
+  // The host is outside the screen, so the screen's contexts are provided again.
+  return (
+    <Portal key={openingCount}>
+      <NavigationContext key={`${portalId}-${openingCount}`} value={navigation}>
+        <NavigationRouteContext value={route}>
+          <FormikContext value={form}>
+            <ConfirmationContext value={requestConfirmation}>
+              <SheetPresenceContext value={presence}>
+                {isVisible ? children : lastVisibleChildren.current}
+              </SheetPresenceContext>
+            </ConfirmationContext>
+          </FormikContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+};
+
+export default SheetPortal;

@@ -1,0 +1,11 @@
+import { ValidationError } from '../../backend/domain/ValidationError';
+import { ApiError } from '../services/ApiError';
+
+const hasUserMessage = error =>
+  error instanceof ApiError || error instanceof ValidationError;
+
+export const getErrorMessage = error =>
+  hasUserMessage(error) ? error.message : 'Something went wrong. Try again.';
+
+export const isRetryable = error =>
+  !hasUserMessage(error) || Boolean(error.isRetryable);

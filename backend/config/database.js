@@ -1,0 +1,79 @@
+import { fileURLToPath } from 'node:url';
+import { camelCase, mapKeys, memoize } from 'es-toolkit';
+import knex from 'knex';
+import pg from 'pg';
+import { ConfigurationError } from './ConfigurationError.js';
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Rows hold the API's representations: numbers, YYYY-MM-DD and ISO instants.
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+types.setTypeParser(DATE, String);
+types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+
+const convertToCamelCase = memoize(camelCase);
+
+const convertToSnakeCase = identifier =>
+  identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+
+const convertRowKeys = row =>
+  row?.constructor === Object
+    ? mapKeys(row, (value, key) => convertToCamelCase(key))
+    : row;
+
+/**
+ * Returns a knex instance. The query builder takes and returns camelCase names;
+ * `raw` SQL and its `rows` keep the schema's snake_case.
+ */
+export const createDatabase = databaseUrl =>
+  knex({
+    client: 'pg',
+    connection: { connectionString: databaseUrl, types },
+    pool: { min: 0, max: 10 },
+    acquireConnectionTimeout: 10_000,
+    migrations: {
+      directory: fileURLToPath(new URL('../migrations', import.meta.url)),
+    },
+    // Without this, a failed query's message would hold its bound values.
+    compileSqlOnError: false,
+    wrapIdentifier: (identifier, quoteIdentifier) =>
+      quoteIdentifier(convertToSnakeCase(identifier)),
+    postProcessResponse: result =>
+      Array.isArray(result)
+        ? result.map(convertRowKeys)
+        : convertRowKeys(result),
+  });
+
+/** Returns a connected pg client, or throws a one-sentence ConfigurationError. */
+export const connectToPostgres = async databaseUrl => {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5_000,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}); start it or correct DATABASE_URL.`,
+      { cause: error },
+    );
+  }
+};
+
+export const assertDatabaseReachable = async databaseUrl => {
+  const client = await connectToPostgres(databaseUrl);
+  await client.end();
+};
+
+export const assertDatabaseMigrated = async database => {
+  const [, pendingMigrations] = await database.migrate.list();
+  if (pendingMigrations.length > 0) {
+    throw new ConfigurationError(
+      `The database lacks ${pendingMigrations.length} migration(s); run "npm run migrate".`,
+    );
+  }
+};

@@ -1,0 +1,48 @@
+import { ConfigurationError } from './ConfigurationError.js';
+
+const MINIMUM_SECRET_LENGTH = 16;
+
+export const readRequiredVariable = (environment, name) => {
+  if (!environment[name]) {
+    throw new ConfigurationError(
+      `The environment variable ${name} is not set.`,
+    );
+  }
+  return environment[name];
+};
+
+const parseInteger = (name, text) => {
+  if (!/^\d+$/.test(text)) {
+    throw new ConfigurationError(
+      `${name} must be an integer, received "${text}".`,
+    );
+  }
+  return Number(text);
+};
+
+export const readConfig = environment => {
+  const readRequired = name => readRequiredVariable(environment, name);
+  const config = {
+    databaseUrl: readRequired('DATABASE_URL'),
+    host: readRequired('HOST'),
+    port: parseInteger('PORT', readRequired('PORT')),
+    publicUrl: readRequired('PUBLIC_URL').replace(/\/+$/, ''),
+    signingSecret: readRequired('SIGNING_SECRET'),
+    smtpUrl: readRequired('SMTP_URL'),
+    mailFrom: readRequired('MAIL_FROM'),
+    mediaDirectory: readRequired('MEDIA_DIRECTORY'),
+    imageryUrlTemplate: environment.IMAGERY_URL_TEMPLATE,
+    chromiumPath: environment.CHROMIUM_PATH,
+    stripeSecretKey: environment.STRIPE_SECRET_KEY,
+    stripeWebhookSecret:
+      environment.STRIPE_SECRET_KEY && readRequired('STRIPE_WEBHOOK_SECRET'),
+    proxyCount: parseInteger('PROXY_COUNT', environment.PROXY_COUNT || '0'),
+    logLevel: environment.LOG_LEVEL || 'info',
+  };
+  if (config.signingSecret.length < MINIMUM_SECRET_LENGTH) {
+    throw new ConfigurationError(
+      `SIGNING_SECRET must have at least ${MINIMUM_SECRET_LENGTH} characters.`,
+    );
+  }
+  return config;
+};

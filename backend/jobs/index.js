@@ -1,0 +1,35 @@
+import { mapValues } from 'es-toolkit';
+import { Logger, run } from 'graphile-worker';
+import { deleteExpiredRows } from '../models/expiredRows.js';
+
+/** Each task is `(dependencies, payload, job) => Promise`. */
+const TASKS = {
+  deleteExpiredRows,
+};
+
+const CRONTAB = `
+17 3 * * * deleteExpiredRows
+`;
+
+// graphile-worker's log metadata holds job payloads, so only messages are kept.
+const createWorkerLogger = logger =>
+  new Logger(() => (level, message) => {
+    const levels = { error: 'error', warning: 'warn' };
+    logger[levels[level] ?? 'debug'](message);
+  });
+
+export const createWorkerOptions = dependencies => ({
+  connectionString: dependencies.config.databaseUrl,
+  concurrency: 4,
+  maxPoolSize: 5,
+  noHandleSignals: true,
+  logger: createWorkerLogger(dependencies.logger),
+  taskList: mapValues(
+    TASKS,
+    runTask => (payload, helpers) =>
+      runTask(dependencies, payload, helpers.job),
+  ),
+});
+
+export const startWorker = dependencies =>
+  run({ ...createWorkerOptions(dependencies), crontab: CRONTAB });

@@ -1,0 +1,17 @@
+/** Logs the route's pattern, never the URL: paths and queries hold tokens. */
+export const logRequest = (request, response, next) => {
+  const startedAtMs = performance.now();
+  response.once('finish', () => {
+    request.app.locals.logger.info(
+      {
+        method: request.method,
+        route: request.openapi?.openApiRoute ?? request.route?.path,
+        status: response.statusCode,
+        durationMs: Math.round(performance.now() - startedAtMs),
+        userId: request.scope?.user.id,
+      },
+      'Request completed',
+    );
+  });
+  next();
+};

@@ -1,0 +1,70 @@
+import { getInstantAfter } from '../utils/instants.js';
+import { selectRows } from './records.js';
+import { RECORD_TYPES } from './recordTypes.js';
+
+const FIRST_SYNC_HISTORY_DAYS = 90;
+
+const OPEN_OR_RECENT_INVOICE = `
+  invoices.status not in ('paid', 'void') or invoices.updated_at > :since`;
+
+/** The rows that a first sync carries, for the types where it omits some. */
+const FIRST_SYNC_CONDITIONS = {
+  proposals: `
+    updated_at > :since or status = 'draft'
+    or (status = 'accepted' and invoice_id is null)
+    or (status in ('sent', 'viewed') and valid_until > :since)`,
+  invoices: OPEN_OR_RECENT_INVOICE,
+  payments: `(
+    select ${OPEN_OR_RECENT_INVOICE}
+    from invoices where invoices.id = payments.invoice_id)`,
+  activities: 'at > :since',
+  deletions: 'false',
+};
+
+const selectChangeKeys = (scope, table, range) => {
+  const { database } = scope;
+  const isDeletion = table === 'deletions';
+  const query = selectRows(scope, table)
+    .select('id', 'changeSequence', {
+      recordType: isDeletion ? 'recordType' : database.raw('?::text', [table]),
+      isDeletion: database.raw('?::boolean', [isDeletion]),
+    })
+    .whereRaw('(change_sequence, id) > (?, ?)', [
+      range.afterSequence,
+      range.afterId,
+    ])
+    .where('changeSequence', '<=', range.lastSequence)
+    .orderBy(['changeSequence', 'id'])
+    .limit(range.limit);
+
+  const condition = FIRST_SYNC_CONDITIONS[table];
+  if (condition && range.afterSequence <= range.firstSyncSequence) {
+    query.whereRaw(`(change_sequence > :firstSyncSequence or ${condition})`, {
+      firstSyncSequence: range.firstSyncSequence,
+      since: getInstantAfter({ days: -FIRST_SYNC_HISTORY_DAYS }),
+    });
+  }
+  return query;
+};
+
+/**
+ * Returns the keys of changed and deleted records in `(changeSequence, id)`
+ * order.
+ * @param {object} range
+ * @param {number} range.afterSequence
+ * @param {string} range.afterId
+ * @param {number} range.lastSequence
+ * @param {number} range.firstSyncSequence Old history that was last changed at
+ *   or before this sequence is left out.
+ * @param {number} range.limit
+ */
+export const findChangeKeys = (scope, range) =>
+  scope.database
+    .unionAll(
+      [...Object.keys(RECORD_TYPES), 'deletions'].map(table =>
+        selectChangeKeys(scope, table, range),
+      ),
+      true,
+    )
+    .orderBy(['changeSequence', 'id'])
+    .limit(range.limit);

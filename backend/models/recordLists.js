@@ -1,0 +1,89 @@
+import { getSearchTerms } from '../domain/search.js';
+import { UNANSWERED_STATUSES } from '../domain/statuses.js';
+import { decodeCursor, encodeCursor } from '../utils/cursors.js';
+import { getToday, presentRows, selectRows } from './records.js';
+import { RECORD_TYPES } from './recordTypes.js';
+
+const CURSOR_PATTERN = /^[\d:.TZ-]{24} [\da-f-]{36}$/;
+const UNPAID_STATUSES = ['sent', 'partially_paid'];
+
+const filterByProposalStatus = (query, status, today) => {
+  if (status === 'expired') {
+    query
+      .whereIn('status', UNANSWERED_STATUSES)
+      .where('validUntil', '<', today);
+  } else if (UNANSWERED_STATUSES.includes(status)) {
+    query.where({ status }).where('validUntil', '>=', today);
+  } else {
+    query.where({ status });
+  }
+  query.whereNull('supersededById');
+};
+
+const filterByInvoiceStatus = (query, status, today) => {
+  if (status === 'overdue') {
+    query.whereIn('status', UNPAID_STATUSES).where('dueDate', '<', today);
+  } else if (UNPAID_STATUSES.includes(status)) {
+    query.where({ status }).whereRaw('(due_date < ?) is not true', [today]);
+  } else {
+    query.where({ status });
+  }
+};
+
+const filterByStatuses = (query, scope, recordType, statuses) => {
+  const filterByStatus =
+    recordType === 'proposals' ? filterByProposalStatus : filterByInvoiceStatus;
+  for (const status of statuses) {
+    query.orWhere(group => filterByStatus(group, status, getToday(scope)));
+  }
+};
+
+// Search terms hold no punctuation, and so no LIKE wildcard.
+const filterBySearchTerm = (query, scope, recordType, term) => {
+  const pattern = `%${term}%`;
+  if (recordType === 'clients') {
+    query.where('searchText', 'like', pattern);
+    return;
+  }
+  const clientIds = selectRows(scope, 'clients')
+    .where('searchText', 'like', pattern)
+    .select('id');
+  query.whereILike('number', pattern).orWhereIn('clientId', clientIds);
+};
+
+/** Returns a page, newest first. `parentIds` are filters such as `clientId`. */
+export const findRecordPage = async (
+  scope,
+  recordType,
+  { cursor, limit, status = [], q = '', ...parentIds },
+) => {
+  const { orderColumn = 'createdAt' } = RECORD_TYPES[recordType];
+  const query = selectRows(scope, recordType)
+    .where(parentIds)
+    .where(group => filterByStatuses(group, scope, recordType, status))
+    .orderBy(orderColumn, 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  if (recordType === 'clients') {
+    query.whereNull('deletedAt');
+  }
+  for (const term of getSearchTerms(q)) {
+    query.where(group => filterBySearchTerm(group, scope, recordType, term));
+  }
+  if (cursor) {
+    query.whereRaw('(??, id) < (?, ?)', [
+      orderColumn,
+      ...decodeCursor(cursor, CURSOR_PATTERN),
+    ]);
+  }
+
+  const rows = await query;
+  const lastRow = rows[limit - 1];
+  return {
+    items: presentRows(scope, recordType, rows.slice(0, limit)),
+    nextCursor:
+      rows.length > limit
+        ? encodeCursor([lastRow[orderColumn], lastRow.id])
+        : null,
+  };
+};

@@ -1,0 +1,26 @@
+import { Router } from 'express';
+import { getHealth } from '../controllers/healthController.js';
+import { authenticateUser } from '../middlewares/authenticateUser.js';
+import { requireCompany } from '../middlewares/authorization.js';
+import { validateRequest } from '../middlewares/validateRequest.js';
+import accountRoutes from './accountRoutes.js';
+import authRoutes from './authRoutes.js';
+import companyRoutes from './companyRoutes.js';
+import recordRoutes from './recordRoutes.js';
+
+const router = Router();
+
+// Anyone.
+router.get('/health', getHealth);
+router.use(authRoutes);
+
+// Signed-in users.
+router.use(authenticateUser, validateRequest);
+router.use(accountRoutes);
+
+// Members of a company.
+router.use(requireCompany);
+router.use(recordRoutes);
+router.use(companyRoutes);
+
+export default router;

@@ -1,0 +1,25 @@
+import { lockCompany } from '../models/companies.js';
+import { createNotFoundError } from '../utils/HttpError.js';
+import { getCurrentInstant } from '../utils/instants.js';
+
+/**
+ * Runs `operation` in a transaction that holds the company's lock. The lock
+ * orders all of a company's writes, so nothing slow may run under it.
+ * @template Result
+ * @param {{ database: import('knex').Knex, company: { id: string }, user?: object, now?: string }} scope
+ * @param {(write: import('../models/records.js').Write) => Promise<Result>} operation
+ * @returns {Promise<Result>}
+ */
+export const runCompanyWrite = (scope, operation) =>
+  scope.database.transaction(async transaction => {
+    const company = await lockCompany(transaction, scope.company.id);
+    if (!company) {
+      throw createNotFoundError('company');
+    }
+    return operation({
+      database: transaction,
+      company,
+      user: scope.user ?? null,
+      now: scope.now ?? getCurrentInstant(),
+    });
+  });

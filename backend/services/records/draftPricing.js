@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { keyBy, pick, uniq } from 'es-toolkit';
+import {
+  calculateTotals,
+  findPricingErrors,
+  getClientTaxRate,
+  priceDraft,
+} from '../../domain/pricing.js';
+import {
+  assertNoFieldErrors,
+  ValidationError,
+} from '../../domain/ValidationError.js';
+import {
+  findRecords,
+  findRecordsByIds,
+  getRecord,
+  updateRecord,
+} from '../../models/records.js';
+
+const LINE_FIELDS = [
+  'description',
+  'qty',
+  'unit',
+  'unitPrice',
+  'unitCost',
+  'markupPct',
+  'isTaxable',
+  'isOptional',
+  'isSelected',
+  'priceItemId',
+  'quantityRule',
+  'visitPricing',
+  'measurementIds',
+  'hasDeletedShapes',
+];
+
+// An invoice made from a proposal keeps the accepted amounts, even as a draft.
+const DRAFT_CONDITIONS = {
+  proposals: { status: 'draft' },
+  invoices: { status: 'draft', proposalId: null },
+};
+
+export const readLineInput = line => ({
+  id: line.id || randomUUID(),
+  ...pick(line, LINE_FIELDS),
+});
+
+const getLinkedIds = items =>
+  uniq(items.flatMap(line => line.measurementIds ?? []));
+
+/** Returns the shapes of the document's property that its lines link to. */
+export const findLinkedShapes = async (scope, { items, propertyId }) => {
+  const shapes = await findRecordsByIds(
+    scope,
+    'measurements',
+    getLinkedIds(items),
+  );
+  return shapes.filter(shape => shape.propertyId === propertyId);
+};
+
+const priceWithShapes = async (write, draft, client) =>
+  priceDraft(draft, {
+    company: write.company,
+    client,
+    measurements: await findLinkedShapes(write, draft),
+  });
+
+/** Returns the lines and totals of a PUT, whatever totals it carried. */
+export const priceDraftInput = async (write, input, client) => {
+  const items = input.items.map(readLineInput);
+  if (uniq(items.map(line => line.id)).length < items.length) {
+    throw new ValidationError('items', 'Each line needs an id of its own.');
+  }
+  const pricing = await priceWithShapes(write, { ...input, items }, client);
+  assertNoFieldErrors(
+    findPricingErrors({ ...pricing, discount: input.discount }),
+  );
+  return pricing;
+};
+
+/** Reprices the drafts that link to an edited or deleted shape. */
+export const updateLinkedDrafts = async (write, { id, propertyId }) => {
+  for (const [recordType, conditions] of Object.entries(DRAFT_CONDITIONS)) {
+    const drafts = await findRecords(write, recordType, {
+      ...conditions,
+      propertyId,
+    });
+    for (const draft of drafts.filter(({ items }) =>
+      getLinkedIds(items).includes(id),
+    )) {
+      const client = await getRecord(write, 'clients', draft.clientId);
+      const pricing = await priceWithShapes(write, draft, client);
+      await updateRecord(write, recordType, draft.id, pricing);
+    }
+  }
+};
+
+/** Applies the current tax rate and currency to the drafts that match `filter`. */
+export const updateDraftTaxRates = async (write, filter = {}) => {
+  for (const [recordType, conditions] of Object.entries(DRAFT_CONDITIONS)) {
+    const drafts = await findRecords(write, recordType, {
+      ...conditions,
+      ...filter,
+    });
+    const clientsById = keyBy(
+      await findRecordsByIds(
+        write,
+        'clients',
+        drafts.map(draft => draft.clientId),
+      ),
+      client => client.id,
+    );
+    for (const draft of drafts) {
+      const taxRatePct = getClientTaxRate(
+        write.company,
+        clientsById[draft.clientId],
+      );
+      await updateRecord(write, recordType, draft.id, {
+        ...calculateTotals({ ...draft, taxRatePct }),
+        taxRatePct,
+        currency: write.company.currency,
+      });
+    }
+  }
+};

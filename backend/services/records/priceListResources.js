@@ -1,0 +1,43 @@
+import { pick } from 'es-toolkit';
+import { validateInput } from '../../domain/fieldSchemas.js';
+import {
+  lineItemTemplateSchema,
+  priceItemSchema,
+} from '../../domain/pricingSchemas.js';
+import { readLineInput } from './draftPricing.js';
+
+const PRICE_ITEM_FIELDS = [
+  'name',
+  'label',
+  'unit',
+  'unitPrice',
+  'unitCost',
+  'defaultQty',
+  'isTaxable',
+  'active',
+  'quantityRule',
+  'visitPricing',
+];
+
+/** @type {import('./editRecords.js').Resource} */
+export const priceItemResource = {
+  recordType: 'priceItems',
+  buildFields: (write, input) =>
+    validateInput(priceItemSchema, pick(input, PRICE_ITEM_FIELDS)),
+};
+
+/** @type {import('./editRecords.js').Resource} */
+export const lineItemTemplateResource = {
+  recordType: 'lineItemTemplates',
+  buildFields: (write, input) => {
+    const { name, label, items } = validateInput(lineItemTemplateSchema, input);
+    return {
+      name,
+      label,
+      items: items.map(line => ({
+        ...readLineInput(line),
+        measurementIds: [],
+      })),
+    };
+  },
+};

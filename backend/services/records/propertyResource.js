@@ -1,0 +1,57 @@
+import { propertySchema } from '../../domain/clientSchemas.js';
+import { validateInput } from '../../domain/fieldSchemas.js';
+import { validateGeometry } from '../../domain/shapeValidation.js';
+import { ValidationError } from '../../domain/ValidationError.js';
+import { refreshClientSearchText } from '../../models/clientSearch.js';
+import { countRecords, deleteRecords } from '../../models/records.js';
+import { HttpError } from '../../utils/HttpError.js';
+import { CLIENT_PARENT, getParent } from './editRecords.js';
+
+export const deletePropertyWithShapes = async (write, propertyId) => {
+  await deleteRecords(write, 'measurements', { propertyId });
+  await deleteRecords(write, 'properties', { id: propertyId });
+};
+
+/** @type {import('./editRecords.js').Resource} */
+export const propertyResource = {
+  recordType: 'properties',
+
+  buildFields: async (write, input, current) => {
+    const client = await getParent(write, CLIENT_PARENT, input, current);
+    const { address, lat, lng, placeId, boundary, boundarySource } =
+      validateInput(propertySchema, input);
+    if ((lat === null) !== (lng === null)) {
+      throw new ValidationError(
+        lat === null ? 'lat' : 'lng',
+        'Give both latitude and longitude, or neither.',
+      );
+    }
+    return {
+      clientId: client.id,
+      address,
+      lat,
+      lng,
+      placeId,
+      boundary: boundary ? validateGeometry(boundary, 'boundary') : null,
+      boundarySource: boundary ? (boundarySource ?? 'user') : null,
+    };
+  },
+
+  updateDependents: (write, property) =>
+    refreshClientSearchText(write, property.clientId),
+
+  deleteWithDependents: async (write, { id: propertyId, clientId }) => {
+    const documentCount =
+      (await countRecords(write, 'proposals', { propertyId })) +
+      (await countRecords(write, 'invoices', { propertyId }));
+    if (documentCount > 0) {
+      throw new HttpError(
+        409,
+        'property_in_use',
+        'This property has estimates or invoices, so it cannot be removed.',
+      );
+    }
+    await deletePropertyWithShapes(write, propertyId);
+    await refreshClientSearchText(write, clientId);
+  },
+};

@@ -1,0 +1,76 @@
+import { partition } from 'es-toolkit';
+import { findChangeKeys } from '../models/changes.js';
+import { findCompany } from '../models/companies.js';
+import { findRecordsByIds } from '../models/records.js';
+import { RECORD_TYPES } from '../models/recordTypes.js';
+import { decodeCursor, encodeCursor } from '../utils/cursors.js';
+import { HttpError } from '../utils/HttpError.js';
+
+const PAGE_SIZE = 500;
+const CURSOR_PATTERN = /^\d{1,15} [\da-f-]{36} \d{1,15}$/;
+const MAXIMUM_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+const readPosition = (cursor, company) => {
+  const [afterSequence, afterId, firstSyncSequence] = cursor
+    ? decodeCursor(cursor, CURSOR_PATTERN)
+    : [0, MAXIMUM_UUID, company.changeSequence];
+  if (Number(afterSequence) > company.changeSequence) {
+    throw new HttpError(
+      409,
+      'cursor_ahead',
+      'The server was restored from a backup. Sync again from the start.',
+    );
+  }
+  return {
+    afterSequence: Number(afterSequence),
+    afterId,
+    firstSyncSequence: Number(firstSyncSequence),
+  };
+};
+
+const loadRecords = async (scope, keys) => {
+  const records = {};
+  for (const recordType of Object.keys(RECORD_TYPES)) {
+    const ids = keys
+      .filter(key => key.recordType === recordType)
+      .map(key => key.id);
+    records[recordType] = await findRecordsByIds(scope, recordType, ids);
+  }
+  return records;
+};
+
+/**
+ * Writes commit in `changeSequence` order under the company lock, so every
+ * change up to the company's visible sequence is visible too.
+ */
+export const readSyncPage = async (scope, cursor) => {
+  const company = await findCompany(scope.database, scope.company.id);
+  const position = readPosition(cursor, company);
+  const finalCursor = encodeCursor([company.changeSequence, MAXIMUM_UUID, 0]);
+  const keys =
+    cursor === finalCursor
+      ? []
+      : await findChangeKeys(scope, {
+          ...position,
+          lastSequence: company.changeSequence,
+          limit: PAGE_SIZE,
+        });
+  const [deletedKeys, changedKeys] = partition(keys, key => key.isDeletion);
+  const hasMore = keys.length === PAGE_SIZE;
+  const lastKey = keys.at(-1);
+
+  return {
+    user: scope.user,
+    company,
+    records: await loadRecords(scope, changedKeys),
+    deletions: deletedKeys.map(({ isDeletion, ...deletion }) => deletion),
+    hasMore,
+    nextCursor: hasMore
+      ? encodeCursor([
+          lastKey.changeSequence,
+          lastKey.id,
+          position.firstSyncSequence,
+        ])
+      : finalCursor,
+  };
+};

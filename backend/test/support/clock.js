@@ -1,0 +1,7 @@
+import { onTestFinished, vi } from 'vitest';
+
+/** Sets the server's clock until the end of the test. Timers stay real. */
+export const setCurrentTime = instant => {
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(instant) });
+  onTestFinished(() => vi.useRealTimers());
+};

@@ -1,0 +1,50 @@
+import { getSegments } from '../../domain/geometry.js';
+import { getExtent } from './planarGeometry.js';
+
+const ANGLE_COUNT = 90;
+
+/** In pixels; a fractional width keeps the pixel grid from favoring 0 degrees. */
+const BIN_WIDTH = 1.4;
+
+/** Returns a point at every pixel of a ring's length. */
+const sampleRing = ring =>
+  getSegments(ring).flatMap(([[startX, startY], [endX, endY]]) => {
+    const length = Math.ceil(Math.hypot(endX - startX, endY - startY));
+    return Array.from({ length }, (_, index) => [
+      startX + ((endX - startX) * (index + 0.5)) / length,
+      startY + ((endY - startY) * (index + 0.5)) / length,
+    ]);
+  });
+
+/** Is highest when many `points` line up perpendicular to `angle`. */
+const scoreAlignment = (points, angle, radius) => {
+  const [originX, originY] = points[0];
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  const histogram = new Float32Array(Math.ceil((2 * radius) / BIN_WIDTH) + 2);
+  for (const point of points) {
+    const position =
+      ((point[0] - originX) * cosine + (point[1] - originY) * sine + radius) /
+      BIN_WIDTH;
+    const bin = Math.floor(position);
+    histogram[bin] += bin + 1 - position;
+    histogram[bin + 1] += position - bin;
+  }
+  return histogram.reduce((sum, count) => sum + count ** 2, 0);
+};
+
+/** Returns the direction of an outline's main walls, in radians from 0 to π/2. */
+export const findWallAngle = ring => {
+  const points = sampleRing(ring);
+  const { left, top, right, bottom } = getExtent(ring);
+  const radius = Math.hypot(right - left, bottom - top);
+  const angles = Array.from(
+    { length: ANGLE_COUNT },
+    (_, index) => ((index / ANGLE_COUNT) * Math.PI) / 2,
+  );
+  const scores = angles.map(
+    angle =>
+      scoreAlignment(points, angle, radius) +
+      scoreAlignment(points, angle + Math.PI / 2, radius),
+  );
+  return angles[scores.indexOf(Math.max(...scores))];
+};

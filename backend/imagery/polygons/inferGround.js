@@ -1,0 +1,63 @@
+import {
+  BED,
+  BUILDING,
+  CANOPY,
+  HARDSCAPE,
+  ROAD,
+  SOIL,
+  TURF,
+  UNKNOWN,
+  WATER,
+} from '../segmentation/landCover.js';
+import { convertMetersToPixels } from './planarGeometry.js';
+import { fillFromNearest, measureDistances } from './raster/fillFromNearest.js';
+import { mapRaster } from './raster/raster.js';
+
+/** Canopy this far from any opening is wider than one crown or a row of them. */
+const WOODLAND_DEPTH = convertMetersToPixels(11);
+
+/** Distance from that interior to the woodland's edge, corners included. */
+const WOODLAND_RADIUS = WOODLAND_DEPTH * Math.SQRT2;
+
+/** Trees stand in lawns more often than in paving, so turf spreads farthest. */
+const SPREAD_COSTS = {
+  [TURF]: 1,
+  [SOIL]: 1,
+  [BED]: 2,
+  [HARDSCAPE]: 2.5,
+  [ROAD]: 2,
+  [WATER]: 8,
+};
+
+const measureWoodlandDistances = classes => {
+  const depths = measureDistances(
+    classes,
+    classId => classId !== CANOPY && classId !== UNKNOWN,
+  );
+  return measureDistances(
+    classes,
+    (classId, index) => classId === CANOPY && depths[index] > WOODLAND_DEPTH,
+  );
+};
+
+/**
+ * Returns the class at ground level. Roofs and lone trees take the classes
+ * around them, and woodland becomes SOIL, for which no shape is drawn.
+ */
+export const inferGround = classes => {
+  const woodlandDistances = measureWoodlandDistances(classes);
+  const visibleGround = mapRaster(classes, (classId, index) => {
+    if (classId === CANOPY && woodlandDistances[index] <= WOODLAND_RADIUS) {
+      return SOIL;
+    }
+    return classId === CANOPY || classId === BUILDING ? UNKNOWN : classId;
+  });
+  const { filled } = fillFromNearest(
+    visibleGround,
+    UNKNOWN,
+    classId => SPREAD_COSTS[classId],
+  );
+  return mapRaster(classes, (classId, index) =>
+    classId === UNKNOWN ? UNKNOWN : filled.values[index],
+  );
+};

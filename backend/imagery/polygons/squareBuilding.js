@@ -1,0 +1,145 @@
+/**
+ * Fits right-angled outlines to a roof: samples it in a frame that is aligned
+ * with its walls, divides that frame into rectangles along the walls, and
+ * keeps the rectangles that are mostly roof.
+ */
+import { CANOPY } from '../segmentation/landCover.js';
+import { findWallAngle } from './findWallAngle.js';
+import {
+  convertSquareMetersToPixels,
+  createRotation,
+  getExtent,
+} from './planarGeometry.js';
+import { findRegions } from './raster/findRegions.js';
+import { createRaster, mapRaster, readPixel } from './raster/raster.js';
+import { traceRegion } from './raster/traceRegion.js';
+
+/** A wall is added only where it corrects at least this area. */
+const WALL_PENALTY = convertSquareMetersToPixels(1.3);
+
+/** Bounds the cubic cost of findWallPositions for a very large roof. */
+const MAXIMUM_SAMPLE_COUNT = 160;
+
+/** Empty samples around the roof, so that its outer walls are fitted too. */
+const FRAME_PADDING = 3;
+
+/** A roof may continue under a tree or past the image, so those count less. */
+const HIDDEN_WEIGHT = 0.3;
+
+/** Returns a function that sums `getWeight(column, row)` over a rectangle. */
+const createAreaSum = (columnCount, rowCount, getWeight) => {
+  const stride = columnCount + 1;
+  const sums = new Float64Array(stride * (rowCount + 1));
+  for (let row = 0; row < rowCount; row += 1) {
+    let rowSum = 0;
+    for (let column = 0; column < columnCount; column += 1) {
+      rowSum += getWeight(column, row);
+      sums[(row + 1) * stride + column + 1] =
+        sums[row * stride + column + 1] + rowSum;
+    }
+  }
+  return (left, top, right, bottom) =>
+    sums[bottom * stride + right] -
+    sums[bottom * stride + left] -
+    sums[top * stride + right] +
+    sums[top * stride + left];
+};
+
+/**
+ * Divides 0 to `length` into the intervals with the least total of
+ * `getError(start, end, line)` over all lines plus `penalty` an interval.
+ */
+const findWallPositions = ({ length, lineCount, penalty, getError }) => {
+  const solutions = [{ cost: 0, positions: [0] }];
+  for (let end = 1; end <= length; end += 1) {
+    const costs = solutions.map(({ cost }, start) => {
+      let total = cost + penalty;
+      for (let line = 0; line < lineCount; line += 1) {
+        total += getError(start, end, line);
+      }
+      return total;
+    });
+    const cost = Math.min(...costs);
+    solutions.push({
+      cost,
+      positions: [...solutions[costs.indexOf(cost)].positions, end],
+    });
+  }
+  return solutions[length].positions;
+};
+
+const createWallFrame = outline => {
+  const angle = findWallAngle(outline);
+  const { left, top, right, bottom } = getExtent(
+    outline.map(createRotation(-angle)),
+  );
+  const step = Math.max(
+    1,
+    Math.max(right - left, bottom - top) / MAXIMUM_SAMPLE_COUNT,
+  );
+  const rotatePoint = createRotation(angle);
+  return {
+    step,
+    columnCount: Math.ceil((right - left) / step) + 2 * FRAME_PADDING,
+    rowCount: Math.ceil((bottom - top) / step) + 2 * FRAME_PADDING,
+    getPoint: (column, row) =>
+      rotatePoint([
+        left + (column - FRAME_PADDING) * step,
+        top + (row - FRAME_PADDING) * step,
+      ]),
+  };
+};
+
+/**
+ * @param {object} roof `outline` is the traced outer ring of region `id`.
+ * @returns {import('./raster/raster.js').Point[][][]} Polygons; usually one.
+ */
+export const squareBuilding = ({ id, outline }, { classes, regionIds }) => {
+  const { step, columnCount, rowCount, getPoint } = createWallFrame(outline);
+  const readSample = (raster, column, row) =>
+    readPixel(raster, ...getPoint(column + 0.5, row + 0.5));
+  const sumRoof = createAreaSum(columnCount, rowCount, (column, row) =>
+    readSample(regionIds, column, row) === id ? 1 : 0,
+  );
+  const sumOther = createAreaSum(columnCount, rowCount, (column, row) =>
+    (readSample(classes, column, row) ?? CANOPY) === CANOPY
+      ? HIDDEN_WEIGHT
+      : 1 - sumRoof(column, row, column + 1, row + 1),
+  );
+  const sumMinority = (left, top, right, bottom) =>
+    Math.min(
+      sumRoof(left, top, right, bottom),
+      sumOther(left, top, right, bottom),
+    );
+
+  const penalty = WALL_PENALTY / step;
+  const columns = findWallPositions({
+    length: columnCount,
+    lineCount: rowCount,
+    penalty,
+    getError: (left, right, row) => sumMinority(left, row, right, row + 1),
+  });
+  const rows = findWallPositions({
+    length: rowCount,
+    lineCount: columns.length - 1,
+    penalty,
+    getError: (top, bottom, index) =>
+      sumMinority(columns[index], top, columns[index + 1], bottom),
+  });
+
+  const grid = createRaster({
+    width: columns.length - 1,
+    height: rows.length - 1,
+  });
+  const roofCells = mapRaster(grid, (_, index) => {
+    const [x, y] = [index % grid.width, Math.floor(index / grid.width)];
+    const cell = [columns[x], rows[y], columns[x + 1], rows[y + 1]];
+    return sumRoof(...cell) > sumOther(...cell);
+  });
+  const parts = findRegions(roofCells, 0);
+  return parts.regions.map(part =>
+    traceRegion(parts.regionIds, part).map(ring =>
+      ring.map(([x, y]) => getPoint(columns[x], rows[y])),
+    ),
+  );
+};

@@ -1,0 +1,17 @@
+import { AppRegistry } from 'react-native';
+import App from '../../App';
+import { name as appName } from '../../app.json';
+import { createPreviewPlatform } from './platform/createPreviewPlatform';
+import { simulateSafeArea } from './simulateSafeArea';
+
+const platform = createPreviewPlatform({
+  apiUrl: import.meta.env.VITE_API_URL ?? 'http://localhost:4000',
+});
+
+simulateSafeArea(new URLSearchParams(window.location.search).get('insets'));
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  initialProps: { platform },
+  rootTag: document.getElementById('root'),
+});

@@ -1,0 +1,45 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@dr.pogodin',
+  'uuid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  clearMocks: true,
+};
+
+const createPhoneProject = platform => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/app/**/*.test.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.js'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/test/logic/**/*.test.js'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

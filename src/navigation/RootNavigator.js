@@ -1,0 +1,98 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import ConfirmationProvider from '../components/sheets/ConfirmationProvider';
+import SheetHost from '../components/sheets/SheetHost';
+import { colors } from '../constants/theme';
+import LaunchScreen from '../screens/auth/LaunchScreen';
+import { useSession } from '../store';
+import HomeTabs from './HomeTabs';
+import authScreens from './screens/authScreens';
+import clientScreens from './screens/clientScreens';
+import companySetupScreens from './screens/companySetupScreens';
+import estimateScreens from './screens/estimateScreens';
+import importExportScreens from './screens/importExportScreens';
+import invoiceScreens from './screens/invoiceScreens';
+import measureScreens from './screens/measureScreens';
+import settingsScreens from './screens/settingsScreens';
+import syncScreens from './screens/syncScreens';
+
+const RootStack = createStackNavigator();
+
+/** The first screen of each group is its initial route. */
+const SCREENS_BY_SESSION_STATUS = {
+  signedOut: authScreens,
+  needsCompany: companySetupScreens,
+  signedIn: {
+    Home: HomeTabs,
+    ...clientScreens,
+    ...measureScreens,
+    ...estimateScreens,
+    ...invoiceScreens,
+    ...settingsScreens,
+    ...importExportScreens,
+    ...syncScreens,
+  },
+};
+
+const LINKING = {
+  prefixes: ['yardmark://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: { CardPayments: 'card-payments' },
+  },
+};
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+  },
+};
+
+const RootNavigator = () => {
+  const { status } = useSession();
+  const isMotionReduced = useReducedMotion();
+
+  if (status === 'loading') {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={NAVIGATION_THEME}
+      fallback={<LaunchScreen />}
+    >
+      <SheetHost>
+        <ConfirmationProvider>
+          <RootStack.Navigator
+            screenOptions={{
+              headerShown: false,
+              cardStyle: styles.card,
+              ...(isMotionReduced && { animation: 'none' }),
+            }}
+          >
+            {Object.entries(SCREENS_BY_SESSION_STATUS[status]).map(
+              ([name, component]) => (
+                <RootStack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                />
+              ),
+            )}
+          </RootStack.Navigator>
+        </ConfirmationProvider>
+      </SheetHost>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});
+
+export default RootNavigator;

@@ -1,0 +1,78 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton, PlaceSuggestions } from '../../../components';
+import BoundTextBox from '../../../components/forms/BoundTextBox';
+import useFormField from '../../../components/forms/useFormField';
+import { splitAddress } from '../../../utils/text';
+import { NO_LOCATION } from './clientFormValues';
+
+const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
+  const { values, setFieldValue } = useFormikContext();
+  const field = useFormField(`properties[${index}].address`);
+  const [isSearching, setIsSearching] = useState(false);
+  const [selectedStreet, setSelectedStreet] = useState('');
+  const row = values.properties[index];
+
+  const updateRow = changes =>
+    setFieldValue(`properties[${index}]`, { ...row, ...changes });
+
+  // Adding a unit number keeps the selected location; another street drops it.
+  const changeAddress = address => {
+    setIsSearching(true);
+    updateRow({
+      address,
+      ...(address.startsWith(selectedStreet) ? {} : NO_LOCATION),
+    });
+  };
+
+  const selectPlace = place => {
+    setIsSearching(false);
+    setSelectedStreet(splitAddress(place.address).street);
+    updateRow(place);
+    field.focusNextInput();
+  };
+
+  return (
+    <BoundTextBox
+      field={field}
+      label={label}
+      value={row.address}
+      icon={row.lat === null ? 'map-marker-outline' : 'map-marker-check'}
+      placeholder="Start typing an address"
+      hint={
+        row.lat !== null && !isSearching ? 'Located on the map.' : undefined
+      }
+      autoCapitalize="words"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      onChangeText={changeAddress}
+      trailing={
+        onRemove && (
+          <IconButton
+            icon="trash-can-outline"
+            label={`Remove property ${index + 1}`}
+            onPress={onRemove}
+          />
+        )
+      }
+    >
+      {isSearching && (
+        <View
+          onLayout={() =>
+            field.inputRef.current?.isFocused() && field.revealField()
+          }
+        >
+          <PlaceSuggestions
+            query={row.address}
+            near={near}
+            fallbackHint="Save it as typed, and place it on the map when you measure."
+            onSelect={selectPlace}
+          />
+        </View>
+      )}
+    </BoundTextBox>
+  );
+};
+
+export default PropertyAddressField;

@@ -2,27 +2,10 @@ import { getRequiredChildren } from './records/recordTypes.js';
 import { createReplica } from './replica.js';
 import { createUserStorage } from './userStorage.js';
 
-/** Identifies the layout in docs/offline.md, for a later release's migration. */
-const FORMAT_VERSION = 1;
-
 const QUERY_PREFIX = 'queries/';
 
 const filterByPrefix = (keys, prefix) =>
   keys.filter(key => key.startsWith(prefix));
-
-/** Keeps the user's stored data only if it belongs to `company`. */
-export const prepareUserStorage = async (platform, user, company) => {
-  const storage = createUserStorage(platform.storage, user.id);
-  const [storedCompany] = await storage.readValues(['company']);
-  if (!company || storedCompany?.id !== company.id) {
-    await storage.removeAllValues();
-  }
-  if (company) {
-    storage.setValue('formatVersion', FORMAT_VERSION);
-    storage.setValue('company', company);
-    await storage.flushWrites();
-  }
-};
 
 const loadRecords = async (replica, keys) => {
   const { serverRecords, outbox, storage } = replica;

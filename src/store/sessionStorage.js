@@ -1,10 +1,30 @@
+import { createUserStorage } from './userStorage.js';
+
+/** Identifies the layout in docs/offline.md, for a later release's migration. */
+const FORMAT_VERSION = 1;
+
 const USER_KEY = 'sessionUser';
+
+/** Keeps the user's stored data only if it belongs to `company`. */
+const prepareUserStorage = async (platform, user, company) => {
+  const storage = createUserStorage(platform.storage, user.id);
+  const [storedCompany] = await storage.readValues(['company']);
+  if (!company || storedCompany?.id !== company.id) {
+    await storage.removeAllValues();
+  }
+  if (company) {
+    storage.setValue('formatVersion', FORMAT_VERSION);
+    storage.setValue('company', company);
+    await storage.flushWrites();
+  }
+};
 
 export const saveSessionUser = (platform, user) =>
   platform.storage.setItem(USER_KEY, JSON.stringify(user));
 
 /** The token is written last, so it is never paired with another user. */
-export const saveSession = async (platform, { token, user }) => {
+export const saveSession = async (platform, { token, user, company }) => {
+  await prepareUserStorage(platform, user, company);
   await saveSessionUser(platform, user);
   await platform.keychain.saveToken(token);
 };

@@ -1,4 +1,4 @@
-import { openReplica, prepareUserStorage } from '../openReplica.js';
+import { openReplica } from '../openReplica.js';
 import { clearSession, readSession, saveSession } from '../sessionStorage.js';
 
 export const createSessionActions = context => {
@@ -25,8 +25,7 @@ export const createSessionActions = context => {
     store.setState({ token });
     const company =
       knownCompany ?? (user.companyId && (await api.getCompany()));
-    await prepareUserStorage(platform, user, company);
-    await saveSession(platform, { token, user });
+    await saveSession(platform, { token, user, company });
     await enterSession({ token, user });
   };
 

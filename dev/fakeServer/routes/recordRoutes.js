@@ -1,0 +1,173 @@
+import {
+  activitySchema,
+  clientSchema,
+  measurementSchema,
+  propertySchema,
+} from '../../../backend/domain/clientSchemas.js';
+import { validateInput } from '../../../backend/domain/fieldSchemas.js';
+import {
+  findPricingErrors,
+  priceDraft,
+} from '../../../backend/domain/pricing.js';
+import {
+  invoiceSchema,
+  lineItemTemplateSchema,
+  priceItemSchema,
+  proposalSchema,
+} from '../../../backend/domain/pricingSchemas.js';
+import {
+  buildSearchText,
+  getSearchTerms,
+  matchesSearchTerms,
+} from '../../../backend/domain/search.js';
+import { validateGeometry } from '../../../backend/domain/shapeValidation.js';
+import { assertNoFieldErrors } from '../../../backend/domain/ValidationError.js';
+import { HttpError } from '../../../backend/utils/HttpError.js';
+import {
+  DOCUMENT_TYPES,
+  isFrozenDocument,
+  mapRecordTypes,
+  pickInput,
+} from '../../../src/store/records/recordTypes.js';
+import { removeRecord, saveRecord } from '../records.js';
+
+// `name` completes the operationIds, as in getClient and saveClient.
+const RESOURCES = {
+  clients: { name: 'Client', schema: clientSchema },
+  properties: { name: 'Property', schema: propertySchema },
+  measurements: { name: 'Measurement', schema: measurementSchema },
+  priceItems: { name: 'PriceItem', schema: priceItemSchema },
+  lineItemTemplates: {
+    name: 'LineItemTemplate',
+    schema: lineItemTemplateSchema,
+  },
+  proposals: { name: 'Proposal', schema: proposalSchema },
+  invoices: { name: 'Invoice', schema: invoiceSchema },
+  activities: { name: 'Activity', schema: activitySchema },
+  payments: { name: 'Payment' },
+};
+
+export const createVersionConflict = current =>
+  new HttpError(
+    409,
+    'version_conflict',
+    'Someone else changed this in the meantime.',
+    { current },
+  );
+
+const assertEditable = (type, current, version) => {
+  if (isFrozenDocument(type, current)) {
+    throw new HttpError(
+      409,
+      'document_frozen',
+      `${current.number} is no longer a draft.`,
+      { current },
+    );
+  }
+  if (current && current.version !== version) {
+    throw createVersionConflict(current);
+  }
+};
+
+const readInput = (database, type, body) => {
+  const input = validateInput(RESOURCES[type].schema, pickInput(type, body));
+  const client =
+    input.clientId &&
+    database.getRecord('clients', input.clientId, 'parent_not_found');
+  if (input.propertyId) {
+    database.getRecord('properties', input.propertyId, 'parent_not_found');
+  }
+  if (DOCUMENT_TYPES.includes(type)) {
+    const measurements = database.findRecords('measurements');
+    const pricing = priceDraft(input, {
+      company: database.company,
+      client,
+      measurements,
+    });
+    assertNoFieldErrors(
+      findPricingErrors({ ...pricing, discount: input.discount }),
+    );
+  }
+  return input.geometry
+    ? { ...input, geometry: validateGeometry(input.geometry, 'geometry') }
+    : input;
+};
+
+const matchesQuery = (database, record, { status, q = '' }) => {
+  const searchText = buildSearchText([
+    record.name,
+    record.number,
+    database.findRecord('clients', record.clientId)?.name,
+    database.findRecord('properties', record.propertyId)?.address,
+  ]);
+  return (
+    (!status || status.includes(record.status)) &&
+    matchesSearchTerms(searchText, getSearchTerms(q))
+  );
+};
+
+const createResourceRoutes = ([type, { name }]) => ({
+  [`list${type[0].toUpperCase()}${type.slice(1)}`](database, { query }) {
+    const { clientId, propertyId, invoiceId, cursor = 0, limit } = query;
+    const records = database
+      .findRecords(type, { clientId, propertyId, invoiceId })
+      .filter(record => matchesQuery(database, record, query))
+      .reverse();
+    const endIndex = Number(cursor) + Number(limit);
+    return {
+      items: records.slice(Number(cursor), endIndex),
+      nextCursor: endIndex < records.length ? String(endIndex) : null,
+    };
+  },
+
+  [`get${name}`]: (database, { id }) => database.getRecord(type, id),
+
+  [`save${name}`](database, { id, body, user }) {
+    const current = body.version
+      ? database.getRecord(type, id)
+      : database.findRecord(type, id);
+    assertEditable(type, current, body.version);
+    return saveRecord(
+      database,
+      type,
+      { ...readInput(database, type, body), id },
+      user,
+    );
+  },
+
+  [`delete${name}`](database, { id, query }) {
+    const current = database.getRecord(type, id);
+    assertEditable(type, current, Number(query.version ?? current.version));
+    if (
+      DOCUMENT_TYPES.some(
+        documentType =>
+          database.findRecords(documentType, { propertyId: id }).length > 0,
+      )
+    ) {
+      throw new HttpError(
+        409,
+        'property_in_use',
+        'This property has estimates or invoices, so it cannot be removed.',
+      );
+    }
+    removeRecord(database, type, id);
+  },
+});
+
+const getSyncPage = (database, { user, query }) => {
+  const isNew = ({ changeSequence }) =>
+    changeSequence > Number(query.cursor ?? 0);
+  return {
+    user,
+    company: database.company,
+    records: mapRecordTypes(type => database.findRecords(type).filter(isNew)),
+    deletions: [...database.deletionsById.values()].filter(isNew),
+    nextCursor: String(database.company.changeSequence),
+    hasMore: false,
+  };
+};
+
+export const recordRoutes = Object.assign(
+  { getSyncPage },
+  ...Object.entries(RESOURCES).map(createResourceRoutes),
+);

@@ -2774,7 +2774,16 @@ components:
     ImportResult:
       type: object
       required:
-        [columns, rowCount, createdCount, updatedCount, unchangedCount, errors]
+        [
+          columns,
+          rowCount,
+          createdCount,
+          updatedCount,
+          unchangedCount,
+          unlocatedCount,
+          errorCount,
+          errors,
+        ]
       properties:
         columns:
           type: array
@@ -2783,12 +2792,21 @@ components:
             required: [header, field, sampleValue]
             properties:
               header: { type: string }
-              field: { type: string, nullable: true }
+              field:
+                type: string
+                nullable: true
+                description: The display name of the field that the column fills.
               sampleValue: { type: string, nullable: true }
         rowCount: { type: integer }
         createdCount: { type: integer }
         updatedCount: { type: integer }
         unchangedCount: { type: integer }
+        unlocatedCount:
+          type: integer
+          description: New properties whose address is not in the address table; 0 in a dry run.
+        errorCount:
+          type: integer
+          description: Rows that were skipped; `errors` describes the first 200.
         errors:
           type: array
           items:

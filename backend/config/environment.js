@@ -32,6 +32,11 @@ export const readConfig = environment => {
     mailFrom: readRequired('MAIL_FROM'),
     mediaDirectory: readRequired('MEDIA_DIRECTORY'),
     imageryUrlTemplate: environment.IMAGERY_URL_TEMPLATE,
+    imageryCredit: environment.IMAGERY_CREDIT,
+    imageryMaximumZoom: parseInteger(
+      'IMAGERY_MAX_ZOOM',
+      environment.IMAGERY_MAX_ZOOM || '19',
+    ),
     chromiumPath: environment.CHROMIUM_PATH,
     stripeSecretKey: environment.STRIPE_SECRET_KEY,
     stripeWebhookSecret:

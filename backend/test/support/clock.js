@@ -2,6 +2,6 @@ import { onTestFinished, vi } from 'vitest';
 
 /** Sets the server's clock until the end of the test. Timers stay real. */
 export const setCurrentTime = instant => {
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(instant) });
+  vi.setSystemTime(new Date(instant));
   onTestFinished(() => vi.useRealTimers());
 };

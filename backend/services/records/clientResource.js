@@ -31,8 +31,10 @@ export const clientResource = {
     }
   },
 
-  buildFields: (write, input) =>
-    validateInput(clientSchema, pick(input, CLIENT_FIELDS)),
+  buildFields: (write, input) => ({
+    ...validateInput(clientSchema, pick(input, CLIENT_FIELDS)),
+    deletedAt: null,
+  }),
 
   updateDependents: async (write, client, previous) => {
     await refreshClientSearchText(write, client.id);

@@ -75,8 +75,11 @@ const createRecord = async (write, resource, id, input) => {
 };
 
 const replaceRecord = async (write, resource, current, input) => {
-  resource.assertEditable?.(current);
-  assertVersion(current, input.version);
+  const isRestoringSoftDeletion = current.deletedAt && !input.version;
+  if (!isRestoringSoftDeletion) {
+    resource.assertEditable?.(current);
+    assertVersion(current, input.version);
+  }
   return updateRecord(write, resource.recordType, current.id, {
     ...(await resource.buildFields(write, input, current)),
     version: current.version + 1,

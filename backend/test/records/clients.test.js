@@ -158,6 +158,17 @@ describe('deleting', () => {
     expect(body.items.map(({ id }) => id)).not.toContain(clientId);
   });
 
+  test('restores a soft-deleted client that is created again', async () => {
+    const { clientId } = await createInvoice(owner);
+    await owner.delete(`/clients/${clientId}`);
+
+    const response = await owner.put(`/clients/${clientId}`, {
+      name: 'Restored',
+    });
+
+    expect(response.body).toMatchObject({ name: 'Restored', deletedAt: null });
+  });
+
   test('refuses a deletion that is based on a stale version', async () => {
     const client = await createClient(owner);
     await owner.put(`/clients/${client.id}`, { ...client, name: 'Edited' });

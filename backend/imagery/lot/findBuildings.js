@@ -23,7 +23,7 @@ export const findBuildings = classes => {
   );
   const { filled, distances } = fillFromNearest(interiors.regionIds, NO_REGION);
   const values = filled.values.map((id, index) =>
-    depths[index] > 0 && distances[index] <= 2 * EROSION_RADIUS
+    depths[index] > 0 && distances[index] <= EROSION_RADIUS + 1
       ? id
       : NO_REGION,
   );

@@ -3,8 +3,10 @@ import { getExtent } from './planarGeometry.js';
 
 const ANGLE_COUNT = 90;
 
-/** In pixels; a fractional width keeps the pixel grid from favoring 0 degrees. */
-const BIN_WIDTH = 1.4;
+const BINS_PER_PIXEL = 4;
+
+/** Points within two pixels of each other count as one wall. */
+const WINDOW_BIN_COUNT = 2 * BINS_PER_PIXEL;
 
 /** Returns a point at every pixel of a ring's length. */
 const sampleRing = ring =>
@@ -20,16 +22,23 @@ const sampleRing = ring =>
 const scoreAlignment = (points, angle, radius) => {
   const [originX, originY] = points[0];
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  const histogram = new Float32Array(Math.ceil((2 * radius) / BIN_WIDTH) + 2);
+  const histogram = new Int32Array(
+    Math.ceil(2 * radius * BINS_PER_PIXEL) + WINDOW_BIN_COUNT,
+  );
   for (const point of points) {
     const position =
-      ((point[0] - originX) * cosine + (point[1] - originY) * sine + radius) /
-      BIN_WIDTH;
-    const bin = Math.floor(position);
-    histogram[bin] += bin + 1 - position;
-    histogram[bin + 1] += position - bin;
+      (point[0] - originX) * cosine + (point[1] - originY) * sine + radius;
+    histogram[Math.floor(position * BINS_PER_PIXEL)] += 1;
   }
-  return histogram.reduce((sum, count) => sum + count ** 2, 0);
+  let score = 0;
+  let windowCount = 0;
+  for (let bin = 0; bin < histogram.length; bin += 1) {
+    windowCount += histogram[bin];
+    windowCount -=
+      bin >= WINDOW_BIN_COUNT ? histogram[bin - WINDOW_BIN_COUNT] : 0;
+    score += windowCount ** 2;
+  }
+  return score;
 };
 
 /** Returns the direction of an outline's main walls, in radians from 0 to π/2. */

@@ -6,6 +6,10 @@
 import { CANOPY } from '../segmentation/landCover.js';
 import { findWallAngle } from './findWallAngle.js';
 import {
+  findWallPositions,
+  MINIMUM_WALL_SPACING,
+} from './findWallPositions.js';
+import {
   convertSquareMetersToPixels,
   createRotation,
   getExtent,
@@ -21,7 +25,7 @@ const WALL_PENALTY = convertSquareMetersToPixels(1.3);
 const MAXIMUM_SAMPLE_COUNT = 160;
 
 /** Empty samples around the roof, so that its outer walls are fitted too. */
-const FRAME_PADDING = 3;
+const FRAME_PADDING = MINIMUM_WALL_SPACING;
 
 /** A roof may continue under a tree or past the image, so those count less. */
 const HIDDEN_WEIGHT = 0.3;
@@ -43,29 +47,6 @@ const createAreaSum = (columnCount, rowCount, getWeight) => {
     sums[bottom * stride + left] -
     sums[top * stride + right] +
     sums[top * stride + left];
-};
-
-/**
- * Divides 0 to `length` into the intervals with the least total of
- * `getError(start, end, line)` over all lines plus `penalty` an interval.
- */
-const findWallPositions = ({ length, lineCount, penalty, getError }) => {
-  const solutions = [{ cost: 0, positions: [0] }];
-  for (let end = 1; end <= length; end += 1) {
-    const costs = solutions.map(({ cost }, start) => {
-      let total = cost + penalty;
-      for (let line = 0; line < lineCount; line += 1) {
-        total += getError(start, end, line);
-      }
-      return total;
-    });
-    const cost = Math.min(...costs);
-    solutions.push({
-      cost,
-      positions: [...solutions[costs.indexOf(cost)].positions, end],
-    });
-  }
-  return solutions[length].positions;
 };
 
 const createWallFrame = outline => {
@@ -106,25 +87,19 @@ export const squareBuilding = ({ id, outline }, { classes, regionIds }) => {
       ? HIDDEN_WEIGHT
       : 1 - sumRoof(column, row, column + 1, row + 1),
   );
-  const sumMinority = (left, top, right, bottom) =>
-    Math.min(
-      sumRoof(left, top, right, bottom),
-      sumOther(left, top, right, bottom),
-    );
 
-  const penalty = WALL_PENALTY / step;
+  const sums = { sumRoof, sumOther, penalty: WALL_PENALTY / step };
   const columns = findWallPositions({
+    ...sums,
     length: columnCount,
-    lineCount: rowCount,
-    penalty,
-    getError: (left, right, row) => sumMinority(left, row, right, row + 1),
+    stripCount: rowCount,
+    getStrip: (row, end) => [0, row, end, row + 1],
   });
   const rows = findWallPositions({
+    ...sums,
     length: rowCount,
-    lineCount: columns.length - 1,
-    penalty,
-    getError: (top, bottom, index) =>
-      sumMinority(columns[index], top, columns[index + 1], bottom),
+    stripCount: columns.length - 1,
+    getStrip: (index, end) => [columns[index], 0, columns[index + 1], end],
   });
 
   const grid = createRaster({

@@ -10,10 +10,7 @@ const JOB_TIMEOUT_MS = 90_000;
  * blocks its event loop. The process starts with the first job, and again
  * after it exits. A job that an exit interrupts is retried once.
  */
-export const createInferenceClient = ({
-  processUrl = PROCESS_URL,
-  timeoutMs = JOB_TIMEOUT_MS,
-} = {}) => {
+export const createInferenceClient = ({ processUrl = PROCESS_URL } = {}) => {
   const queue = new PQueue({ concurrency: 1 });
   let current = null;
   let isClosed = false;
@@ -47,7 +44,7 @@ export const createInferenceClient = ({
     const timeout = setTimeout(() => {
       isTimedOut = true;
       stopProcess();
-    }, timeoutMs);
+    }, JOB_TIMEOUT_MS);
     try {
       child.send(job);
       const [reply] = await once(child, 'message', { signal: exitSignal });
@@ -55,7 +52,9 @@ export const createInferenceClient = ({
     } catch (error) {
       stopProcess();
       if (isTimedOut) {
-        throw new Error(`Inference exceeded its timeout of ${timeoutMs} ms`);
+        throw new Error(
+          `Inference exceeded its timeout of ${JOB_TIMEOUT_MS} ms`,
+        );
       }
       if (retryCount === 0) {
         throw exitSignal.reason ?? error;

@@ -14,9 +14,12 @@ const THREAD_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
  * @returns {Promise<Float32Array>} One plane of probabilities for each class.
  */
 
-/** @returns {Promise<RunModel>} */
-export const loadModel = async (modelPath = MODEL_PATH) => {
-  const session = await InferenceSession.create(modelPath, {
+/**
+ * @param {string | Uint8Array} [model] The path or the bytes of an ONNX file.
+ * @returns {Promise<RunModel>}
+ */
+export const loadModel = async (model = MODEL_PATH) => {
+  const session = await InferenceSession.create(model, {
     intraOpNumThreads: THREAD_COUNT,
     // A memory pattern is cached for every input size, and lots vary in size.
     enableMemPattern: false,

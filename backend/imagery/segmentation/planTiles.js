@@ -1,10 +1,10 @@
 import { MODEL_STRIDE } from './landCover.js';
 
 /** Bounds the model's memory, whatever the size of the image. */
-export const MAXIMUM_TILE_SIZE = 640;
+const MAXIMUM_TILE_SIZE = 640;
 
 /** Context in pixels that a tile reads beyond the part that it labels. */
-export const TILE_OVERLAP = 48;
+const TILE_OVERLAP = 48;
 
 /**
  * @typedef {object} Span A tile's position along one axis, in pixels.

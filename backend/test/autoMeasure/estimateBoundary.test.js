@@ -1,0 +1,87 @@
+import { expect, test } from 'vitest';
+import { estimateBoundary } from '../../imagery/lot/estimateBoundary.js';
+import { getExtent } from '../../imagery/polygons/planarGeometry.js';
+import {
+  BUILDING,
+  HARDSCAPE,
+  ROAD,
+  TURF,
+} from '../../imagery/segmentation/landCover.js';
+import { createBox, paintClasses, rotateRing } from './support/scenes.js';
+
+const CENTER = [200, 200];
+const HOUSE = [BUILDING, createBox(175, 180, 225, 220)];
+const BLOCK = [
+  HOUSE,
+  [BUILDING, createBox(95, 180, 145, 220)],
+  [BUILDING, createBox(245, 180, 295, 220)],
+  [BUILDING, createBox(175, 40, 225, 80)],
+  [ROAD, createBox(0, 260, 400, 290)],
+];
+const BLOCK_LOT = { left: 160, top: 130, right: 235, bottom: 260 };
+
+const estimateExtent = (layers, pin = CENTER) =>
+  getExtent(estimateBoundary(paintClasses(400, TURF, layers), pin)[0]);
+
+/** Matches an extent within 1.6 pixels on each side. */
+const matchExtent = extent =>
+  Object.fromEntries(
+    Object.entries(extent).map(([side, value]) => [
+      side,
+      expect.closeTo(value, -0.5),
+    ]),
+  );
+
+test('reaches the street and halfway to each neighbor', () => {
+  expect(estimateExtent(BLOCK)).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test('finds the house from a pin on its front lawn', () => {
+  expect(estimateExtent(BLOCK, [200, 250])).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test('turns with a block that does not face north', () => {
+  const layers = BLOCK.map(([classId, ring]) => [
+    classId,
+    rotateRing(ring, 25, CENTER),
+  ]);
+
+  const [ring] = estimateBoundary(paintClasses(400, TURF, layers), CENTER);
+
+  expect(getExtent(rotateRing(ring, -25, CENTER))).toEqual(
+    matchExtent(BLOCK_LOT),
+  );
+});
+
+test('does not take a garage for a neighbor', () => {
+  const garage = [BUILDING, createBox(180, 140, 202, 162)];
+
+  expect(estimateExtent([...BLOCK, garage])).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test.each([
+  ['hardscape', HARDSCAPE],
+  ['road', ROAD],
+])('does not stop at a driveway labelled %s', (_, classId) => {
+  const driveway = [classId, createBox(205, 220, 225, 260)];
+
+  expect(estimateExtent([...BLOCK, driveway])).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test('separates a house from a neighbor that a narrow roof joins', () => {
+  const breezeway = [BUILDING, createBox(225, 195, 245, 203)];
+
+  expect(estimateExtent([...BLOCK, breezeway])).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test('extends 15 m from a house with no street or neighbor', () => {
+  expect(estimateExtent([HOUSE])).toEqual(
+    matchExtent({ left: 125, top: 130, right: 275, bottom: 270 }),
+  );
+});
+
+test('surrounds a pin with no house nearby', () => {
+  expect(estimateExtent([])).toEqual(
+    matchExtent({ left: 137, top: 137, right: 263, bottom: 263 }),
+  );
+});

@@ -3,6 +3,7 @@ import { createApi } from '../services/createApi.js';
 import { createCommandRunner } from './actions/commandRunner.js';
 import { createDocumentCommands } from './actions/documentCommands.js';
 import { createEditActions } from './actions/editActions.js';
+import { createProblemActions } from './actions/problemActions.js';
 import { createQueryActions } from './actions/queryActions.js';
 import { createRecordCommands } from './actions/recordCommands.js';
 import { createSessionActions } from './actions/sessionActions.js';
@@ -55,6 +56,7 @@ export const createAppStore = (platform, axiosConfig) => {
     ...sessionActions,
     ...syncActions,
     ...createEditActions(context),
+    ...createProblemActions(context),
     ...createQueryActions(context),
     ...createDocumentCommands(context, runCommand),
     ...createRecordCommands(context, runCommand),

@@ -14,6 +14,7 @@ export {
 export { useActions, useApi } from './hooks/storeContext';
 export {
   useIsOnline,
+  useLastKnownRecord,
   usePendingChange,
   usePendingChanges,
   useSyncStatus,

@@ -22,7 +22,10 @@ import {
 } from '../../../backend/domain/search.js';
 import { validateGeometry } from '../../../backend/domain/shapeValidation.js';
 import { assertNoFieldErrors } from '../../../backend/domain/ValidationError.js';
-import { HttpError } from '../../../backend/utils/HttpError.js';
+import {
+  createNotFoundError,
+  HttpError,
+} from '../../../backend/utils/HttpError.js';
 import {
   DOCUMENT_TYPES,
   isFrozenDocument,
@@ -69,11 +72,14 @@ const assertEditable = (type, current, version) => {
   }
 };
 
+const findLiveRecord = (database, type, id) => {
+  const record = database.findRecord(type, id);
+  return record?.deletedAt ? undefined : record;
+};
+
 const readInput = (database, type, body) => {
   const input = validateInput(RESOURCES[type].schema, pickInput(type, body));
-  const client =
-    input.clientId &&
-    database.getRecord('clients', input.clientId, 'parent_not_found');
+  const client = database.findRecord('clients', input.clientId);
   if (input.propertyId) {
     database.getRecord('properties', input.propertyId, 'parent_not_found');
   }
@@ -123,16 +129,24 @@ const createResourceRoutes = ([type, { name }]) => ({
   [`get${name}`]: (database, { id }) => database.getRecord(type, id),
 
   [`save${name}`](database, { id, body, user }) {
-    const current = body.version
-      ? database.getRecord(type, id)
-      : database.findRecord(type, id);
+    const current = findLiveRecord(database, type, id);
+    if (body.version && !current) {
+      throw createNotFoundError('record');
+    }
     assertEditable(type, current, body.version);
-    return saveRecord(
-      database,
-      type,
-      { ...readInput(database, type, body), id },
-      user,
-    );
+    if (
+      !current &&
+      body.clientId &&
+      !findLiveRecord(database, 'clients', body.clientId)
+    ) {
+      throw createNotFoundError('client', 'parent_not_found');
+    }
+    const fields = {
+      ...readInput(database, type, body),
+      ...(type === 'clients' && { deletedAt: null }),
+      id,
+    };
+    return saveRecord(database, type, fields, user);
   },
 
   [`delete${name}`](database, { id, query }) {

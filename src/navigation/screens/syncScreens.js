@@ -1,1 +1,3 @@
-export default {};
+import PendingChangesScreen from '../../screens/sync/PendingChangesScreen';
+
+export default { PendingChanges: PendingChangesScreen };

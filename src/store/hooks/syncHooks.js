@@ -29,3 +29,11 @@ export const usePendingChanges = () => useStoreState(selectPendingChanges);
 
 export const usePendingChange = id =>
   useStoreState(state => state.replica?.view.getPendingChange(id));
+
+/** As useRecord, but also finds a record that was deleted. */
+export const useLastKnownRecord = (type, id) =>
+  useStoreState(
+    ({ replica }) =>
+      replica?.view.getRecord(type, id) ??
+      replica?.serverRecords.getLastCopy(type, id),
+  );

@@ -67,9 +67,6 @@ const findProblem = ({ change, serverRecord, value, results }) => {
   if (isFrozenDocument(change.type, serverRecord)) {
     return createProblem('frozen');
   }
-  if (serverRecord?.deletedAt) {
-    return createProblem('deleted');
-  }
   const editProblem = results.find(result => result.problem)?.problem;
   if (editProblem) {
     return editProblem;

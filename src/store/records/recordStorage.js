@@ -66,6 +66,7 @@ export const createRecordReader = (storage, onRead) => {
   return {
     readEagerRecords,
     loadChildren,
+    forgetUnreadKeys: () => unreadKeysByGroup.clear(),
     areChildrenLoaded: (type, parentId) =>
       !unreadKeysByGroup.has(getGroupName(type, parentId)),
 

@@ -31,7 +31,7 @@ export const createRecordView = ({ serverRecords, outbox, getState }) => {
 
   const resolveOutboxChange = (change, preferredSide) =>
     resolveChange(change, {
-      serverRecord: serverRecords.getRecord(change.type, change.id),
+      serverRecord: serverRecords.getLiveRecord(change.type, change.id),
       isShapeDeleted,
       preferredSide,
     });
@@ -62,6 +62,7 @@ export const createRecordView = ({ serverRecords, outbox, getState }) => {
       ...value,
       id,
       updatedAt,
+      ...(serverRecord?.deletedAt && !problem && { deletedAt: null }),
     };
     return type === 'measurements' ? deriveMeasurement(record) : record;
   };

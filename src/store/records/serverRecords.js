@@ -26,6 +26,12 @@ export const createServerRecords = (storage, onChange) => {
 
   const getRecord = (type, id) => recordsByType[type].get(id);
 
+  // A soft-deleted client is still displayed, but writes treat it as deleted.
+  const getLiveRecord = (type, id) => {
+    const record = getRecord(type, id);
+    return record?.deletedAt ? undefined : record;
+  };
+
   const getKnownSequence = (type, id) =>
     (getRecord(type, id) ?? tombstonesById.get(id))?.changeSequence ?? -1;
 
@@ -95,10 +101,31 @@ export const createServerRecords = (storage, onChange) => {
       .forEach(tombstone => tombstonesById.set(tombstone.id, tombstone));
   };
 
+  const removeAllRecords = async () => {
+    await storage.flushWrites();
+    const keys = await storage.listKeys();
+    const references = Object.entries(recordsByType).flatMap(
+      ([type, recordsById]) =>
+        [...recordsById.keys()].map(id => ({ type, id })),
+    );
+    reader.forgetUnreadKeys();
+    tombstonesById.clear();
+    Object.values(recordsByType).forEach(recordsById => recordsById.clear());
+    keys
+      .filter(key => /^(records|tombstones)\//.test(key))
+      .forEach(storage.removeValue);
+    onChange(references);
+    await storage.flushWrites();
+  };
+
   return {
     ...reader,
+    removeAllRecords,
+    getLiveRecord,
     loadTombstones,
     getRecord,
+    getLastCopy: (type, id) =>
+      getRecord(type, id) ?? tombstonesById.get(id)?.record,
     getTombstone: id => tombstonesById.get(id),
     applyUpdates,
     saveUpdates,

@@ -12,12 +12,28 @@ const savePage = (replica, { records, deletions }) =>
     })),
   });
 
+/** A server restored from a backup is behind the phone, which starts over. */
+const fetchNextPage = async ({ replica, api, store }) => {
+  try {
+    return await api.getSyncPage(store.getState().cursor);
+  } catch (error) {
+    if (error.code !== 'cursor_ahead' || !replica.isOpen()) {
+      throw error;
+    }
+    store.setState({ cursor: null, isFirstSync: true, changeSequence: 0 });
+    await replica.serverRecords.removeAllRecords();
+    replica.storage.removeValue('sync');
+    await replica.storage.flushWrites();
+    return api.getSyncPage(null);
+  }
+};
+
 /** Reads `GET /sync` to its end. The cursor is saved after its page. */
 export const pullChanges = async context => {
-  const { replica, api, store } = context;
+  const { replica, store } = context;
   let hasMore = true;
   while (hasMore && replica.isOpen()) {
-    const page = await api.getSyncPage(store.getState().cursor);
+    const page = await fetchNextPage(context);
     await savePage(replica, page);
     if (!replica.isOpen()) {
       return;

@@ -16,7 +16,7 @@ export const findUnsyncedDependency = (
         .map(view.getPendingChange)
         .find(
           other =>
-            other?.value && !serverRecords.getRecord(other.type, other.id),
+            other?.value && !serverRecords.getLiveRecord(other.type, other.id),
         )
     : undefined;
 
@@ -25,7 +25,7 @@ const isSendable = (replica, pendingChange) =>
   (!pendingChange.problem && !findUnsyncedDependency(replica, pendingChange));
 
 const prepareAttempt = ({ replica, platform }, { type, id, value }) => {
-  const serverRecord = replica.serverRecords.getRecord(type, id);
+  const serverRecord = replica.serverRecords.getLiveRecord(type, id);
   if (isSameInput(type, value, serverRecord)) {
     replica.outbox.discardChange(id);
     return;

@@ -2,7 +2,7 @@ const REPLAYABLE_CODES = ['version_conflict', 'document_frozen'];
 
 // A copy with another version was created after this attempt, and stays.
 const removeAttemptedCopy = ({ serverRecords }, { type, id, attempt }) => {
-  const record = serverRecords.getRecord(type, id);
+  const record = serverRecords.getLiveRecord(type, id);
   if (record && record.version === attempt.version) {
     const { changeSequence } = record;
     serverRecords.applyUpdates({

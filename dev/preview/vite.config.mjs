@@ -70,7 +70,7 @@ export default defineConfig(({ mode }) => {
       outDir: resolvePath('../../build/preview'),
       emptyOutDir: true,
       chunkSizeWarningLimit: 4000,
-      rolldownOptions: { moduleTypes },
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
     server: { port, strictPort: true },
     preview: { port, strictPort: true },

@@ -1,0 +1,66 @@
+import {
+  createServiceLine,
+  linkLine,
+  priceLineWithShapes,
+} from './lineBuilding.js';
+import { findLineErrors } from './lineItems.js';
+import { sumAmounts } from './money.js';
+import { applyPackage } from './packages.js';
+import { getCountedLines } from './pricing.js';
+import { STARTER_PRICE_ITEMS } from './starterPriceList.js';
+
+/**
+ * @typedef {object} Offer A service or package, priced for some shapes.
+ * @property {string} id The id of its PriceItem or LineItemTemplate.
+ * @property {string} name
+ * @property {boolean} isPackage
+ * @property {object[]} lines Priced lines without ids.
+ * @property {number} total
+ */
+
+const STARTER_NAMES = STARTER_PRICE_ITEMS.map(item => item.name);
+
+/** Whether a price list entry is a LineItemTemplate, not a PriceItem. */
+export const isPackage = entry => Boolean(entry.items);
+
+/** Packages, then the company's own services, then the starter ones in their usual order. */
+export const comparePriceListEntries = (first, second) =>
+  isPackage(second) - isPackage(first) ||
+  STARTER_NAMES.indexOf(first.name) - STARTER_NAMES.indexOf(second.name) ||
+  first.name.localeCompare(second.name);
+
+/** Whether a price list entry is meant for shapes with `label`. */
+export const isMeantForLabel = (entry, label) =>
+  entry.label === label || (label === 'edging' && entry.unit === 'ft');
+
+/** @returns {Offer} */
+export const createOffer = (entry, shapes) => {
+  const lines = isPackage(entry)
+    ? applyPackage(entry, shapes)
+    : [priceLineWithShapes(linkLine(createServiceLine(entry), shapes), shapes)];
+  return {
+    id: entry.id,
+    name: entry.name,
+    isPackage: isPackage(entry),
+    lines,
+    total: sumAmounts(getCountedLines(lines).map(line => line.lineTotal)),
+  };
+};
+
+/** Whether every line of the offer has a quantity. */
+export const isOfferComplete = offer =>
+  offer.lines.every(line => findLineErrors(line).length === 0);
+
+const isSameService = (first, second) =>
+  (first.priceItemId ?? first.description) ===
+    (second.priceItemId ?? second.description) &&
+  first.measurementIds.length === second.measurementIds.length &&
+  first.measurementIds.every(id => second.measurementIds.includes(id));
+
+/** Returns the lines of `items` that came from `offer`; none unless all did. */
+export const findOfferLines = (offer, items) => {
+  const lines = offer.lines.map(offeredLine =>
+    items.find(line => isSameService(line, offeredLine)),
+  );
+  return lines.every(Boolean) ? lines : [];
+};

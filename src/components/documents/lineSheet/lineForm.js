@@ -1,0 +1,27 @@
+import { setIn } from 'formik';
+import { priceLineWithShapes } from '../../../../backend/domain/lineBuilding';
+import { findLineErrors } from '../../../../backend/domain/lineItems';
+import { lineItemSchema } from '../../../../backend/domain/pricingSchemas';
+
+const pricingSchema = lineItemSchema.omit(['description']);
+
+/** Returns the priced line for the form's values, or null while a number is invalid. A blank price counts as 0. */
+export const priceFormValues = (values, measurements) => {
+  const line = {
+    ...values,
+    unitPrice: values.unitPrice ?? 0,
+    hasDeletedShapes: false,
+  };
+  return pricingSchema.isValidSync(line)
+    ? priceLineWithShapes(pricingSchema.cast(line), measurements)
+    : null;
+};
+
+/** Returns Formik errors for a line that has no valid quantity. */
+export const findQuantityErrors = (values, measurements) => {
+  const line = priceFormValues(values, measurements);
+  return (line ? findLineErrors(line) : []).reduce(
+    (errors, { field, message }) => setIn(errors, field, message),
+    {},
+  );
+};

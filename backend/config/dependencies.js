@@ -1,3 +1,6 @@
+import { createMailer } from '../integrations/mailer.js';
+import { createMediaStore } from '../integrations/mediaStore.js';
+import { createPdfRenderer } from '../integrations/pdfRenderer.js';
 import { createDatabase } from './database.js';
 import { createLogger } from './logger.js';
 
@@ -11,9 +14,17 @@ export const createDependencies = (
   { logger = createLogger(config.logLevel) } = {},
 ) => {
   const database = createDatabase(config.databaseUrl);
-  return { config, logger, database };
+  return {
+    config,
+    logger,
+    database,
+    mailer: createMailer(config),
+    mediaStore: createMediaStore(config),
+    pdfRenderer: createPdfRenderer(config),
+  };
 };
 
-export const closeDependencies = async ({ database }) => {
+export const closeDependencies = async ({ database, pdfRenderer }) => {
+  await pdfRenderer.close();
   await database.destroy();
 };

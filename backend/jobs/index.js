@@ -1,13 +1,27 @@
 import { mapValues } from 'es-toolkit';
 import { Logger, run } from 'graphile-worker';
 import { deleteExpiredRows } from '../models/expiredRows.js';
+import { sendReminders } from '../services/documents/sendReminders.js';
+import {
+  deliverEmail,
+  requeueEmails,
+} from '../services/emails/deliverEmails.js';
+import { sendPasswordResetEmail } from '../services/emails/sendPasswordResetEmail.js';
+import { deleteMediaFiles } from '../services/media.js';
 
 /** Each task is `(dependencies, payload, job) => Promise`. */
 const TASKS = {
   deleteExpiredRows,
+  deleteMediaFiles,
+  deliverEmail,
+  requeueEmails,
+  sendPasswordResetEmail,
+  sendReminders,
 };
 
 const CRONTAB = `
+* * * * * requeueEmails ?max=1
+5 * * * * sendReminders ?max=1
 17 3 * * * deleteExpiredRows
 `;
 

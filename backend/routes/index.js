@@ -6,6 +6,9 @@ import { validateRequest } from '../middlewares/validateRequest.js';
 import accountRoutes from './accountRoutes.js';
 import authRoutes from './authRoutes.js';
 import companyRoutes from './companyRoutes.js';
+import documentRoutes from './documentRoutes.js';
+import measureRoutes from './measureRoutes.js';
+import pageRoutes from './pageRoutes.js';
 import recordRoutes from './recordRoutes.js';
 
 const router = Router();
@@ -13,6 +16,7 @@ const router = Router();
 // Anyone.
 router.get('/health', getHealth);
 router.use(authRoutes);
+router.use(pageRoutes);
 
 // Signed-in users.
 router.use(authenticateUser, validateRequest);
@@ -22,5 +26,7 @@ router.use(accountRoutes);
 router.use(requireCompany);
 router.use(recordRoutes);
 router.use(companyRoutes);
+router.use(documentRoutes);
+router.use(measureRoutes);
 
 export default router;

@@ -4,6 +4,7 @@ import { findCompany } from '../../models/companies.js';
 import { consumeInvite, insertInvite } from '../../models/invites.js';
 import { updateUser } from '../../models/users.js';
 import { getInstantAfter } from '../../utils/instants.js';
+import { queueInviteEmail } from '../emails/queueEmails.js';
 import { assertWithoutCompany } from './companies.js';
 
 // No 0, 1, I, L or O, which are misread when a code is typed.
@@ -35,6 +36,9 @@ export const issueInvite = async (
     inviteCode: generateInviteCode(),
     expiresAt: getInstantAfter({ days: 7 }),
   });
+  if (email) {
+    await queueInviteEmail(write, invite);
+  }
   return invite;
 };
 

@@ -1,0 +1,3 @@
+/** Returns the PostgreSQL `box` literal of geographic bounds. */
+export const formatBox = ({ west, south, east, north }) =>
+  `(${west},${south}),(${east},${north})`;

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import {
+  buildDocumentDetails,
+  getPricedShapes,
+} from '../../../../backend/domain/documentDetails';
+import { formatDocumentNumber } from '../../../../backend/domain/formatting';
+import { Button, Screen, SkeletonRows } from '../../../components';
+import { SendSheet, usePdfDownload } from '../../../components/documents';
+import ProposalSnapshot from '../../../components/imagery/ProposalSnapshot';
+import useProposalSnapshot from '../../../components/imagery/useProposalSnapshot';
+import useDisclosure from '../../../hooks/useDisclosure';
+import { useCompany, useIsOnline, useMeasurements } from '../../../store';
+import ProposalDocument from './ProposalDocument';
+import SentSnapshot from './SentSnapshot';
+import SnapshotFrame from './SnapshotFrame';
+
+const PROPOSAL_ROUTE_NAMES = [
+  'EstimateBuilder',
+  'ProposalPreview',
+  'ProposalDetail',
+];
+
+/** Opens the sent proposal in place of the screens that prepared it. */
+const openSentProposal = (navigation, proposalId) => {
+  const earlierRoutes = navigation
+    .getState()
+    .routes.filter(({ name }) => !PROPOSAL_ROUTE_NAMES.includes(name));
+  navigation.reset({
+    index: earlierRoutes.length,
+    routes: [
+      ...earlierRoutes,
+      { name: 'ProposalDetail', params: { proposalId } },
+    ],
+  });
+};
+
+const ProposalPreview = ({ proposal, client, property }) => {
+  const navigation = useNavigation();
+  const company = useCompany();
+  const isOnline = useIsOnline();
+  const sendSheet = useDisclosure();
+  const downloadPdf = usePdfDownload('proposals', proposal.id);
+  const { measurements, isLoading } = useMeasurements(property.id);
+  const pricedShapes = useMemo(
+    () => getPricedShapes(proposal.items, measurements),
+    [proposal.items, measurements],
+  );
+  const snapshot = useProposalSnapshot({ property, shapes: pricedShapes });
+  const details =
+    proposal.frozenDetails ??
+    buildDocumentDetails({ company, client, property, pricedShapes });
+  const isDraft = proposal.status === 'draft';
+
+  const snapshotNode = isDraft ? (
+    <SnapshotFrame labelTotals={details.labelTotals}>
+      <ProposalSnapshot snapshot={snapshot} />
+    </SnapshotFrame>
+  ) : (
+    <SentSnapshot proposal={proposal} />
+  );
+
+  return (
+    <Screen
+      title="Proposal preview"
+      subtitle={formatDocumentNumber(proposal)}
+      footer={
+        <>
+          {(isOnline || !isDraft) && (
+            <Button
+              label="Download PDF"
+              icon="download"
+              variant="tonal"
+              isWide={!isDraft}
+              needsConnection
+              onPress={downloadPdf}
+            />
+          )}
+          {isDraft && (
+            <Button
+              isWide
+              label="Send"
+              icon="send"
+              needsConnection
+              isDisabled={isLoading}
+              onPress={sendSheet.open}
+            />
+          )}
+        </>
+      }
+    >
+      {isLoading ? (
+        <SkeletonRows count={4} />
+      ) : (
+        <ProposalDocument
+          proposal={proposal}
+          details={details}
+          snapshot={snapshotNode}
+        />
+      )}
+      <SendSheet
+        type="proposals"
+        document={proposal}
+        isVisible={sendSheet.isOpen}
+        uploadSnapshot={isDraft ? snapshot.uploadSnapshot : undefined}
+        onSent={() => openSentProposal(navigation, proposal.id)}
+        onClose={sendSheet.close}
+      />
+    </Screen>
+  );
+};
+
+export default ProposalPreview;

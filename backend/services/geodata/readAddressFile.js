@@ -1,0 +1,103 @@
+import { mapKeys, mapValues } from 'es-toolkit';
+import { parseNumberInput } from '../../domain/numberInput.js';
+import {
+  findRowDefect,
+  normalizeHeader,
+  readCsvTable,
+} from '../csv/readCsvTable.js';
+import { collapseSpaces } from './addressText.js';
+import { isGeoJson, openTextFile, readFeatures } from './readFeatures.js';
+
+// Normalized headers of OpenAddresses, then of the National Address Database.
+// A row's value is the first of them that is not blank.
+const HEADERS_BY_FIELD = {
+  lng: ['lon', 'longitude', 'lng'],
+  lat: ['lat', 'latitude'],
+  houseNumber: ['number', 'addnofull', 'addnumber'],
+  street: ['street', 'stnamfull'],
+  city: ['city', 'postcity', 'incmuni', 'uninccomm'],
+  region: ['region', 'state'],
+  postcode: ['postcode', 'zipcode', 'zip'],
+};
+const REQUIRED_FIELDS = ['lng', 'lat', 'houseNumber', 'street'];
+const PLACEHOLDER = /^(?:not stated|unincorporated|unknown|null|n\/a)$/i;
+
+const findColumnIndexes = headers => {
+  const names = headers.map(normalizeHeader);
+  return mapValues(HEADERS_BY_FIELD, candidates =>
+    candidates.map(name => names.indexOf(name)).filter(index => index !== -1),
+  );
+};
+
+const CSV_FORMAT = {
+  isHeader: cells =>
+    REQUIRED_FIELDS.every(field => findColumnIndexes(cells)[field].length > 0),
+  missingHeaderMessage:
+    'no header row names the columns LON, LAT, NUMBER and STREET (or Longitude, Latitude, AddNo_Full and StNam_Full)',
+};
+
+export const isValidPosition = ({ lat, lng }) =>
+  Number.isFinite(lat) &&
+  Number.isFinite(lng) &&
+  Math.abs(lat) <= 85 &&
+  Math.abs(lng) <= 180 &&
+  !(lat === 0 && lng === 0);
+
+/** @returns {import('./importEntries.js').Entry} */
+const buildEntry = (position, fields) => {
+  const houseNumber = collapseSpaces(fields.houseNumber).toUpperCase();
+  if (!houseNumber || houseNumber === '0' || !fields.street) {
+    return { position, skipReason: 'no house number or street' };
+  }
+  return isValidPosition(fields)
+    ? { position, values: [{ ...fields, houseNumber }] }
+    : { position, skipReason: 'no valid longitude and latitude' };
+};
+
+async function* readCsvEntries(text) {
+  const { headers, rows } = await readCsvTable(text, CSV_FORMAT);
+  const columnIndexes = findColumnIndexes(headers);
+  for await (const { rowNumber, cells } of rows) {
+    const position = `Row ${rowNumber}`;
+    const skipReason = findRowDefect(headers, cells);
+    const fields = mapValues(
+      columnIndexes,
+      indexes =>
+        indexes
+          .map(index => cells[index])
+          .find(cell => cell && !PLACEHOLDER.test(cell)) ?? '',
+    );
+    yield skipReason
+      ? { position, skipReason }
+      : buildEntry(position, {
+          ...fields,
+          lat: parseNumberInput(fields.lat, '.'),
+          lng: parseNumberInput(fields.lng, '.'),
+        });
+  }
+}
+
+async function* readGeoJsonEntries(text) {
+  for await (const { position, feature } of readFeatures(text)) {
+    const properties = mapKeys(feature?.properties ?? {}, (value, key) =>
+      key.toLowerCase(),
+    );
+    const readText = name => String(properties[name] ?? '').trim();
+    const [lng, lat] = feature?.geometry?.coordinates ?? [];
+    yield buildEntry(position, {
+      lng,
+      lat,
+      houseNumber: readText('number'),
+      street: readText('street'),
+      city: readText('city'),
+      region: readText('region'),
+      postcode: readText('postcode'),
+    });
+  }
+}
+
+/** Streams the entries of a CSV or GeoJSON address file. */
+export const readAddressFile = async filePath => {
+  const text = await openTextFile(filePath);
+  return isGeoJson(text) ? readGeoJsonEntries(text) : readCsvEntries(text);
+};

@@ -1,0 +1,62 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { pick } from 'stream-json/filters/pick.js';
+import { streamArray } from 'stream-json/streamers/stream-array.js';
+import { openTextStream } from '../csv/openTextStream.js';
+
+// An error reaches the consumer through the returned stream.
+const connectStreams = (...streams) => pipeline(...streams, () => {});
+
+/** Opens a text file, which may be gzipped. See openTextStream. */
+export const openTextFile = filePath =>
+  openTextStream(() =>
+    /\.gz$/i.test(filePath)
+      ? connectStreams(
+          createReadStream(filePath),
+          createGunzip({ chunkSize: 65_536 }),
+        )
+      : createReadStream(filePath),
+  );
+
+export const isGeoJson = ({ sample }) => sample.trimStart().startsWith('{');
+
+async function* readCollection(textStream) {
+  const entries = connectStreams(
+    textStream,
+    pick.withParserAsStream({ filter: 'features', streamValues: false }),
+    streamArray.asStream(),
+  );
+  for await (const { key, value } of entries) {
+    yield { position: `Feature ${key + 1}`, feature: value };
+  }
+}
+
+async function* readLines(textStream) {
+  let lineNumber = 0;
+  for await (const line of createInterface({
+    input: textStream,
+    crlfDelay: Infinity,
+  })) {
+    lineNumber += 1;
+    if (line.trim()) {
+      try {
+        yield { position: `Line ${lineNumber}`, feature: JSON.parse(line) };
+      } catch (error) {
+        throw new Error(
+          `line ${lineNumber} is not one GeoJSON Feature (${error.message})`,
+        );
+      }
+    }
+  }
+}
+
+/**
+ * Streams a FeatureCollection, or a file with one Feature on each line.
+ * @returns {AsyncGenerator<{ position: string, feature: object }>}
+ */
+export const readFeatures = ({ sample, textStream }) =>
+  /"features"\s*:\s*\[/.test(sample)
+    ? readCollection(textStream)
+    : readLines(textStream);

@@ -1,6 +1,9 @@
+import { createAutoMeasurer } from '../imagery/createAutoMeasurer.js';
+import { createImagery } from '../imagery/createImagery.js';
 import { createMailer } from '../integrations/mailer.js';
 import { createMediaStore } from '../integrations/mediaStore.js';
 import { createPdfRenderer } from '../integrations/pdfRenderer.js';
+import { findParcelAt } from '../models/parcels.js';
 import { createDatabase } from './database.js';
 import { createLogger } from './logger.js';
 
@@ -14,17 +17,28 @@ export const createDependencies = (
   { logger = createLogger(config.logLevel) } = {},
 ) => {
   const database = createDatabase(config.databaseUrl);
+  const imagery = createImagery({ config, database, logger });
   return {
     config,
     logger,
     database,
+    imagery,
+    autoMeasurer: createAutoMeasurer({
+      imagery,
+      findParcel: pin => findParcelAt(database, pin),
+    }),
     mailer: createMailer(config),
     mediaStore: createMediaStore(config),
     pdfRenderer: createPdfRenderer(config),
   };
 };
 
-export const closeDependencies = async ({ database, pdfRenderer }) => {
+export const closeDependencies = async ({
+  autoMeasurer,
+  database,
+  pdfRenderer,
+}) => {
+  autoMeasurer.close();
   await pdfRenderer.close();
   await database.destroy();
 };

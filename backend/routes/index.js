@@ -7,15 +7,18 @@ import accountRoutes from './accountRoutes.js';
 import authRoutes from './authRoutes.js';
 import companyRoutes from './companyRoutes.js';
 import documentRoutes from './documentRoutes.js';
+import geodataRoutes from './geodataRoutes.js';
 import measureRoutes from './measureRoutes.js';
 import pageRoutes from './pageRoutes.js';
 import recordRoutes from './recordRoutes.js';
+import signedImageryRoutes from './signedImageryRoutes.js';
 
 const router = Router();
 
 // Anyone.
 router.get('/health', getHealth);
 router.use(authRoutes);
+router.use(signedImageryRoutes);
 router.use(pageRoutes);
 
 // Signed-in users.
@@ -27,6 +30,7 @@ router.use(requireCompany);
 router.use(recordRoutes);
 router.use(companyRoutes);
 router.use(documentRoutes);
+router.use(geodataRoutes);
 router.use(measureRoutes);
 
 export default router;

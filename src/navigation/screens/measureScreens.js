@@ -1,1 +1,3 @@
-export default {};
+import MeasureScreen from '../../screens/measure/MeasureScreen';
+
+export default { Measure: MeasureScreen };

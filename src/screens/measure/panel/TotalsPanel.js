@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, IconButton, SyncBanner } from '../../../components';
+import { sizes, spacing } from '../../../constants/theme';
+import useBackHandler from '../../../hooks/useBackHandler';
+import { useEditorDispatch, useEditorState } from '../EditorContext';
+import useMeasureLayout from '../hooks/useMeasureLayout';
+import EmptyTotals, { TotalsSkeleton } from './EmptyTotals';
+import LotNotice from './LotNotice';
+import PanelFrame from './PanelFrame';
+import PanelHandle from './PanelHandle';
+import ShapeRow from './ShapeRow';
+import TotalRow from './TotalRow';
+import { buildTotalRows } from './totalRows';
+
+/** The live totals by label. Expanded, and at the side, it also lists every shape. */
+const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
+  const dispatch = useEditorDispatch();
+  const [shapes, lot] = useEditorState(state => [state.shapes, state.lot]);
+  const { hasSidePanel, isPanelCompact, isPanelTall } = useMeasureLayout();
+  const [isExpansionRequested, setIsExpansionRequested] = useState(isPanelTall);
+  const hasShapes = shapes.length > 0;
+  const isExpanded = isExpansionRequested && hasShapes;
+  const rows = useMemo(
+    () => buildTotalRows(shapes, { hasShapeRows: isExpanded }),
+    [shapes, isExpanded],
+  );
+
+  useBackHandler(isExpanded && !hasSidePanel, () =>
+    setIsExpansionRequested(false),
+  );
+
+  const lotNotice = lot.boundary && (
+    <LotNotice lot={lot} onAdjust={onAdjustLot} style={styles.notice} />
+  );
+  const isLotNoticeFirst =
+    lot.boundarySource === 'estimated' || !isPanelCompact;
+
+  const renderRow = ({ item: { total, shape, name } }) =>
+    total ? (
+      <TotalRow total={total} />
+    ) : (
+      <ShapeRow
+        shape={shape}
+        name={name}
+        onPress={() => dispatch({ type: 'selectShape', shapeId: shape.id })}
+      />
+    );
+
+  return (
+    <PanelFrame
+      isScrollable={false}
+      isExpanded={isExpanded}
+      footer={
+        <>
+          {hasShapes && (
+            <IconButton
+              variant="tonal"
+              icon={
+                isExpanded ? 'unfold-less-horizontal' : 'format-list-bulleted'
+              }
+              label={isExpanded ? 'Show totals only' : 'Show all shapes'}
+              onPress={() => setIsExpansionRequested(!isExpanded)}
+              style={styles.listButton}
+            />
+          )}
+          <Button
+            isWide
+            variant={hasShapes ? 'primary' : 'tonal'}
+            isDisabled={isMeasuring}
+            {...estimateAction}
+          />
+        </>
+      }
+    >
+      {hasShapes && !hasSidePanel && (
+        <PanelHandle
+          isExpanded={isExpanded}
+          onExpandedChange={setIsExpansionRequested}
+        />
+      )}
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        persistentScrollbar
+        ListHeaderComponent={
+          <>
+            <SyncBanner style={styles.notice} />
+            {isLotNoticeFirst && lotNotice}
+          </>
+        }
+        ListFooterComponent={isLotNoticeFirst ? null : lotNotice}
+        ListEmptyComponent={isMeasuring ? <TotalsSkeleton /> : <EmptyTotals />}
+        contentContainerStyle={styles.list}
+      />
+    </PanelFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  notice: { marginBottom: spacing.xs },
+  listButton: { width: sizes.button, height: sizes.button },
+});
+
+export default TotalsPanel;

@@ -12,3 +12,9 @@ export const assertOwnMedia = async ({ database, company }, url, field) => {
 
 export const findMediaUrls = ({ database, company }) =>
   database('media').where({ companyId: company.id }).pluck('url');
+
+export const insertMedia = ({ database, company }, url) =>
+  database('media')
+    .insert({ url, companyId: company.id })
+    .onConflict('url')
+    .ignore();

@@ -1,0 +1,116 @@
+import { getDepositDue } from '../domain/deposits.js';
+import { formatDate, formatMoney } from '../domain/formatting.js';
+import { subtractAmount } from '../domain/money.js';
+import { isInvoiceOutstanding, STATUS_NAMES } from '../domain/statuses.js';
+import {
+  buildDocumentView,
+  buildLineView,
+  formatInstantDate,
+} from './documentView.js';
+import { buildInvoiceNotice } from './invoiceNotices.js';
+
+const METHOD_NAMES = { card: 'Card', cash: 'Cash', check: 'Check' };
+
+const buildPaymentRows = (invoice, { payments, company }) =>
+  payments
+    .filter(
+      payment => !payment.reversedAt && payment.refundedAmount < payment.amount,
+    )
+    .sort((first, second) => first.paidAt.localeCompare(second.paidAt))
+    .map(({ method, paidAt, amount, refundedAmount }) => ({
+      label: `${METHOD_NAMES[method]} · ${formatInstantDate(paidAt, company)}`,
+      value: formatMoney(
+        subtractAmount(amount, refundedAmount),
+        invoice.currency,
+      ),
+    }));
+
+const buildPayButtons = invoice => {
+  const depositDue = getDepositDue(invoice);
+  const balance = formatMoney(invoice.balance, invoice.currency);
+  if (depositDue === 0 || depositDue >= invoice.balance) {
+    return [{ portion: 'balance', label: `Pay ${balance} by card` }];
+  }
+  const deposit = formatMoney(depositDue, invoice.currency);
+  return [
+    { portion: 'deposit', label: `Pay ${deposit} deposit` },
+    { portion: 'balance', label: `Pay ${balance} in full` },
+  ];
+};
+
+/** Until staff send a deposit invoice, only its deposit is due. */
+const selectHeadlineAmount = invoice => {
+  if (invoice.status === 'void') {
+    return { label: 'Balance due', amount: 0 };
+  }
+  if (invoice.status === 'paid') {
+    return { label: 'Amount paid', amount: invoice.amountPaid };
+  }
+  if (invoice.dueDate) {
+    return { label: 'Balance due', amount: invoice.balance };
+  }
+  return getDepositDue(invoice) > 0
+    ? { label: 'Deposit due', amount: getDepositDue(invoice) }
+    : { label: 'Remaining balance', amount: invoice.balance };
+};
+
+const buildClosingRows = invoice => {
+  const { amountPaid, balance, currency } = invoice;
+  const depositDue = getDepositDue(invoice);
+  const rows = [
+    amountPaid > 0 && {
+      label: 'Paid',
+      value: `−${formatMoney(amountPaid, currency)}`,
+    },
+    amountPaid > 0 && {
+      label: 'Balance due',
+      value: formatMoney(balance, currency),
+      isEmphasized: true,
+    },
+    depositDue > 0 && {
+      label: 'Deposit due',
+      value: formatMoney(depositDue, currency),
+    },
+  ];
+  return invoice.status === 'void' ? [] : rows.filter(Boolean);
+};
+
+/** @param {{ company: object, now: string, payments: object[], noticeCode?: string }} context */
+export const buildInvoiceView = (invoice, context) => {
+  const { company, now, noticeCode } = context;
+  const { status, currency } = invoice;
+  const { name, paymentInstructions } = invoice.frozenDetails.company;
+  const isPayable = isInvoiceOutstanding(invoice);
+  const dueDate = invoice.dueDate && formatDate(invoice.dueDate);
+  const issuedOn = formatInstantDate(invoice.issuedAt ?? now, company);
+  const { label, amount } = selectHeadlineAmount(invoice);
+  return {
+    ...buildDocumentView(invoice),
+    templateName: 'pages/invoice',
+    chip: status !== 'sent' && { status, name: STATUS_NAMES[status] },
+    dateLine: issuedOn,
+    notice: buildInvoiceNotice(invoice, noticeCode),
+    clientLabel: 'Bill to',
+    dateRows: [
+      { label: 'Date', value: issuedOn },
+      ...(dueDate ? [{ label: 'Due', value: dueDate }] : []),
+    ],
+    lines: invoice.items.map(line => buildLineView(line, currency)),
+    closingRows: buildClosingRows(invoice),
+    paymentRows: buildPaymentRows(invoice, context),
+    headline: { label, value: formatMoney(amount, currency) },
+    dueLine: isPayable && dueDate && `Due ${dueDate}`,
+    progress: isPayable &&
+      invoice.amountPaid > 0 && {
+        fraction: invoice.amountPaid / invoice.total,
+        text: `${formatMoney(invoice.amountPaid, currency)} of ${formatMoney(invoice.total, currency)} paid`,
+      },
+    needsPayment: isPayable || status === 'draft',
+    payButtons:
+      isPayable && company.paymentAccountStatus === 'connected'
+        ? buildPayButtons(invoice)
+        : [],
+    paymentInstructions:
+      paymentInstructions || `Contact ${name} to arrange payment.`,
+  };
+};

@@ -7,6 +7,7 @@ import { findLineErrors } from './lineItems.js';
 import { sumAmounts } from './money.js';
 import { applyPackage } from './packages.js';
 import { getCountedLines } from './pricing.js';
+import { findQuantityRuleErrors, getMeasurementBasis } from './quantities.js';
 import { STARTER_PRICE_ITEMS } from './starterPriceList.js';
 
 /**
@@ -17,6 +18,8 @@ import { STARTER_PRICE_ITEMS } from './starterPriceList.js';
  * @property {object[]} lines Priced lines without ids.
  * @property {number} total
  */
+
+const MAX_OFFER_COUNT = 60;
 
 const STARTER_NAMES = STARTER_PRICE_ITEMS.map(item => item.name);
 
@@ -30,7 +33,7 @@ export const comparePriceListEntries = (first, second) =>
   first.name.localeCompare(second.name);
 
 /** Whether a price list entry is meant for shapes with `label`. */
-export const isMeantForLabel = (entry, label) =>
+const isMeantForLabel = (entry, label) =>
   entry.label === label || (label === 'edging' && entry.unit === 'ft');
 
 /** @returns {Offer} */
@@ -50,6 +53,48 @@ export const createOffer = (entry, shapes) => {
 /** Whether every line of the offer has a quantity. */
 export const isOfferComplete = offer =>
   offer.lines.every(line => findLineErrors(line).length === 0);
+
+const canMeasureEntry = (entry, shapes) => {
+  if (isPackage(entry)) {
+    return isOfferComplete(createOffer(entry, shapes));
+  }
+  const line = linkLine(entry, shapes);
+  const hasArea = shapes.some(shape => shape.kind === 'area');
+  return (
+    findQuantityRuleErrors(line).length === 0 &&
+    (hasArea || getMeasurementBasis(line) !== 'area')
+  );
+};
+
+/**
+ * Prices the entries meant for `label` on `shapes`. The other entries that these
+ * shapes can measure follow with `includesOthers`, or if none is meant for it.
+ * @returns {{ offers: Offer[], includesOthers: boolean }}
+ */
+export const listOffers = (
+  entries,
+  { label, shapes, includesOthers = false },
+) => {
+  // A service whose rule is incomplete is offered, to be completed by hand.
+  const meantEntries = entries.filter(
+    entry =>
+      isMeantForLabel(entry, label) &&
+      (!isPackage(entry) || canMeasureEntry(entry, shapes)),
+  );
+  const hasOthers = includesOthers || meantEntries.length === 0;
+  const otherEntries = entries.filter(
+    entry =>
+      hasOthers &&
+      !isMeantForLabel(entry, label) &&
+      canMeasureEntry(entry, shapes),
+  );
+  return {
+    offers: [...meantEntries, ...otherEntries]
+      .slice(0, MAX_OFFER_COUNT)
+      .map(entry => createOffer(entry, shapes)),
+    includesOthers: hasOthers,
+  };
+};
 
 const isSameService = (first, second) =>
   (first.priceItemId ?? first.description) ===

@@ -14,7 +14,7 @@ const LineRow = ({ line, currency, onPress, children = null }) => {
 
   return (
     <Container accessible onPress={onPress} style={styles.row}>
-      <Row align="flex-start">
+      <Row gap={0} align="flex-start" justify="flex-end" isWrapping>
         <AppText variant="rowTitle" style={styles.description}>
           {line.description}
         </AppText>
@@ -45,7 +45,7 @@ const LineRow = ({ line, currency, onPress, children = null }) => {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs, paddingVertical: spacing.md },
-  description: { flex: 1 },
+  description: { flexGrow: 1, flexBasis: '60%', paddingRight: spacing.md },
   badge: { paddingVertical: spacing.xxs },
 });
 

@@ -1,3 +1,5 @@
+import { PROPOSAL_REMINDER_DAYS } from '../../../backend/domain/reminders';
+
 /** What differs between the two kinds of document, by record type. */
 export const DOCUMENT_TYPES = {
   proposals: {
@@ -5,7 +7,7 @@ export const DOCUMENT_TYPES = {
     draftNoun: 'estimate',
     dateField: 'validUntil',
     dateLabel: 'Valid until',
-    reminderHint: 'One email if the client hasn’t answered.',
+    reminderHint: `One email after ${PROPOSAL_REMINDER_DAYS} days without an answer.`,
   },
   invoices: {
     noun: 'invoice',

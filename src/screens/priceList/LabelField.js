@@ -30,7 +30,6 @@ const LabelField = () => {
     <>
       <FieldFrame label="Suggest it for">
         <ChipGroup
-          isScrollable
           label="Suggest it for"
           options={[
             ...FIXED_OPTIONS,

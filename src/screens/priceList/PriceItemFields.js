@@ -18,7 +18,7 @@ import LabelField from './LabelField';
 
 const PriceItemFields = () => {
   const { currency } = useCompany();
-  const { values } = useFormikContext();
+  const { values, errors } = useFormikContext();
   const moreOptions = useDisclosure();
   const isVisit = values.unit === 'visit';
 
@@ -35,7 +35,7 @@ const PriceItemFields = () => {
       {moreOptions.isOpen ? (
         <>
           <LabelField />
-          {!isVisit && <QuantityRuleFields />}
+          {(!isVisit || errors.quantityRule) && <QuantityRuleFields />}
           <FieldRow>
             <NumberField
               name="defaultQty"

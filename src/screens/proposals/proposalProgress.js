@@ -9,12 +9,9 @@ import {
 const EXPIRY_WARNING_DAY_COUNT = 7;
 
 const describeUnanswered = (
-  { validUntil, deliveryStatus, statusHistory, sentAt, updatedAt },
+  { validUntil, statusHistory, sentAt, updatedAt },
   today,
 ) => {
-  if (deliveryStatus === 'failed') {
-    return 'Email not delivered';
-  }
   if (validUntil <= addDays(today, EXPIRY_WARNING_DAY_COUNT)) {
     return `Expires ${formatRelativeDate(validUntil, today)}`;
   }

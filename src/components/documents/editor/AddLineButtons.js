@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { createCustomLine } from '../../../../backend/domain/lineBuilding';
 import {
   createOffer,
@@ -50,6 +51,7 @@ const AddLineButtons = ({
     icon: 'plus',
     variant: 'surface',
     size: 'small',
+    style: styles.button,
   };
   return (
     <>
@@ -82,5 +84,7 @@ const AddLineButtons = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({ button: { minWidth: '45%' } });
 
 export default AddLineButtons;

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import useDisclosure from '../../../hooks/useDisclosure';
-import Button from '../../Button';
 import EmptyState from '../../EmptyState';
 import SkeletonRows from '../../SkeletonRows';
-import Sheet from '../../sheets/Sheet';
 import LineSheet from '../lineSheet/LineSheet';
 import NotesCard from '../NotesCard';
 import ServiceOffers from '../services/ServiceOffers';
 import AddLineButtons from './AddLineButtons';
 import DraftLines from './DraftLines';
-import DraftTotal from './DraftTotal';
 import DraftTotalsCard from './DraftTotalsCard';
+import OffersSheet from './OffersSheet';
 import SuggestionsCard from './SuggestionsCard';
 import useLineActions from './useLineActions';
 
@@ -83,19 +81,13 @@ const DraftEditor = ({ editor, onMeasure }) => {
           />
         </>
       )}
-      <Sheet
-        title="Add services"
+      <OffersSheet
+        draft={draft}
         isVisible={offersSheet.isOpen && hasShapes}
         onClose={offersSheet.close}
-        footer={
-          <>
-            <DraftTotal draft={draft} />
-            <Button isWide label="Done" onPress={offersSheet.close} />
-          </>
-        }
       >
         {offers}
-      </Sheet>
+      </OffersSheet>
       <LineSheet
         type={type}
         line={lineEdit?.line}

@@ -44,7 +44,7 @@ const describeShapes = line => {
 const LineSource = ({ line }) => {
   const isLinked = line.measurementIds.length > 0;
   const text = [
-    line.hasDeletedShapes && 'Shapes deleted. Check the quantity.',
+    line.hasDeletedShapes && 'Shapes deleted, check the quantity',
     isLinked && describeShapes(line),
     line.markupPct > 0 && `Includes ${formatNumber(line.markupPct)}% markup`,
     !line.isTaxable && 'No tax',

@@ -30,12 +30,12 @@ const ReorderSheet = ({
         subtitle={formatMoney(line.lineTotal, currency)}
         style={styles.row}
         trailing={
-          <Row gap={spacing.xs}>
+          <Row gap={0}>
             {moves.map(({ icon, direction, toIndex }) => (
               <IconButton
                 key={icon}
                 icon={icon}
-                variant="tonal"
+
                 label={`Move ${line.description} ${direction}`}
                 isDisabled={toIndex === index}
                 onPress={() => onReorder(index, toIndex)}

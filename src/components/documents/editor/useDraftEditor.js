@@ -35,6 +35,8 @@ const useDraftEditor = (
   const client = useRecord('clients', parentIds.clientId);
   const { measurements, isLoading } = useMeasurements(parentIds.propertyId);
   const isNew = !existingId;
+  // Stays on display while the screen slides away.
+  const [deletedDraft, setDeletedDraft] = useState(null);
 
   const isLeftEmpty = isNew && record?.items.length === 0;
   useEffect(
@@ -65,6 +67,7 @@ const useDraftEditor = (
       confirmLabel: 'Delete',
     });
     if (isConfirmed) {
+      setDeletedDraft(record);
       navigation.goBack();
       await deleteRecord(type, id);
       showToast('Draft deleted');
@@ -73,7 +76,10 @@ const useDraftEditor = (
 
   return {
     type,
-    draft: record ?? (isNew && client ? createEmptyDraft() : undefined),
+    draft:
+      record ??
+      deletedDraft ??
+      (isNew && client ? createEmptyDraft() : undefined),
     isStored: Boolean(record),
     isLoading,
     client,

@@ -23,9 +23,11 @@ import UnitField from './UnitField';
 import useDerivedValues from './useDerivedValues';
 import VisitRateFields from './VisitRateFields';
 
+const MAX_SINGLE_LINE_LENGTH = 32;
+
 /** `type` is the record type that holds the line. */
 const LineFields = ({ type, measurements, currency }) => {
-  const { values, initialValues, setValues } = useFormikContext();
+  const { values, errors, initialValues, setValues } = useFormikContext();
   const pricedLine = priceFormValues(values, measurements);
   useDerivedValues(pricedLine);
 
@@ -38,6 +40,11 @@ const LineFields = ({ type, measurements, currency }) => {
     : linkedShapes.length > 0;
   const isVisit = values.unit === 'visit';
   const hasDerivedPrice = isMeasured && Boolean(values.visitPricing);
+
+  // An invalid field stays visible, because it blocks the submit.
+  const hasRateFields = (isMeasured && isVisit) || Boolean(errors.visitPricing);
+  const hasRuleFields =
+    (isMeasured && !isVisit) || Boolean(errors.quantityRule);
 
   const linkShapes = shapes => {
     const hasDefaultUnit =
@@ -58,6 +65,7 @@ const LineFields = ({ type, measurements, currency }) => {
         name="description"
         label="Description"
         autoFocus={!initialValues.description}
+        multiline={initialValues.description.length > MAX_SINGLE_LINE_LENGTH}
       />
       {measurements.length > 0 && (
         <ShapeLinkField measurements={measurements} onChange={linkShapes} />
@@ -70,18 +78,16 @@ const LineFields = ({ type, measurements, currency }) => {
           onChange={isOn => setValues(setPackageLineMeasured(values, isOn))}
         />
       )}
-      {isMeasured &&
-        (isVisit ? (
-          <VisitRateFields currency={currency} />
-        ) : (
-          <QuantityRuleFields />
-        ))}
+      {hasRateFields && <VisitRateFields currency={currency} />}
+      {hasRuleFields && <QuantityRuleFields />}
       <CalculationNote line={pricedLine} currency={currency} />
       <FieldRow>
         <NumberField
           name="qty"
           label={isVisit ? 'Visits' : 'Quantity'}
-          icon={isMeasured && !isVisit ? 'link-variant' : undefined}
+          icon={
+            linkedShapes.length > 0 && !isVisit ? 'link-variant' : undefined
+          }
           onChange={qty =>
             !isVisit && setValues({ ...values, qty, measurementIds: [] })
           }

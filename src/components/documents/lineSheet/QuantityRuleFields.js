@@ -5,6 +5,7 @@ import {
 } from '../../../../backend/domain/quantities';
 import { getUnitName } from '../../../../backend/domain/units';
 import ChipGroup from '../../ChipGroup';
+import FieldFrame from '../../forms/FieldFrame';
 import NumberField from '../../forms/NumberField';
 import FieldRow from './FieldRow';
 
@@ -24,13 +25,19 @@ const BASIS_OPTIONS = [
   { value: 'perimeter', label: 'Around the edge' },
 ];
 
-/** The `quantityRule` fields that apply to the unit of a line or price item. */
+/** The `quantityRule` fields that apply to the unit of a line or price item, and any that is invalid. */
 const QuantityRuleFields = () => {
-  const { values, setFieldValue } = useFormikContext();
+  const { values, errors, setFieldValue } = useFormikContext();
   const basis = getMeasurementBasis(values);
   const isCounted = values.unit === 'each';
   const conversionFields =
     isCounted && basis === 'area' ? COUNT_FIELDS : getConversionFields(values);
+
+  const visibleFields = Object.keys(FIELD_PROPS).filter(
+    field =>
+      [...conversionFields, 'wastePct'].includes(field) ||
+      errors.quantityRule?.[field],
+  );
 
   const updateRule = fields =>
     setFieldValue('quantityRule', { ...values.quantityRule, ...fields });
@@ -48,15 +55,17 @@ const QuantityRuleFields = () => {
   return (
     <>
       {isCounted && basis !== 'length' && (
-        <ChipGroup
-          label="Counted"
-          options={BASIS_OPTIONS}
-          value={basis}
-          onChange={measurementBasis => updateRule({ measurementBasis })}
-        />
+        <FieldFrame label="Counted">
+          <ChipGroup
+            label="Counted"
+            options={BASIS_OPTIONS}
+            value={basis}
+            onChange={measurementBasis => updateRule({ measurementBasis })}
+          />
+        </FieldFrame>
       )}
       <FieldRow>
-        {[...conversionFields, 'wastePct'].map(field => (
+        {visibleFields.map(field => (
           <NumberField
             key={field}
             name={`quantityRule.${field}`}

@@ -28,7 +28,7 @@ const ShapeLinkField = ({ measurements, onChange }) => {
     <FieldFrame ref={frameRef} label="Measured from" error={error}>
       <ChipGroup
         isMultiple
-        isScrollable
+
         label="Measured from"
         options={groups.map(({ key, name, color }) => ({
           value: key,

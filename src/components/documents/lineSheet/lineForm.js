@@ -7,9 +7,12 @@ const pricingSchema = lineItemSchema.omit(['description']);
 
 /** Returns the priced line for the form's values, or null while a number is invalid. A blank price counts as 0. */
 export const priceFormValues = (values, measurements) => {
+  const isLinked = values.measurementIds.length > 0;
+  // Derived values are reset, so that an earlier one cannot invalidate the line.
   const line = {
     ...values,
-    unitPrice: values.unitPrice ?? 0,
+    qty: isLinked && values.unit !== 'visit' ? 0 : values.qty,
+    unitPrice: isLinked && values.visitPricing ? 0 : (values.unitPrice ?? 0),
     hasDeletedShapes: false,
   };
   return pricingSchema.isValidSync(line)

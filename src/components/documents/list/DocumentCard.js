@@ -18,8 +18,8 @@ const DocumentCard = ({
   <Card onPress={onPress} style={styles.card}>
     {leading}
     <Stack gap={spacing.xxs} style={styles.flexible}>
-      <Row gap={spacing.sm} align="flex-start">
-        <AppText variant="rowTitle" numberOfLines={2} style={styles.flexible}>
+      <Row gap={0} align="flex-start" isWrapping>
+        <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <AppText variant="rowTitle" isBold>
@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   flexible: { flex: 1 },
+  // An amount that would take more than half of the row wraps under the title.
+  title: { flexGrow: 1, flexBasis: '50%', paddingRight: spacing.sm },
 });
 
 export default DocumentCard;

@@ -1,18 +1,21 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { formatCount } from '../../../../backend/domain/formatting';
 import { createCustomLine } from '../../../../backend/domain/lineBuilding';
 import {
   findOfferLines,
   isOfferComplete,
+  listOffers,
 } from '../../../../backend/domain/serviceOffers';
 import useDisclosure from '../../../hooks/useDisclosure';
 import { usePlatform } from '../../../platform/PlatformContext';
 import Button from '../../Button';
 import Notice from '../../Notice';
 import Row from '../../Row';
+import AmountRow from '../AmountRow';
 import ShapeChips from '../shapes/ShapeChips';
 import OfferRow from './OfferRow';
-import useOffers from './useOffers';
+import usePriceListEntries from './usePriceListEntries';
 
 /** The services for one label, priced for all of its shapes or the chosen ones. */
 const GroupOffers = ({ group, draft, lineActions, onEditLine }) => {
@@ -23,11 +26,16 @@ const GroupOffers = ({ group, draft, lineActions, onEditLine }) => {
     () => group.shapes.filter(({ id }) => chosenIds?.includes(id) ?? true),
     [group, chosenIds],
   );
-  const { offers, hasOthers } = useOffers({
-    label: group.label,
-    shapes,
-    includesOthers: others.isOpen,
-  });
+  const entries = usePriceListEntries();
+  const { offers, includesOthers } = useMemo(
+    () =>
+      listOffers(entries, {
+        label: group.label,
+        shapes,
+        includesOthers: others.isOpen,
+      }),
+    [entries, group.label, shapes, others.isOpen],
+  );
 
   const toggleOffer = offer => {
     const addedLines = findOfferLines(offer, draft.items);
@@ -43,10 +51,17 @@ const GroupOffers = ({ group, draft, lineActions, onEditLine }) => {
 
   return (
     <>
-      {group.shapes.length > 1 && (
+      {group.shapes.length > 1 && !chosenIds && (
+        <AmountRow
+          label={`All ${formatCount(shapes.length, group.kind === 'area' ? 'area' : 'line')}`}
+          value="Choose"
+          onPress={() => setChosenIds(shapes.map(shape => shape.id))}
+        />
+      )}
+      {Boolean(chosenIds) && (
         <ShapeChips
           shapes={group.shapes}
-          selectedIds={shapes.map(shape => shape.id)}
+          selectedIds={chosenIds}
           onChange={setChosenIds}
         />
       )}
@@ -64,7 +79,7 @@ const GroupOffers = ({ group, draft, lineActions, onEditLine }) => {
             />
           ))}
           <Row gap={0} isWrapping>
-            {!hasOthers && (
+            {!includesOthers && (
               <Button
                 isWide
                 label="More services"

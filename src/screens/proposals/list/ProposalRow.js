@@ -4,7 +4,10 @@ import {
   formatDocumentNumber,
   formatMoney,
 } from '../../../../backend/domain/formatting';
-import { getProposalDisplayStatus } from '../../../../backend/domain/statuses';
+import {
+  getProposalDisplayStatus,
+  isAwaitingReply,
+} from '../../../../backend/domain/statuses';
 import { DocumentCard } from '../../../components/documents';
 import PropertyThumbnail from '../../../components/imagery/PropertyThumbnail';
 import { useRecord, useToday } from '../../../store';
@@ -16,6 +19,8 @@ const ProposalRow = ({ document: proposal }) => {
     useRecord('clients', proposal.clientId) ?? proposal.frozenDetails?.client;
   const property = useRecord('properties', proposal.propertyId);
   const today = useToday();
+  const isUndelivered =
+    proposal.deliveryStatus === 'failed' && isAwaitingReply(proposal, today);
   const routeName =
     proposal.status === 'draft' ? 'EstimateBuilder' : 'ProposalDetail';
 
@@ -23,7 +28,7 @@ const ProposalRow = ({ document: proposal }) => {
     <DocumentCard
       leading={<PropertyThumbnail property={property} />}
       title={client?.name}
-      caption={`${formatDocumentNumber(proposal)} · ${describeProgress(proposal, today)}`}
+      caption={`${formatDocumentNumber(proposal)} · ${isUndelivered ? 'Email not delivered' : describeProgress(proposal, today)}`}
       amount={formatMoney(proposal.total, proposal.currency)}
       status={getProposalDisplayStatus(proposal, today)}
       onPress={() =>

@@ -6,11 +6,12 @@ import {
 } from '../../../../backend/domain/documentDetails';
 import { formatDocumentNumber } from '../../../../backend/domain/formatting';
 import { Button, Screen, SkeletonRows } from '../../../components';
-import { SendSheet, usePdfDownload } from '../../../components/documents';
+import { SendSheet } from '../../../components/documents';
 import ProposalSnapshot from '../../../components/imagery/ProposalSnapshot';
 import useProposalSnapshot from '../../../components/imagery/useProposalSnapshot';
 import useDisclosure from '../../../hooks/useDisclosure';
-import { useCompany, useIsOnline, useMeasurements } from '../../../store';
+import { useCompany, useMeasurements } from '../../../store';
+import PreviewMenu from './PreviewMenu';
 import ProposalDocument from './ProposalDocument';
 import SentSnapshot from './SentSnapshot';
 import SnapshotFrame from './SnapshotFrame';
@@ -38,9 +39,7 @@ const openSentProposal = (navigation, proposalId) => {
 const ProposalPreview = ({ proposal, client, property }) => {
   const navigation = useNavigation();
   const company = useCompany();
-  const isOnline = useIsOnline();
   const sendSheet = useDisclosure();
-  const downloadPdf = usePdfDownload('proposals', proposal.id);
   const { measurements, isLoading } = useMeasurements(property.id);
   const pricedShapes = useMemo(
     () => getPricedShapes(proposal.items, measurements),
@@ -64,29 +63,18 @@ const ProposalPreview = ({ proposal, client, property }) => {
     <Screen
       title="Proposal preview"
       subtitle={formatDocumentNumber(proposal)}
+      headerActions={<PreviewMenu proposal={proposal} />}
       footer={
-        <>
-          {(isOnline || !isDraft) && (
-            <Button
-              label="Download PDF"
-              icon="download"
-              variant="tonal"
-              isWide={!isDraft}
-              needsConnection
-              onPress={downloadPdf}
-            />
-          )}
-          {isDraft && (
-            <Button
-              isWide
-              label="Send"
-              icon="send"
-              needsConnection
-              isDisabled={isLoading}
-              onPress={sendSheet.open}
-            />
-          )}
-        </>
+        isDraft && (
+          <Button
+            isWide
+            label="Send"
+            icon="send"
+            needsConnection
+            isDisabled={isLoading}
+            onPress={sendSheet.open}
+          />
+        )
       }
     >
       {isLoading ? (

@@ -15,3 +15,13 @@ body,
 #root {
   display: flex;
 }
+
+/* The app draws its own border and focus state around these controls. */
+#root :is(input, textarea, select) {
+  border: 0;
+  outline: 0;
+}
+
+#root select {
+  font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
+}

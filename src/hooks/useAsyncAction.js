@@ -1,5 +1,9 @@
 import { useRef, useState } from 'react';
-import { getErrorMessage, isRetryable } from '../utils/errors';
+import {
+  getErrorMessage,
+  isRetryable,
+  logUnexpectedError,
+} from '../utils/errors';
 import useToast from './useToast';
 
 /**
@@ -17,6 +21,7 @@ const useAsyncAction = action => {
     try {
       await promise;
     } catch (error) {
+      logUnexpectedError(error);
       showToast(getErrorMessage(error), {
         variant: 'error',
         actionLabel: 'Retry',

@@ -1,6 +1,7 @@
 import { useFormik, yupToFormErrors } from 'formik';
 import { useRef } from 'react';
 import { ValidationError as SchemaError } from 'yup';
+import { logUnexpectedError } from '../utils/errors';
 
 // Formik's validationSchema replaces '' with undefined, which the server does not.
 const findSchemaErrors = (schema, values) => {
@@ -28,6 +29,7 @@ const useForm = ({ schema, validate, onSubmit, ...formikOptions }) => {
     try {
       await onSubmit(schema ? schema.cast(values) : values, helpers);
     } catch (error) {
+      logUnexpectedError(error);
       const fieldErrors = error.errors ?? [];
       fieldErrors.forEach(({ field, message }) =>
         helpers.setFieldError(field, message),

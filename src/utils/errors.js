@@ -9,3 +9,11 @@ export const getErrorMessage = error =>
 
 export const isRetryable = error =>
   !hasUserMessage(error) || Boolean(error.isRetryable);
+
+/** Keeps a programming error visible to developers after the UI has handled it. */
+export const logUnexpectedError = error => {
+  if (!hasUserMessage(error)) {
+    // eslint-disable-next-line no-console
+    console.error(error);
+  }
+};

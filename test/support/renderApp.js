@@ -13,9 +13,14 @@ afterEach(async () => {
   await Promise.all(openServers.splice(0).map(server => server.close()));
 });
 
+const getNavigation = () => screen.UNSAFE_getByType(HomeTabs).props.navigation;
+
+/** Returns the root stack's routes, the visible one last. */
+export const getOpenRoutes = () => getNavigation().getState().routes;
+
 /** Opens a tab or a screen of the signed-in app. */
 export const navigateTo = async (route, params) => {
-  const { navigation } = screen.UNSAFE_getByType(HomeTabs).props;
+  const navigation = getNavigation();
   await act(async () =>
     TAB_NAMES.includes(route)
       ? navigation.popTo('Home', { screen: route })

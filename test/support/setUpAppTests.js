@@ -5,7 +5,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-maps', () => require('./reactNativeMapsMock'));
-jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 configure({ asyncUtilTimeout: 10000 });
 

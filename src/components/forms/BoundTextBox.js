@@ -10,7 +10,7 @@ const BoundTextBox = ({
   labelAction,
   hint,
   style,
-  returnKeyType = 'next',
+  returnKeyType = field.hasNextInput ? 'next' : 'done',
   onFocus,
   onBlur,
   children = null,

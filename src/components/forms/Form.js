@@ -14,7 +14,7 @@ import ErrorNotice from '../ErrorNotice';
 import Stack from '../Stack';
 import { RevealContext } from '../screen/ScrollArea';
 
-/** A Set of `{ name, frameRef, inputRef }`, one per mounted field, in mount order. */
+/** A Set of `{ name, frameRef, inputRef }`, one per mounted field, in tree order. */
 export const FieldRegistryContext = createContext(new Set());
 
 /** `form` comes from `useForm`. A failed submit scrolls to its first error. */

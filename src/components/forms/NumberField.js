@@ -56,7 +56,7 @@ const NumberField = ({ name, currency, onChange, ...textBoxProps }) => {
         isTypedTextCurrent ? typedText : formatValue(field.value, currency)
       }
       inputMode="decimal"
-      returnKeyType="done"
+
       selectTextOnFocus
       onChangeText={changeText}
       onBlur={showParsedValue}

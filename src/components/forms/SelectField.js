@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    borderWidth: 0,
     backgroundColor: colors.transparent,
     color: colors.text,
     fontSize: typography.bodyLarge.fontSize,

@@ -89,8 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     fontSize: typography.bodyLarge.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: sizes.multilineField,

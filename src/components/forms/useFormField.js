@@ -1,5 +1,11 @@
 import { useField, useFormikContext } from 'formik';
-import { useContext, useEffect, useRef } from 'react';
+import {
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { RevealContext } from '../screen/ScrollArea';
 import { FieldRegistryContext } from './Form';
@@ -15,24 +21,21 @@ const useFormField = (name, validate) => {
   const revealView = useContext(RevealContext);
   const frameRef = useRef(null);
   const inputRef = useRef(null);
+  const [nextInputRef, setNextInputRef] = useState(null);
 
-  useEffect(() => {
+  // A form's fields render together, so registering on every render keeps them in tree order.
+  useLayoutEffect(() => {
     const field = { name, frameRef, inputRef };
     fields.add(field);
     return () => fields.delete(field);
-  }, [fields, name]);
+  });
 
-  const focusNextInput = () => {
-    const inputs = [...fields]
-      .map(field => field.inputRef.current)
-      .filter(Boolean);
-    const nextInput = inputs[inputs.indexOf(inputRef.current) + 1];
-    if (nextInput) {
-      nextInput.focus();
-    } else {
-      Keyboard.dismiss();
-    }
-  };
+  useEffect(() => {
+    const inputRefs = [...fields]
+      .map(field => field.inputRef)
+      .filter(ref => ref.current);
+    setNextInputRef(inputRefs[inputRefs.indexOf(inputRef) + 1] ?? null);
+  }, [fields, form]);
 
   const isErrorVisible =
     typeof error === 'string' && (touched || form.submitCount > 0);
@@ -45,7 +48,9 @@ const useFormField = (name, validate) => {
     setValue,
     markTouched: () => setTouched(true, false),
     revealField: () => revealView(frameRef),
-    focusNextInput,
+    hasNextInput: nextInputRef !== null,
+    focusNextInput: () =>
+      nextInputRef ? nextInputRef.current.focus() : Keyboard.dismiss(),
     submitForm: form.submitForm,
   };
 };

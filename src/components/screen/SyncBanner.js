@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../../backend/domain/formatting';
+import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { useSyncStatus } from '../../store';
 import Notice from '../Notice';
 import Touchable from '../Touchable';
@@ -37,12 +38,15 @@ const getNoticeProps = ({
   return null;
 };
 
+/** Hidden while the keyboard is open, to leave room for the focused field. */
 const SyncBanner = ({ style }) => {
   const navigation = useNavigation();
   const noticeProps = getNoticeProps(useSyncStatus());
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
-    noticeProps && (
+    noticeProps &&
+    !isKeyboardVisible && (
       <Touchable
         accessibilityHint="Opens the list of pending changes"
         onPress={() => navigation.navigate('PendingChanges')}

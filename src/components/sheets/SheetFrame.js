@@ -25,11 +25,15 @@ import SheetContent from './SheetContent';
 import { SheetPresenceContext } from './SheetPortal';
 
 const HANDLE_HEIGHT = spacing.xl;
+
+// Must exceed 0: on a resize, the library skips a move to position 0.
+const TOP_GAP = spacing.lg;
+
 const ANIMATION = { duration: durations.sheet };
 
 /** The scrim and the sliding panel, which shrinks to stay above the keyboard. */
 const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
-  const { isVisible, onHidden } = useContext(SheetPresenceContext);
+  const { isVisible, isTopmost, onHidden } = useContext(SheetPresenceContext);
   const { top } = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const [availableHeight, setAvailableHeight] = useState(null);
@@ -40,18 +44,21 @@ const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
 
   useEffect(() => {
     scrimOpacity.set(withTiming(isVisible ? opacities.scrim : 0, ANIMATION));
-    if (!isVisible) {
-      sheetRef.current.forceClose();
+    if (isVisible) {
+      return undefined;
     }
-  }, [isVisible, scrimOpacity]);
+    sheetRef.current.forceClose();
+    const timer = setTimeout(onHidden, durations.sheet);
+    return () => clearTimeout(timer);
+  }, [isVisible, onHidden, scrimOpacity]);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       role="dialog"
       aria-label={contentProps.title ?? 'Options'}
-      aria-modal={isVisible}
-      aria-hidden={!isVisible}
+      aria-modal={isTopmost}
+      aria-hidden={!isTopmost}
       onAccessibilityEscape={() => onClose()}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
@@ -64,9 +71,11 @@ const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
         />
       </Animated.View>
       <View
-        style={[styles.column, { marginTop: top + spacing.lg }]}
+        style={[styles.column, { marginTop: top }]}
         onLayout={event =>
-          setAvailableHeight(event.nativeEvent.layout.height - HANDLE_HEIGHT)
+          setAvailableHeight(
+            event.nativeEvent.layout.height - HANDLE_HEIGHT - TOP_GAP,
+          )
         }
       >
         <BottomSheet
@@ -79,8 +88,7 @@ const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
           enableContentPanningGesture={false}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onChange={() => !isVisible && onHidden()}
-          onClose={() => (isVisible ? onClose() : onHidden())}
+          onClose={() => isVisible && onClose()}
         >
           <BottomSheetView>
             <SheetContent maxHeight={availableHeight} {...contentProps} />

@@ -2,20 +2,20 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Gives the state setter of the number of open sheets. */
-export const SheetCountContext = createContext(() => {});
+/** Gives `[openSheetIds, setOpenSheetIds]`, with the topmost sheet last. */
+export const OpenSheetsContext = createContext([[], () => {}]);
 
 /** Draws sheets above its children, which TalkBack skips while one is open. */
 const SheetHost = ({ children }) => {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openSheetIds, setOpenSheetIds] = useState([]);
   return (
     <PortalProvider shouldAddRootHost={false}>
-      <SheetCountContext value={setOpenSheetCount}>
+      <OpenSheetsContext value={[openSheetIds, setOpenSheetIds]}>
         <View collapsable={false} style={styles.fill}>
           <View
             collapsable={false}
             importantForAccessibility={
-              openSheetCount > 0 ? 'no-hide-descendants' : 'auto'
+              openSheetIds.length > 0 ? 'no-hide-descendants' : 'auto'
             }
             style={styles.fill}
           >
@@ -23,7 +23,7 @@ const SheetHost = ({ children }) => {
           </View>
           <PortalHost name="root" />
         </View>
-      </SheetCountContext>
+      </OpenSheetsContext>
     </PortalProvider>
   );
 };

@@ -15,9 +15,9 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmationContext } from './ConfirmationContext';
-import { SheetCountContext } from './SheetHost';
+import { OpenSheetsContext } from './SheetHost';
 
-/** Gives `{ isVisible, onHidden }` to the frame inside the portal. */
+/** Gives `{ isVisible, isTopmost, onHidden }` to the frame inside the portal. */
 export const SheetPresenceContext = createContext(null);
 
 /**
@@ -29,11 +29,12 @@ const SheetPortal = ({ isVisible, children }) => {
   const route = useContext(NavigationRouteContext);
   const form = useContext(FormikContext);
   const requestConfirmation = useContext(ConfirmationContext);
-  const setOpenSheetCount = useContext(SheetCountContext);
+  const [openSheetIds, setOpenSheetIds] = useContext(OpenSheetsContext);
   const [isMounted, setIsMounted] = useState(false);
   const [openingCount, setOpeningCount] = useState(0);
   const lastVisibleChildren = useRef(null);
-  const portalId = useId();
+  const sheetId = useId();
+  const isTopmost = isVisible && openSheetIds.at(-1) === sheetId;
 
   useEffect(() => {
     if (isVisible) {
@@ -48,16 +49,16 @@ const SheetPortal = ({ isVisible, children }) => {
     Keyboard.dismiss();
     setIsMounted(true);
     setOpeningCount(count => count + 1);
-    setOpenSheetCount(count => count + 1);
+    setOpenSheetIds(ids => [...ids, sheetId]);
     return () => {
       Keyboard.dismiss();
-      setOpenSheetCount(count => count - 1);
+      setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
     };
-  }, [isVisible, setOpenSheetCount]);
+  }, [isVisible, sheetId, setOpenSheetIds]);
 
   const presence = useMemo(
-    () => ({ isVisible, onHidden: () => setIsMounted(false) }),
-    [isVisible],
+    () => ({ isVisible, isTopmost, onHidden: () => setIsMounted(false) }),
+    [isVisible, isTopmost],
   );
 
   if (!isMounted) {
@@ -66,7 +67,7 @@ const SheetPortal = ({ isVisible, children }) => {
   // The host is outside the screen, so the screen's contexts are provided again.
   return (
     <Portal key={openingCount}>
-      <NavigationContext key={`${portalId}-${openingCount}`} value={navigation}>
+      <NavigationContext key={`${sheetId}-${openingCount}`} value={navigation}>
         <NavigationRouteContext value={route}>
           <FormikContext value={form}>
             <ConfirmationContext value={requestConfirmation}>

@@ -29,7 +29,7 @@ const CompanySettingsForm = ({ title, fieldNames, children }) => {
 
   const form = useForm({
     initialValues: Object.fromEntries(
-      fieldNames.map(name => [name, baseCompany[name] ?? '']),
+      fieldNames.map(name => [name, baseCompany[name]]),
     ),
     schema: companySchema,
     onSubmit: saveChanges,

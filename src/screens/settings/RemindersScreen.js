@@ -1,3 +1,7 @@
+import {
+  INVOICE_REMINDER_DAYS,
+  PROPOSAL_REMINDER_DAYS,
+} from '../../../backend/domain/reminders';
 import { Card, ListRow, SectionHeading, SwitchField } from '../../components';
 import { useCompany, useIsOwner } from '../../store';
 import CompanySettingsForm from './CompanySettingsForm';
@@ -12,12 +16,12 @@ const ReminderSchedule = () => (
       <ListRow
         icon="clipboard-text-clock-outline"
         title="Proposals"
-        subtitle="One reminder if the client hasn’t answered."
+        subtitle={`Once, if there’s no answer after ${PROPOSAL_REMINDER_DAYS} days.`}
       />
       <ListRow
         icon="receipt-text-clock-outline"
         title="Invoices"
-        subtitle="On the due date, then 7 and 14 days after."
+        subtitle={`On the due date, then ${INVOICE_REMINDER_DAYS.slice(1).join(' and ')} days after.`}
       />
       <ListRow
         icon="weather-sunny"

@@ -43,6 +43,20 @@ test('does not offer an estimator the spreadsheet import', async () => {
   expect(screen.queryByText('Import from a spreadsheet')).toBeNull();
 });
 
+test('loads the list on Retry after a failed first sync', async () => {
+  const { seeded: removeOverride } = await renderApp({
+    seed: server => {
+      seedTwoClients(server);
+      return server.overrideRoute('GET /sync', { status: 500 });
+    },
+  });
+  removeOverride();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Oak Ridge HOA')).toBeOnTheScreen();
+});
+
 test('lists only the clients that match the search', async () => {
   await renderApp({ seed: seedTwoClients });
 

@@ -7,7 +7,8 @@ import {
 } from '../../../../backend/domain/formatting';
 import { getLabelName } from '../../../../backend/domain/labels';
 import { calculateLabelTotals } from '../../../../backend/domain/shapeTotals';
-import { AppText, Avatar, Button, Card } from '../../../components';
+import { AppText, Button, Card } from '../../../components';
+import PropertyThumbnail from '../../../components/imagery/PropertyThumbnail';
 import { sizes, spacing } from '../../../constants/theme';
 import { useMeasurements } from '../../../store';
 import { splitAddress } from '../../../utils/text';
@@ -36,7 +37,7 @@ const PropertyCard = ({ property }) => {
 
   return (
     <Card style={styles.card}>
-      <Avatar icon="home" size={sizes.thumbnailLarge} />
+      <PropertyThumbnail property={property} size={sizes.thumbnailLarge} />
       <View style={styles.texts}>
         <AppText variant="rowTitle">{street}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, PlaceSuggestions } from '../../../components';
 import BoundTextBox from '../../../components/forms/BoundTextBox';
 import useFormField from '../../../components/forms/useFormField';
+import { useChildRecords } from '../../../store';
 import { splitAddress } from '../../../utils/text';
 import { NO_LOCATION } from './clientFormValues';
 
@@ -13,6 +14,9 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
   const [isSearching, setIsSearching] = useState(false);
   const [selectedStreet, setSelectedStreet] = useState('');
   const row = values.properties[index];
+  const proposals = useChildRecords('proposals', { propertyId: row.id });
+  const invoices = useChildRecords('invoices', { propertyId: row.id });
+  const hasDocuments = proposals.length + invoices.length > 0;
 
   const updateRow = changes =>
     setFieldValue(`properties[${index}]`, { ...row, ...changes });
@@ -48,7 +52,8 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
       autoFocus={autoFocus}
       onChangeText={changeAddress}
       trailing={
-        onRemove && (
+        onRemove &&
+        !hasDocuments && (
           <IconButton
             icon="trash-can-outline"
             label={`Remove property ${index + 1}`}

@@ -37,7 +37,7 @@ const DeleteAccountSheet = ({ isVisible, onClose }) => {
         title="This can’t be undone."
         message={describeLoss(company.name, members?.length)}
       />
-      <PasswordField returnKeyType="done" />
+      <PasswordField />
     </FormSheet>
   );
 };

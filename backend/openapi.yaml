@@ -2010,7 +2010,6 @@ components:
           maxItems: 1700
           items:
             type: array
-            maxItems: 5001
             items: { $ref: '#/components/schemas/Position' }
           description: The outer ring, then one ring for each cut-out.
 
@@ -2022,7 +2021,6 @@ components:
         type: { type: string, enum: [LineString] }
         coordinates:
           type: array
-          maxItems: 5000
           items: { $ref: '#/components/schemas/Position' }
 
     Boundary:
@@ -2039,7 +2037,6 @@ components:
           maxItems: 1700
           items:
             type: array
-            maxItems: 5001
             items: { $ref: '#/components/schemas/Position' }
           description: The outer ring, then one ring for each cut-out.
 

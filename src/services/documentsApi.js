@@ -39,11 +39,13 @@ export const createDocumentsApi = (http, platform) => ({
   /** @returns {Promise<Schemas['Invoice']>} */
   voidInvoice: id => http.sendCommand('post', `/invoices/${id}/void`),
 
-  downloadPdf: (type, id, name) =>
+  /** `snapshotUrl` is an uploaded snapshot to print on a draft. */
+  downloadPdf: (type, id, { name, snapshotUrl }) =>
     downloadFile({
       http,
       platform,
       path: `/${type}/${id}/pdf`,
+      params: { snapshotUrl },
       name,
       type: 'application/pdf',
     }),

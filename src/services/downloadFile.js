@@ -20,10 +20,17 @@ const containsHtml = async (file, platform) => {
  * Downloads an authenticated route to a file.
  * @returns {Promise<import('../platform/PlatformContext').LocalFile>}
  */
-export const downloadFile = async ({ http, platform, path, name, type }) => {
+export const downloadFile = async ({
+  http,
+  platform,
+  path,
+  params,
+  name,
+  type,
+}) => {
   const { status, file } = await platform.files
     .downloadFile({
-      url: http.buildUrl(path),
+      url: http.buildUrl(path, params),
       headers: http.getAuthorizationHeaders(),
       timeoutMs: REQUEST_TIMEOUT_MS,
       name,

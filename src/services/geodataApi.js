@@ -19,6 +19,6 @@ export const createGeodataApi = http => ({
   getImageryImageUrl: params => http.buildUrl('/imagery/image', params),
 
   /** @returns {Promise<Schemas['MeasureResult']>} */
-  measureLot: data =>
-    http.sendRequest({ method: 'post', url: '/measure', data }),
+  measureLot: (data, { signal } = {}) =>
+    http.sendRequest({ method: 'post', url: '/measure', data, signal }),
 });

@@ -1,9 +1,12 @@
 import { ApiError } from '../../services/ApiError.js';
 
-const assertSynced = (replica, id, serverError) => {
+const assertSynced = (replica, { id, isDraft }, serverError) => {
   const pendingChange = replica.view.getPendingChange(id);
-  // Edits that came too late for a sent document are no part of it.
-  if (!pendingChange || pendingChange.problem?.kind === 'frozen') {
+  // A user who sees the document as sent does not expect their late edits in it.
+  if (
+    !pendingChange ||
+    (pendingChange.problem?.kind === 'frozen' && !isDraft)
+  ) {
     return;
   }
   if (serverError && !pendingChange.problem) {
@@ -19,7 +22,7 @@ const assertSynced = (replica, id, serverError) => {
 /**
  * Returns `runCommand(sendCommand, subject?)`, which flushes the outbox, calls
  * `sendCommand(replica)` and then syncs in the background. `subject` is the
- * `{ type, id }` of a record that the server must have in full.
+ * `{ type, id, isDraft? }` of a record that the server must have in full.
  */
 export const createCommandRunner =
   ({ store }, synchronize) =>
@@ -31,7 +34,7 @@ export const createCommandRunner =
     try {
       const serverError = await replica.pushChanges();
       if (subject) {
-        assertSynced(replica, subject.id, serverError);
+        assertSynced(replica, subject, serverError);
       }
       return await sendCommand(replica);
     } catch (error) {

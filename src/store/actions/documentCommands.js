@@ -17,7 +17,7 @@ export const createDocumentCommands = ({ api }, runCommand) => {
 
   return {
     /** The server refuses if anyone else edited the document since the preview. */
-    sendDocument: (type, { id, version, total }, request) =>
+    sendDocument: (type, { id, version, total, status }, request) =>
       runDocumentCommand(
         type,
         ({ ownVersions }) =>
@@ -26,7 +26,7 @@ export const createDocumentCommands = ({ api }, runCommand) => {
             version: ownVersions.rebaseVersion(id, version),
             expectedTotal: total,
           }),
-        { type, id },
+        { type, id, isDraft: status === 'draft' },
       ),
 
     createRevision: id =>
@@ -59,14 +59,13 @@ export const createDocumentCommands = ({ api }, runCommand) => {
         { type: 'invoices', id },
       ),
 
-    downloadPdf: (type, id) =>
+    downloadPdf: (type, id, { snapshotUrl } = {}) =>
       runCommand(
         ({ view }) =>
-          api.downloadPdf(
-            type,
-            id,
-            `${formatDocumentNumber(view.getRecord(type, id))}.pdf`,
-          ),
+          api.downloadPdf(type, id, {
+            name: `${formatDocumentNumber(view.getRecord(type, id))}.pdf`,
+            snapshotUrl,
+          }),
         { type, id },
       ),
   };

@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+import { startSyncTriggers } from '../../../src/store/sync/syncTriggers';
+
+jest.useFakeTimers();
+
+/** Starts the triggers and forgets the sync that they run at once. */
+const startTriggers = async () => {
+  const store = createStore(() => ({
+    session: { status: 'signedIn' },
+    hasNetwork: true,
+    isServerReachable: true,
+    editCount: 0,
+  }));
+  const synchronize = jest.fn(async () => {});
+  const appState = {
+    currentState: 'active',
+    addEventListener: jest.fn(() => ({ remove: () => {} })),
+  };
+  const stopTriggers = startSyncTriggers(
+    { store, actions: { synchronize } },
+    appState,
+  );
+  await jest.advanceTimersByTimeAsync(0);
+  synchronize.mockClear();
+
+  const setAppState = state => {
+    appState.currentState = state;
+    appState.addEventListener.mock.calls[0][1](state);
+  };
+  return { store, synchronize, setAppState, stopTriggers };
+};
+
+test('a burst of edits causes one sync', async () => {
+  const { store, synchronize } = await startTriggers();
+
+  [1, 2, 3].forEach(editCount => store.setState({ editCount }));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(synchronize).toHaveBeenCalledTimes(1);
+});
+
+test('reconnecting syncs at once', async () => {
+  const { store, synchronize } = await startTriggers();
+
+  store.setState({ hasNetwork: false });
+  store.setState({ hasNetwork: true });
+
+  expect(synchronize).toHaveBeenCalledTimes(1);
+});
+
+test('returning to the foreground syncs at once', async () => {
+  const { synchronize, setAppState } = await startTriggers();
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(synchronize).toHaveBeenCalledTimes(1);
+});
+
+test('a visible app polls every 15 seconds', async () => {
+  const { synchronize } = await startTriggers();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(synchronize).toHaveBeenCalledTimes(4);
+});
+
+test('polling ends in the background', async () => {
+  const { synchronize, setAppState } = await startTriggers();
+
+  setAppState('background');
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(synchronize).toHaveBeenCalledTimes(1);
+});
+
+test('stopped triggers sync no more', async () => {
+  const { synchronize, stopTriggers } = await startTriggers();
+
+  stopTriggers();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(synchronize).not.toHaveBeenCalled();
+});

@@ -1126,6 +1126,11 @@ paths:
       summary: Render a proposal
       parameters:
         - $ref: '#/components/parameters/Id'
+        - name: snapshotUrl
+          in: query
+          description: An uploaded snapshot to print on a draft.
+          allowReserved: true
+          schema: { type: string, maxLength: 200 }
       responses:
         '200':
           description: The result.

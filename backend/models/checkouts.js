@@ -1,9 +1,11 @@
 import { selectRows } from './records.js';
 
-export const insertCheckout = (write, fields) =>
-  write
+export const insertCheckout = async (write, fields) => {
+  const [checkout] = await write
     .database('checkouts')
-    .insert({ ...fields, companyId: write.company.id });
+    .insert({ ...fields, companyId: write.company.id }, '*');
+  return checkout;
+};
 
 /** Returns the updated rows. */
 export const updateCheckouts = (scope, conditions, fields) =>

@@ -1,10 +1,7 @@
-import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { updateCheckouts } from '../../models/checkouts.js';
+import { scheduleReconciliation } from './scheduleReconciliation.js';
 
-/**
- * Marks the invoice's open checkout stale, and enqueues its expiry at the
- * processor. reconcilePayments retries an attempt that fails or is interrupted.
- */
+/** Marks the invoice's open checkout stale; a job expires it at the processor. */
 export const expireOpenCheckouts = async (write, invoiceId) => {
   const checkouts = await updateCheckouts(
     write,
@@ -12,11 +9,6 @@ export const expireOpenCheckouts = async (write, invoiceId) => {
     { status: 'stale' },
   );
   for (const { id } of checkouts) {
-    await enqueueJob(
-      write.database,
-      'reconcileCheckout',
-      { checkoutId: id },
-      { maxAttempts: 1 },
-    );
+    await scheduleReconciliation(write, id);
   }
 };

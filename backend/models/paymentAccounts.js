@@ -1,0 +1,2 @@
+export const findCompanyByPaymentAccount = (database, paymentAccountId) =>
+  database('companies').where({ paymentAccountId }).first();

@@ -7,6 +7,8 @@ import {
   createDatabaseIfMissing,
   getDevelopmentDatabaseUrl,
 } from './databases.js';
+import { seedDemoCompany } from './demoCompany/seedDemoCompany.js';
+import { printAddresses } from './printAddresses.js';
 import { startDevelopmentServer } from './startDevelopmentServer.js';
 
 await runCommand(async () => {
@@ -24,5 +26,7 @@ await runCommand(async () => {
     logger: createLogger(environment.LOG_LEVEL ?? 'warn', createPrettyStream()),
   });
   stopOnSignal(server.close);
-  console.log(`Server ${server.url}`);
+  console.log('Loading the demo data…');
+  await seedDemoCompany(server);
+  printAddresses(server);
 });

@@ -8,8 +8,10 @@ import authRoutes from './authRoutes.js';
 import companyRoutes from './companyRoutes.js';
 import documentRoutes from './documentRoutes.js';
 import geodataRoutes from './geodataRoutes.js';
+import importExportRoutes from './importExportRoutes.js';
 import measureRoutes from './measureRoutes.js';
 import pageRoutes from './pageRoutes.js';
+import paymentRoutes from './paymentRoutes.js';
 import recordRoutes from './recordRoutes.js';
 import signedImageryRoutes from './signedImageryRoutes.js';
 
@@ -30,6 +32,8 @@ router.use(requireCompany);
 router.use(recordRoutes);
 router.use(companyRoutes);
 router.use(documentRoutes);
+router.use(paymentRoutes);
+router.use(importExportRoutes);
 router.use(geodataRoutes);
 router.use(measureRoutes);
 

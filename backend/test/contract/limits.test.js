@@ -1,0 +1,82 @@
+import { beforeAll, expect, test } from 'vitest';
+import { insertRecords } from '../../models/records.js';
+import { runCompanyWrite } from '../../services/companyWrite.js';
+import { createOwner } from '../support/accounts.js';
+import {
+  createProperty,
+  putNewRecord,
+  SAMPLE_ITEMS,
+} from '../support/records.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createRectangle, getPosition } from '../support/shapes.js';
+
+const server = setUpTestServer();
+let owner;
+let property;
+
+beforeAll(async () => {
+  owner = await createOwner(server);
+  property = await createProperty(owner);
+});
+
+test('refuses a JSON body above 2 MB', async () => {
+  const response = await putNewRecord(owner, 'clients', {
+    name: 'x'.repeat(2_100_000),
+  });
+
+  expect(response.body).toMatchObject({
+    status: 413,
+    detail: 'That is larger than the limit of 2 MB.',
+  });
+});
+
+test('refuses a body nested 100,000 deep', async () => {
+  const body = `{"name":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
+
+  const response = await putNewRecord(owner, 'clients').type('json').send(body);
+
+  expect(response.status).toBe(422);
+});
+
+test('refuses a document with 501 lines', async () => {
+  const response = await putNewRecord(owner, 'invoices', {
+    clientId: property.clientId,
+    items: Array(501).fill(SAMPLE_ITEMS[0]),
+  });
+
+  expect(response.body.errors).toEqual([
+    { field: 'items', message: 'This must not have more than 500 items.' },
+  ]);
+});
+
+test('refuses a line with 5,001 vertices', async () => {
+  const coordinates = Array.from({ length: 5_001 }, (_, east) =>
+    getPosition([east, 0]),
+  );
+
+  const response = await putNewRecord(owner, 'measurements', {
+    propertyId: property.id,
+    label: 'fence',
+    geometry: { type: 'LineString', coordinates },
+  });
+
+  expect(response.body.detail).toBe('A shape can have up to 5,000 points.');
+});
+
+test("refuses a property's 2,001st shape", async () => {
+  const shape = {
+    propertyId: property.id,
+    label: 'turf',
+    kind: 'area',
+    value: 100,
+    geometry: createRectangle({ width: 10, height: 10 }),
+  };
+  await runCompanyWrite(
+    { ...server.dependencies, company: owner.company },
+    write => insertRecords(write, 'measurements', Array(2_000).fill(shape)),
+  );
+
+  const response = await putNewRecord(owner, 'measurements', shape);
+
+  expect(response.body.detail).toBe('A property can have up to 2,000 shapes.');
+});

@@ -1,1 +1,9 @@
-export default {};
+import CardPaymentsScreen from '../../screens/cardPayments/CardPaymentsScreen';
+import InvoiceDetailScreen from '../../screens/invoices/InvoiceDetailScreen';
+import InvoiceEditorScreen from '../../screens/invoices/InvoiceEditorScreen';
+
+export default {
+  CardPayments: CardPaymentsScreen,
+  InvoiceDetail: InvoiceDetailScreen,
+  InvoiceEditor: InvoiceEditorScreen,
+};

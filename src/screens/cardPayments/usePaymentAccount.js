@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useActions, useCachedQuery, useCompany } from '../../store';
+
+/** Has the server check with the processor now, and on return from the browser. */
+const usePaymentAccount = () => {
+  const { synchronize } = useActions();
+  const { paymentAccountStatus } = useCompany();
+  const { data, error, refresh } = useCachedQuery(
+    'paymentAccount',
+    async api => {
+      const account = await api.getPaymentAccount();
+      // The server stored the status on the company, which Settings shows too.
+      await synchronize();
+      return account;
+    },
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        refresh();
+      }
+    });
+    return () => subscription.remove();
+  }, [refresh]);
+
+  const status =
+    data?.isProcessorConfigured === false
+      ? 'not_configured'
+      : paymentAccountStatus;
+  return { status, error, refresh };
+};
+
+export default usePaymentAccount;

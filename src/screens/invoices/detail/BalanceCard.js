@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../../backend/domain/formatting';
+import { getInvoiceBalance } from '../../../../backend/domain/statuses';
+import {
+  AppText,
+  Card,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusChip,
+} from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { useToday } from '../../../store';
+import { formatShortDate } from '../../../utils/relativeTime';
+import { describeDueDate } from '../invoiceText';
+
+const MAX_LARGE_BALANCE_LENGTH = 12;
+
+const BalanceCard = ({ invoice, status }) => {
+  const today = useToday();
+  const { total, currency, amountPaid = 0 } = invoice;
+  const isVoid = status === 'void';
+  const isClosed = isVoid || status === 'paid';
+  const isOverdue = status === 'overdue';
+  const balance = formatMoney(
+    isClosed ? 0 : getInvoiceBalance(invoice),
+    currency,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Stack gap={spacing.xxs}>
+        <Row justify="space-between" gap={spacing.xs} isWrapping>
+          <AppText variant="overline" color="textSecondary">
+            Balance due
+          </AppText>
+          <StatusChip status={status} />
+        </Row>
+        <AppText
+          variant={
+            balance.length > MAX_LARGE_BALANCE_LENGTH ? 'title' : 'display'
+          }
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {balance}
+        </AppText>
+      </Stack>
+      {!isVoid && total > 0 && (
+        <ProgressBar label="Amount paid" fraction={amountPaid / total} />
+      )}
+      <Row justify="space-between" gap={spacing.xs} isWrapping>
+        <AppText color="textSecondary">
+          {isVoid
+            ? `Voided ${formatShortDate(invoice.voidedAt)}`
+            : `${formatMoney(amountPaid, currency)} of ${formatMoney(total, currency)} paid`}
+        </AppText>
+        {!isClosed && (
+          <AppText
+            color={isOverdue ? 'error' : 'textSecondary'}
+            isBold={isOverdue}
+          >
+            {describeDueDate(invoice, today)}
+          </AppText>
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});
+
+export default BalanceCard;

@@ -3,6 +3,7 @@ import { createImagery } from '../imagery/createImagery.js';
 import { createMailer } from '../integrations/mailer.js';
 import { createMediaStore } from '../integrations/mediaStore.js';
 import { createPdfRenderer } from '../integrations/pdfRenderer.js';
+import { createPaymentGateway } from '../integrations/stripe/paymentGateway.js';
 import { findParcelAt } from '../models/parcels.js';
 import { createDatabase } from './database.js';
 import { createLogger } from './logger.js';
@@ -14,7 +15,7 @@ import { createLogger } from './logger.js';
  */
 export const createDependencies = (
   config,
-  { logger = createLogger(config.logLevel) } = {},
+  { logger = createLogger(config.logLevel), stripeEndpoint } = {},
 ) => {
   const database = createDatabase(config.databaseUrl);
   const imagery = createImagery({ config, database, logger });
@@ -29,6 +30,7 @@ export const createDependencies = (
     }),
     mailer: createMailer(config),
     mediaStore: createMediaStore(config),
+    paymentGateway: createPaymentGateway(config, stripeEndpoint),
     pdfRenderer: createPdfRenderer(config),
   };
 };

@@ -9,6 +9,7 @@ export const printAddresses = ({ url, standIns }) => {
     ['Metro', `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`],
     ['Server', url],
     ['Mail inbox', standIns.inbox.url],
+    ['Card processor', standIns.cardProcessor.url],
   ]);
   const logins = formatRows(
     TEST_LOGINS.map(({ role, email, password }) => [

@@ -1,3 +1,4 @@
+import { startCardProcessor } from './cardProcessor/startCardProcessor.js';
 import { startMailInbox } from './mailInbox/startMailInbox.js';
 
 /**
@@ -5,18 +6,30 @@ import { startMailInbox } from './mailInbox/startMailInbox.js';
  * @returns `environment` and `dependencyOptions` point the server's real
  *   clients at them.
  */
-export const startStandIns = async ({ ports = {} }) => {
+export const startStandIns = async ({
+  serverUrl,
+  dataDirectory,
+  ports = {},
+}) => {
   const inbox = await startMailInbox({ port: ports.inbox });
+  const cardProcessor = await startCardProcessor({
+    serverUrl,
+    dataDirectory,
+    port: ports.cardProcessor,
+  });
   return {
     inbox,
+    cardProcessor,
     environment: {
+      ...cardProcessor.environment,
       SIGNING_SECRET: 'development-signing-secret',
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'documents@yardmark.test',
     },
-    dependencyOptions: {},
+    dependencyOptions: { stripeEndpoint: cardProcessor.endpoint },
     close: async () => {
       await inbox.close();
+      await cardProcessor.close();
     },
   };
 };

@@ -10,7 +10,7 @@ import { startStandIns } from './standIns.js';
  * @param {object} options
  * @param {{ DATABASE_URL: string, PORT: string }} options.environment Any other
  *   variable overrides its default.
- * @param {string} options.dataDirectory For uploaded media.
+ * @param {string} options.dataDirectory For media and the stand-ins' state.
  * @param {{ inbox?: number, cardProcessor?: number }} [options.standInPorts]
  *   Default to free ports.
  * @param {import('pino').Logger} [options.logger]
@@ -23,7 +23,11 @@ export const startDevelopmentServer = async ({
 }) => {
   await migrateDatabase(environment.DATABASE_URL);
   const serverUrl = `http://127.0.0.1:${environment.PORT}`;
-  const standIns = await startStandIns({ serverUrl, ports: standInPorts });
+  const standIns = await startStandIns({
+    serverUrl,
+    dataDirectory,
+    ports: standInPorts,
+  });
   const config = readConfig({
     HOST: '127.0.0.1',
     PUBLIC_URL: serverUrl,

@@ -8,18 +8,25 @@ import {
 } from '../services/emails/deliverEmails.js';
 import { sendPasswordResetEmail } from '../services/emails/sendPasswordResetEmail.js';
 import { deleteMediaFiles } from '../services/media.js';
+import {
+  reconcileCheckout,
+  reconcilePayments,
+} from '../services/payments/reconciliation.js';
 
 /** Each task is `(dependencies, payload, job) => Promise`. */
 const TASKS = {
   deleteExpiredRows,
   deleteMediaFiles,
   deliverEmail,
+  reconcileCheckout,
+  reconcilePayments,
   requeueEmails,
   sendPasswordResetEmail,
   sendReminders,
 };
 
 const CRONTAB = `
+* * * * * reconcilePayments ?max=1
 * * * * * requeueEmails ?max=1
 5 * * * * sendReminders ?max=1
 17 3 * * * deleteExpiredRows

@@ -5,6 +5,7 @@ import { requireCompany } from '../middlewares/authorization.js';
 import { validateRequest } from '../middlewares/validateRequest.js';
 import accountRoutes from './accountRoutes.js';
 import authRoutes from './authRoutes.js';
+import cardProcessorRoutes from './cardProcessorRoutes.js';
 import companyRoutes from './companyRoutes.js';
 import documentRoutes from './documentRoutes.js';
 import geodataRoutes from './geodataRoutes.js';
@@ -21,6 +22,7 @@ const router = Router();
 router.get('/health', getHealth);
 router.use(authRoutes);
 router.use(signedImageryRoutes);
+router.use(cardProcessorRoutes);
 router.use(pageRoutes);
 
 // Signed-in users.

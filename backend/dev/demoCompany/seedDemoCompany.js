@@ -44,7 +44,7 @@ const createTeam = async database => {
 };
 
 /** Loads the demo neighborhood and, unless it exists, the demo company. */
-export const seedDemoCompany = async ({ dependencies }) => {
+export const seedDemoCompany = async ({ dependencies, standIns }) => {
   const lots = await loadDemoNeighborhood(dependencies);
   if (await findUser(dependencies.database, { email: TEST_LOGINS[0].email })) {
     return;
@@ -59,6 +59,7 @@ export const seedDemoCompany = async ({ dependencies }) => {
     await runCompanyWrite(scope, write =>
       changeCompanySettings(write, { ...COMPANY_SETTINGS, logoUrl }),
     );
+    await runCompanyWrite(scope, standIns.cardProcessor.connectCompany);
     for (const job of DEMO_JOBS) {
       const lot = lots.find(({ address }) => address.startsWith(job.address));
       await seedDemoJob(dependencies, scope, job, lot);

@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../../utils/errors';
 const itemsSchema = invoiceSchema.pick(['items']);
 
 /** Changes to a draft's lines. `saveLine` rejects on failure; the others show a toast. */
-const useLineActions = ({ draft, client, measurements, saveDraft }) => {
+const useLineActions = ({ type, draft, client, measurements, saveDraft }) => {
   const company = useCompany();
   const showToast = useToast();
 
@@ -43,6 +43,13 @@ const useLineActions = ({ draft, client, measurements, saveDraft }) => {
         )
       : saveItems([...draft.items, line]);
 
+  // A package can hold optional lines, and an invoice cannot.
+  const addLines = lines =>
+    saveItems([
+      ...draft.items,
+      ...lines.filter(line => type === 'proposals' || !line.isOptional),
+    ]);
+
   const removeLines = async lines => {
     const { items, discount } = draft;
     const savedDraft = await saveItems(
@@ -57,7 +64,7 @@ const useLineActions = ({ draft, client, measurements, saveDraft }) => {
 
   return {
     saveLine,
-    addLines: lines => saveItems([...draft.items, ...lines]).catch(showError),
+    addLines: lines => addLines(lines).catch(showError),
     removeLines: lines => removeLines(lines).catch(showError),
     duplicateLine: ({ id }) =>
       saveItems(

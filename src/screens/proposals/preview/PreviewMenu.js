@@ -4,11 +4,13 @@ import { usePdfDownload } from '../../../components/documents';
 import useToast from '../../../hooks/useToast';
 import { useIsOwner } from '../../../store';
 
-const PreviewMenu = ({ proposal }) => {
+const PreviewMenu = ({ proposal, uploadSnapshot }) => {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const showToast = useToast();
-  const downloadPdf = usePdfDownload('proposals', proposal.id);
+  const downloadPdf = usePdfDownload('proposals', proposal.id, {
+    uploadSnapshot,
+  });
 
   // The menu closes at once, so a toast shows the progress.
   const startDownload = () => {

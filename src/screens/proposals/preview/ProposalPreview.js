@@ -50,6 +50,7 @@ const ProposalPreview = ({ proposal, client, property }) => {
     proposal.frozenDetails ??
     buildDocumentDetails({ company, client, property, pricedShapes });
   const isDraft = proposal.status === 'draft';
+  const uploadSnapshot = isDraft ? snapshot.uploadSnapshot : undefined;
 
   const snapshotNode = isDraft ? (
     <SnapshotFrame labelTotals={details.labelTotals}>
@@ -63,7 +64,9 @@ const ProposalPreview = ({ proposal, client, property }) => {
     <Screen
       title="Proposal preview"
       subtitle={formatDocumentNumber(proposal)}
-      headerActions={<PreviewMenu proposal={proposal} />}
+      headerActions={
+        <PreviewMenu proposal={proposal} uploadSnapshot={uploadSnapshot} />
+      }
       footer={
         isDraft && (
           <Button
@@ -90,7 +93,7 @@ const ProposalPreview = ({ proposal, client, property }) => {
         type="proposals"
         document={proposal}
         isVisible={sendSheet.isOpen}
-        uploadSnapshot={isDraft ? snapshot.uploadSnapshot : undefined}
+        uploadSnapshot={uploadSnapshot}
         onSent={() => openSentProposal(navigation, proposal.id)}
         onClose={sendSheet.close}
       />

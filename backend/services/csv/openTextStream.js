@@ -2,6 +2,8 @@ import { pipeline } from 'node:stream';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 
+export const CHUNK_BYTE_COUNT = 65_536;
+
 // What spreadsheets save, by chardet's name, with the superset that decodes it.
 const ENCODINGS = {
   ASCII: 'utf-8',

@@ -4,7 +4,7 @@ import {
 } from '../../domain/shapeValidation.js';
 import { insertParcels } from '../../models/parcels.js';
 import { importEntries } from './importEntries.js';
-import { isValidPosition } from './readAddressFile.js';
+import { isValidPosition } from './positions.js';
 import { openTextFile, readFeatures } from './readFeatures.js';
 
 const BATCH_SIZE = 1_000;

@@ -6,6 +6,7 @@ import {
   readCsvTable,
 } from '../csv/readCsvTable.js';
 import { collapseSpaces } from './addressText.js';
+import { isValidPosition } from './positions.js';
 import { isGeoJson, openTextFile, readFeatures } from './readFeatures.js';
 
 // Normalized headers of OpenAddresses, then of the National Address Database.
@@ -35,13 +36,6 @@ const CSV_FORMAT = {
   missingHeaderMessage:
     'no header row names the columns LON, LAT, NUMBER and STREET (or Longitude, Latitude, AddNo_Full and StNam_Full)',
 };
-
-export const isValidPosition = ({ lat, lng }) =>
-  Number.isFinite(lat) &&
-  Number.isFinite(lng) &&
-  Math.abs(lat) <= 85 &&
-  Math.abs(lng) <= 180 &&
-  !(lat === 0 && lng === 0);
 
 /** @returns {import('./importEntries.js').Entry} */
 const buildEntry = (position, fields) => {

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
-import { openTextStream } from '../csv/openTextStream.js';
+import { CHUNK_BYTE_COUNT, openTextStream } from '../csv/openTextStream.js';
 
 // An error reaches the consumer through the returned stream.
 const connectStreams = (...streams) => pipeline(...streams, () => {});
@@ -15,7 +15,7 @@ export const openTextFile = filePath =>
     /\.gz$/i.test(filePath)
       ? connectStreams(
           createReadStream(filePath),
-          createGunzip({ chunkSize: 65_536 }),
+          createGunzip({ chunkSize: CHUNK_BYTE_COUNT }),
         )
       : createReadStream(filePath),
   );

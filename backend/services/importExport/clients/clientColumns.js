@@ -1,0 +1,77 @@
+import { defineColumn } from '../readUpload.js';
+
+// The patterns cover Yardmark, Jobber, QuickBooks, Yardbook, Google Contacts and
+// the usual headers of a handmade spreadsheet.
+const OWNER = '(?:customer|client|contact|main|primary)?';
+const NUMBER = '(?:s|no|numbers?)?';
+
+const ADDRESS_KINDS = [
+  { kind: 'general', label: 'Address', prefix: '(?:home|customer|client)?' },
+  {
+    kind: 'billing',
+    label: 'Billing address',
+    prefix: '(?:billing|billto|bill|mailing)',
+  },
+  {
+    kind: 'service',
+    label: 'Property',
+    prefix: '(?:service|property|site|jobsite|job)',
+  },
+  { kind: 'shipping', label: 'Property', prefix: '(?:shipping|shipto|ship)' },
+];
+
+const ADDRESS_PART_PATTERNS = {
+  street: '(?:(?:street)?address|street)(?:line)?1?|address1?street',
+  secondLine: '(?:(?:street)?address|street)(?:line)?2|address1extendedaddress',
+  city: '(?:address1?)?(?:city|town)',
+  region: '(?:address1?)?(?:state|province|stateprovince|region)',
+  postcode: '(?:address1?)?(?:zip|zipcode|postcode|postalcode|zippostalcode)',
+  formatted: 'address1formatted|fulladdress',
+};
+
+export const CLIENT_COLUMNS = [
+  defineColumn('recordId', 'Client ID', 'yardmarkid'),
+  defineColumn('jobberId', 'Client ID', 'jid'),
+  defineColumn(
+    'name',
+    'Name',
+    '(?:customer|client)(?:display|full)?(?:name)?|displayname',
+  ),
+  defineColumn('name', 'Name', 'name'),
+  defineColumn(
+    'companyName',
+    'Name',
+    '(?:company|business|organization1?)(?:name)?',
+  ),
+  defineColumn('contactName', 'Name', 'fullname|(?:primary)?contact(?:name)?'),
+  defineColumn('firstName', 'Name', `${OWNER}(?:first|firstname|givenname)`),
+  defineColumn(
+    'lastName',
+    'Name',
+    `${OWNER}(?:last|lastname|familyname|surname)`,
+  ),
+  defineColumn('email', 'Email', `${OWNER}email(?:s|address|1|1value)?`),
+  defineColumn(
+    'phone',
+    'Phone',
+    `${OWNER}(?:phone|telephone|tel)${NUMBER}|phone1(?:value)?`,
+  ),
+  defineColumn(
+    'mobilePhone',
+    'Phone',
+    `(?:mobile|cell)(?:phone)?${NUMBER}|phone2(?:value)?`,
+  ),
+  defineColumn('homePhone', 'Phone', `homephone${NUMBER}`),
+  defineColumn('workPhone', 'Phone', `(?:work|business)phone${NUMBER}`),
+  defineColumn('otherPhone', 'Phone', `(?:other|alt)phone${NUMBER}`),
+  defineColumn('notes', 'Notes', 'notes?|comments?'),
+  defineColumn('isTaxExempt', 'Tax exempt', '(?:is)?taxexempt'),
+  defineColumn('lat', 'Location', 'lat|latitude'),
+  defineColumn('lng', 'Location', 'lng|lon|longitude'),
+  ...ADDRESS_KINDS.flatMap(({ kind, label, prefix }) =>
+    Object.entries(ADDRESS_PART_PATTERNS).map(([part, pattern]) =>
+      defineColumn(`${kind}.${part}`, label, `${prefix}(?:${pattern})`),
+    ),
+  ),
+  defineColumn('service.street', 'Property', 'property|jobsite'),
+];

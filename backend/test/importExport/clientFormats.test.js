@@ -1,0 +1,98 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createOwner } from '../support/accounts.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { importClients, listRecords, listValues } from './support.js';
+
+const server = setUpTestServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+});
+
+test('groups the property rows of a Jobber client', async () => {
+  await importClients(owner, [
+    'J-ID,Display Name,Service Street 1,Service City,Service State,Service Zip code',
+    '7_1,Birch Hollow,1 Birch Ln,Akron,Ohio,44301',
+    '7_2,Birch Hollow,9 Birch Ln,Akron,Ohio,44301',
+  ]);
+
+  expect(await listValues(owner, 'clients', 'name')).toEqual(['Birch Hollow']);
+  expect(await listValues(owner, 'properties', 'address')).toEqual([
+    '1 Birch Ln, Akron, OH 44301',
+    '9 Birch Ln, Akron, OH 44301',
+  ]);
+});
+
+test('keeps Jobber clients with one name and different ids apart', async () => {
+  const result = await importClients(owner, [
+    'J-ID,Display Name',
+    '7_1,Sam Lee',
+    '8_2,Sam Lee',
+  ]);
+
+  expect(result.createdCount).toBe(2);
+});
+
+test('reads a QuickBooks report between its title and its footer', async () => {
+  await importClients(owner, [
+    'Green Acres LLC',
+    'Customer Contact List',
+    '',
+    ',Customer full name,Phone numbers,Email,Bill address',
+    ',Birch Hollow,Phone: (330) 555-0100 Fax: (330) 555-0101,,"PO Box 4\nAkron OH 44301"',
+    '',
+    '"Monday, March 1, 2027 08:00 AM GMT-05:00"',
+  ]);
+
+  expect(await listRecords(owner, 'clients')).toMatchObject([
+    {
+      name: 'Birch Hollow',
+      phone: '(330) 555-0100',
+      billingAddress: 'PO Box 4\nAkron OH 44301',
+    },
+  ]);
+});
+
+test('makes no property of a post office box', async () => {
+  await importClients(owner, ['Name,Address', 'Birch Hollow,P.O. Box 4']);
+
+  expect(await listRecords(owner, 'properties')).toEqual([]);
+});
+
+test('takes the coordinates of a Yardbook customer', async () => {
+  await importClients(owner, [
+    'id,business_name,state,address_line1,city,zip_code,latitude,longitude',
+    '3,Birch Hollow,OH,1 Birch Ln,Akron,44301,41.05,-81.52',
+  ]);
+
+  expect(await listRecords(owner, 'properties')).toMatchObject([
+    { address: '1 Birch Ln, Akron, OH 44301', lat: 41.05, lng: -81.52 },
+  ]);
+});
+
+test('keeps the second email of a Google contact in the notes', async () => {
+  await importClients(owner, [
+    'First Name,Last Name,Organization Name,E-mail 1 - Label,E-mail 1 - Value',
+    'Sam,Lee,,* Home,sam@example.com ::: lee@example.com',
+  ]);
+
+  expect(await listRecords(owner, 'clients')).toMatchObject([
+    {
+      name: 'Sam Lee',
+      email: 'sam@example.com',
+      notes: 'Other email: lee@example.com',
+    },
+  ]);
+});
+
+test('restores the leading zero of a New England ZIP code', async () => {
+  await importClients(owner, [
+    'Name,Street,City,State,Zip',
+    'Sam Lee,2 Elm St,Acton,MA,1720',
+  ]);
+
+  expect(await listValues(owner, 'properties', 'address')).toEqual([
+    '2 Elm St, Acton, MA 01720',
+  ]);
+});

@@ -1,0 +1,101 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createOwner } from '../support/accounts.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { findPriceItem, importPriceItems, postCsv } from './support.js';
+
+const server = setUpTestServer();
+let owner;
+
+beforeEach(async () => {
+  owner = await createOwner(server);
+});
+
+test('reads a semicolon file with commas in the name and the price', async () => {
+  await importPriceItems(
+    owner,
+    '\uFEFFname;unit;price\r\nMulch, dark;yd3;42,50\r\n',
+  );
+
+  expect(await findPriceItem(owner, 'Mulch, dark')).toMatchObject({
+    unit: 'yd3',
+    unitPrice: 42.5,
+  });
+});
+
+test('reads a Jobber product, which has no unit', async () => {
+  await importPriceItems(owner, [
+    'Name,Description,Unit Price,Unit Cost,Taxable,Active',
+    'Plowing,Per storm,"1,250.00",400,false,false',
+  ]);
+
+  expect(await findPriceItem(owner, 'Plowing')).toMatchObject({
+    unit: 'each',
+    unitPrice: 1250,
+    unitCost: 400,
+    isTaxable: false,
+    active: false,
+  });
+});
+
+test('updates the price of an existing item and keeps its quantity rule', async () => {
+  await importPriceItems(owner, ['Service,Unit,Rate', 'Mulch,cubic yards,$99']);
+
+  expect(await findPriceItem(owner, 'Mulch')).toMatchObject({
+    unitPrice: 99,
+    quantityRule: { depthInches: 3 },
+    visitPricing: null,
+  });
+});
+
+test('a row without a unit does not reprice an item that is sold by area', async () => {
+  const result = await importPriceItems(owner, ['Name,Price', 'Sod,400']);
+
+  expect(result).toMatchObject({ createdCount: 1, updatedCount: 0 });
+});
+
+test('a second run changes nothing when two items share a name', async () => {
+  const file = ['Name,Price', 'Boulder,90', 'Boulder,240'];
+  await importPriceItems(owner, file);
+
+  expect(await importPriceItems(owner, file)).toMatchObject({
+    createdCount: 0,
+    updatedCount: 0,
+    unchangedCount: 2,
+  });
+});
+
+test('reads 1.250 as thousands when other prices have a decimal comma', async () => {
+  await importPriceItems(owner, ['Name;Price', 'Plowing;1.250', 'Salt;42,50']);
+
+  expect((await findPriceItem(owner, 'Plowing')).unitPrice).toBe(1250);
+});
+
+test.each([
+  ['an ambiguous price', 'Plowing;each;1.250', 'unitPrice'],
+  ['a price that is not a number', 'Plowing;each;call us', 'unitPrice'],
+  ['a negative price', 'Plowing;each;-5', 'unitPrice'],
+  ['no price', 'Plowing;each;', 'unitPrice'],
+  ['an unknown unit', 'Plowing;storm;5', 'unit'],
+  ['no name', ';each;5', 'name'],
+])('skips a row with %s', async (description, row, field) => {
+  const result = await importPriceItems(owner, ['Name;Unit;Price', row]);
+
+  expect(result).toMatchObject({
+    createdCount: 0,
+    errors: [{ row: 2, field }],
+  });
+});
+
+test('refuses an empty body', async () => {
+  expect((await postCsv(owner, 'price-items', '')).status).toBe(422);
+});
+
+test('refuses a body above 20 MB', async () => {
+  const response = await postCsv(
+    owner,
+    'price-items',
+    Buffer.alloc(21 * 1024 * 1024),
+  );
+
+  expect(response.body.detail).toBe('That is larger than the limit of 20 MB.');
+});

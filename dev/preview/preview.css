@@ -25,3 +25,8 @@ body,
 #root select {
   font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
 }
+
+/* The phone detaches inactive tabs; here they would stay in the focus order. */
+[aria-hidden='true']:not([role='dialog']):has(button) {
+  visibility: hidden;
+}

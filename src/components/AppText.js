@@ -1,5 +1,9 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { fontScaleLimits, resolveColor, typography } from '../constants/theme';
+
+/** Overrides the text size limit within a bar that has no room to grow. */
+export const FontScaleLimitContext = createContext(null);
 
 const getFontScaleLimit = variant =>
   typography[variant].fontSize >= typography.heading.fontSize
@@ -15,7 +19,9 @@ const AppText = ({
   ...textProps
 }) => (
   <Text
-    maxFontSizeMultiplier={getFontScaleLimit(variant)}
+    maxFontSizeMultiplier={
+      useContext(FontScaleLimitContext) ?? getFontScaleLimit(variant)
+    }
     style={[
       styles.text,
       typography[variant],

@@ -25,26 +25,24 @@ const ListRow = ({
       ) : (
         leading
       )}
-      <View style={styles.titles}>
-        <AppText
-          variant={icon ? 'bodyLarge' : 'rowTitle'}
-          color={isDestructive ? 'error' : 'text'}
-          numberOfLines={titleLineCount}
-        >
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.content}>
+        <View style={styles.titles}>
+          <AppText
+            variant={icon ? 'bodyLarge' : 'rowTitle'}
+            color={isDestructive ? 'error' : 'text'}
+            numberOfLines={titleLineCount}
+          >
+            {title}
           </AppText>
-        )}
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value) && <AppText color="textSecondary">{value}</AppText>}
+        {trailing}
       </View>
-      {Boolean(value) && (
-        <AppText color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </Container>
   );
@@ -58,8 +56,16 @@ const styles = StyleSheet.create({
     minHeight: sizes.field,
     paddingVertical: spacing.md,
   },
-  titles: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '50%' },
+  // A wide value wraps under the title instead of squeezing it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  titles: { flexGrow: 1, flexBasis: '42%', gap: spacing.xxs },
 });
 
 export default ListRow;

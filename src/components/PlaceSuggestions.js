@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme';
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../constants/theme';
 import usePlaceSearch from '../hooks/usePlaceSearch';
 import { splitAddress } from '../utils/text';
+import Card from './Card';
 import ListRow from './ListRow';
 import Notice from './Notice';
 
@@ -43,7 +44,7 @@ const PlaceSuggestions = ({
     );
   }
   return (
-    <View>
+    <Card variant="rows" style={styles.places}>
       {places.slice(0, maximumCount).map(place => {
         const { street, locality } = splitAddress(place.address);
         return (
@@ -58,12 +59,18 @@ const PlaceSuggestions = ({
           />
         );
       })}
-    </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  place: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  places: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: sizes.hairline,
+    borderColor: colors.disabled,
+  },
+  place: { gap: spacing.sm, paddingVertical: spacing.sm },
 });
 
 export default PlaceSuggestions;

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import useSavedImageCleanup from '../components/imagery/useSavedImageCleanup';
 import ConfirmationProvider from '../components/sheets/ConfirmationProvider';
 import SheetHost from '../components/sheets/SheetHost';
 import { colors } from '../constants/theme';
@@ -56,6 +57,7 @@ const NAVIGATION_THEME = {
 const RootNavigator = () => {
   const { status } = useSession();
   const isMotionReduced = useReducedMotion();
+  useSavedImageCleanup();
 
   if (status === 'loading') {
     return <LaunchScreen />;

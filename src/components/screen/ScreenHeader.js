@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontScaleLimits, sizes, spacing } from '../../constants/theme';
-import AppText from '../AppText';
+import AppText, { FontScaleLimitContext } from '../AppText';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import Stack from '../Stack';
@@ -28,37 +28,38 @@ const ScreenHeader = ({
           { paddingTop: Math.max(top + spacing.xs, spacing.lg) },
         ]}
       >
-        <Row style={styles.bar}>
-          {!isTab && (
-            <IconButton
-              icon="arrow-left"
-              label="Back"
-              variant="header"
-              onPress={onBack ?? (() => navigation.goBack())}
-            />
-          )}
-          <View style={isTab ? styles.tabTitles : styles.detailTitles}>
-            <AppText
-              role="heading"
-              variant={isTab ? 'title' : 'heading'}
-              color="onPrimary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.chrome}
-            >
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
+        <FontScaleLimitContext value={fontScaleLimits.chrome}>
+          <Row style={styles.bar}>
+            {!isTab && (
+              <IconButton
+                icon="arrow-left"
+                label="Back"
+                variant="header"
+                onPress={onBack ?? (() => navigation.goBack())}
+              />
+            )}
+            <View style={isTab ? styles.tabTitles : styles.detailTitles}>
               <AppText
-                variant="caption"
-                color="onPrimaryMuted"
+                role="heading"
+                variant={isTab ? 'title' : 'heading'}
+                color="onPrimary"
                 numberOfLines={1}
               >
-                {subtitle}
+                {title}
               </AppText>
-            )}
-          </View>
-          {actions}
-        </Row>
+              {Boolean(subtitle) && (
+                <AppText
+                  variant="caption"
+                  color="onPrimaryMuted"
+                  numberOfLines={1}
+                >
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {actions}
+          </Row>
+        </FontScaleLimitContext>
         {children}
       </Stack>
     </ContentColumn>

@@ -8,8 +8,8 @@ const VERTICES = [
   [18, 54],
 ];
 
-const AppMark = () => (
-  <Svg width={sizes.appMark} height={sizes.appMark} viewBox="0 0 72 72">
+const AppMark = ({ size = sizes.appMark }) => (
+  <Svg width={size} height={size} viewBox="0 0 72 72">
     <Rect width="72" height="72" rx={radii.card} fill={colors.card} />
     <G
       stroke={colors.primaryText}

@@ -29,8 +29,11 @@ const WelcomeFrame = ({ title, message, variant = 'tall', children }) => {
           <GradientBackdrop isVertical style={styles.backdrop} />
           <ContentColumn>
             <View style={[styles.hero, isCompact && styles.compactHero]}>
-              <AppMark />
-              <Stack gap={spacing.xxs} style={styles.headline}>
+              <AppMark size={isCompact ? sizes.thumbnail : sizes.appMark} />
+              <Stack
+                gap={spacing.xxs}
+                style={isCompact ? styles.compactHeadline : styles.headline}
+              >
                 <AppText
                   role="heading"
                   variant={isCompact ? 'title' : 'display'}
@@ -74,7 +77,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  headline: { flexShrink: 1, maxWidth: '78%' },
+  headline: { maxWidth: '78%' },
+  compactHeadline: { flex: 1 },
   content: { paddingHorizontal: spacing.lg },
 });
 

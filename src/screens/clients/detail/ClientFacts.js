@@ -1,6 +1,6 @@
 import { FactList, SectionHeading } from '../../../components';
 
-const joinValues = values => values.filter(Boolean).join(' · ');
+const joinValues = values => values.filter(Boolean).join('\n');
 
 const ClientFacts = ({ client }) => {
   const facts = [

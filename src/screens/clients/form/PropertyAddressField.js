@@ -8,6 +8,15 @@ import { useChildRecords } from '../../../store';
 import { splitAddress } from '../../../utils/text';
 import { NO_LOCATION } from './clientFormValues';
 
+const getLocationHint = ({ isSaved, lat }) => {
+  if (lat === null) {
+    return isSaved
+      ? 'Not on the map yet. You can place it when you measure.'
+      : undefined;
+  }
+  return isSaved ? undefined : 'Found on the map.';
+};
+
 const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
   const { values, setFieldValue } = useFormikContext();
   const field = useFormField(`properties[${index}].address`);
@@ -44,9 +53,7 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
       value={row.address}
       icon={row.lat === null ? 'map-marker-outline' : 'map-marker-check'}
       placeholder="Start typing an address"
-      hint={
-        row.lat !== null && !isSearching ? 'Located on the map.' : undefined
-      }
+      hint={isSearching ? undefined : getLocationHint(row)}
       autoCapitalize="words"
       autoCorrect={false}
       autoFocus={autoFocus}
@@ -71,7 +78,11 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
           <PlaceSuggestions
             query={row.address}
             near={near}
-            fallbackHint="Save it as typed, and place it on the map when you measure."
+            fallbackHint={
+              row.lat === null
+                ? 'Save it as typed, and place it on the map when you measure.'
+                : 'Save it as typed to keep the same spot on the map.'
+            }
             onSelect={selectPlace}
           />
         </View>

@@ -6,7 +6,7 @@ import useMembers from '../team/useMembers';
 /** `memberCount` is undefined when the team has not loaded. */
 const describeLoss = (companyName, memberCount) => {
   if (memberCount > 1) {
-    return `You’ll lose access to ${companyName}. Its records stay with the rest of the team.`;
+    return `You’ll lose access to ${companyName}, and its records will stay with the rest of the team.`;
   }
   const condition =
     memberCount === 1

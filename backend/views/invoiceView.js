@@ -1,6 +1,6 @@
 import { getDepositDue } from '../domain/deposits.js';
 import { formatDate, formatMoney } from '../domain/formatting.js';
-import { subtractAmount } from '../domain/money.js';
+import { getNetAmount, PAYMENT_METHOD_NAMES } from '../domain/payments.js';
 import { isInvoiceOutstanding, STATUS_NAMES } from '../domain/statuses.js';
 import {
   buildDocumentView,
@@ -9,20 +9,13 @@ import {
 } from './documentView.js';
 import { buildInvoiceNotice } from './invoiceNotices.js';
 
-const METHOD_NAMES = { card: 'Card', cash: 'Cash', check: 'Check' };
-
 const buildPaymentRows = (invoice, { payments, company }) =>
   payments
-    .filter(
-      payment => !payment.reversedAt && payment.refundedAmount < payment.amount,
-    )
+    .filter(payment => getNetAmount(payment) > 0)
     .sort((first, second) => first.paidAt.localeCompare(second.paidAt))
-    .map(({ method, paidAt, amount, refundedAmount }) => ({
-      label: `${METHOD_NAMES[method]} · ${formatInstantDate(paidAt, company)}`,
-      value: formatMoney(
-        subtractAmount(amount, refundedAmount),
-        invoice.currency,
-      ),
+    .map(payment => ({
+      label: `${PAYMENT_METHOD_NAMES[payment.method]} · ${formatInstantDate(payment.paidAt, company)}`,
+      value: formatMoney(getNetAmount(payment), invoice.currency),
     }));
 
 const buildPayButtons = invoice => {
@@ -64,7 +57,7 @@ const buildClosingRows = invoice => {
     },
     amountPaid > 0 && {
       label: 'Balance due',
-      value: formatMoney(balance, currency),
+      value: formatMoney(Math.max(balance, 0), currency),
       isEmphasized: true,
     },
     depositDue > 0 && {

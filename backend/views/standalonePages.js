@@ -1,7 +1,7 @@
 import { buildBrandView, YARDMARK_BRAND } from './brandView.js';
 import { renderView } from './renderView.js';
 
-/** @param {{ tone: 'success' | 'neutral' | 'warning', title: string, text: string }} message */
+/** @param {{ tone: 'success' | 'neutral' | 'warning', title: string, text: string, action?: { label: string, url: string } }} message */
 export const renderMessagePage = message =>
   renderView('pages/message', {
     ...message,

@@ -18,6 +18,7 @@ const parseMessage = async (stream, { envelope }) => {
     subject: mail.subject,
     text: mail.text,
     html: mail.html,
+    attachmentTypes: mail.attachments.map(({ contentType }) => contentType),
     links: mail.text?.match(/https?:\/\/\S+/g) ?? [],
   };
 };

@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit';
 import { getDefaultTermDate } from '../../domain/dates.js';
 import { formatDocumentNumber } from '../../domain/formatting.js';
-import { subtractAmount, sumAmounts } from '../../domain/money.js';
 import { getCountedLines } from '../../domain/pricing.js';
 import {
   findRecords,
@@ -11,6 +10,7 @@ import {
   updateRecord,
 } from '../../models/records.js';
 import { HttpError } from '../../utils/HttpError.js';
+import { updateAmountPaid } from '../payments/ledger.js';
 import { createDocumentIdentity } from '../records/documentResources.js';
 import { addDocumentEntry } from './documentTimeline.js';
 import { formatDocumentTitle } from './documentTypes.js';
@@ -54,7 +54,7 @@ export const insertProposalInvoice = async (write, proposal, { dueDate }) => {
   return invoice;
 };
 
-/** Moves the cash and check payments that still count, and returns their sum. */
+/** Moves the cash and check payments that still count. */
 const moveManualPayments = async (write, voidInvoice, invoiceId) => {
   const payments = await findRecords(write, 'payments', query =>
     query
@@ -64,11 +64,7 @@ const moveManualPayments = async (write, voidInvoice, invoiceId) => {
   for (const payment of payments) {
     await updateRecord(write, 'payments', payment.id, { invoiceId });
   }
-  const movedAmount = sumAmounts(payments.map(({ amount }) => amount));
-  await updateRecord(write, 'invoices', voidInvoice.id, {
-    amountPaid: subtractAmount(voidInvoice.amountPaid, movedAmount),
-  });
-  return movedAmount;
+  await updateAmountPaid(write, voidInvoice.id);
 };
 
 const adoptVoidedPayments = async (write, invoice) => {
@@ -76,16 +72,13 @@ const adoptVoidedPayments = async (write, invoice) => {
     proposalId: invoice.proposalId,
     status: 'void',
   });
-  const movedAmounts = [];
   for (const voidInvoice of voidInvoices) {
-    movedAmounts.push(await moveManualPayments(write, voidInvoice, invoice.id));
+    await moveManualPayments(write, voidInvoice, invoice.id);
   }
-  const amountPaid = sumAmounts(movedAmounts);
-  if (amountPaid === 0) {
-    return invoice;
-  }
-  await issueInvoice(write, invoice);
-  return updateRecord(write, 'invoices', invoice.id, { amountPaid });
+  const creditedInvoice = await updateAmountPaid(write, invoice.id);
+  return creditedInvoice.amountPaid > 0
+    ? issueInvoice(write, creditedInvoice)
+    : creditedInvoice;
 };
 
 /** Returns the proposal's invoice, which is first created if there is none. */

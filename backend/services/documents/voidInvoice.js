@@ -1,5 +1,7 @@
+import { getNetAmount } from '../../domain/payments.js';
 import { findRecords, getRecord, updateRecord } from '../../models/records.js';
 import { HttpError } from '../../utils/HttpError.js';
+import { expireOpenCheckouts } from '../payments/expireOpenCheckouts.js';
 import { addDocumentEntry } from './documentTimeline.js';
 import { formatDocumentTitle } from './documentTypes.js';
 
@@ -8,7 +10,7 @@ const assertNoCardPayment = async (write, invoice) => {
     invoiceId: invoice.id,
     method: 'card',
   });
-  if (cardPayments.some(payment => payment.refundedAmount < payment.amount)) {
+  if (cardPayments.some(payment => getNetAmount(payment) > 0)) {
     throw new HttpError(
       409,
       'invoice_has_card_payment',
@@ -24,6 +26,7 @@ export const markInvoiceVoid = async (write, invoiceId) => {
     return invoice;
   }
   await assertNoCardPayment(write, invoice);
+  await expireOpenCheckouts(write, invoiceId);
   if (invoice.proposalId) {
     await updateRecord(write, 'proposals', invoice.proposalId, {
       invoiceId: null,

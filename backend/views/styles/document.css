@@ -95,7 +95,7 @@ figcaption i {
 }
 .lines {
   width: 100%;
-  border-collapse: collapse;
+  border-spacing: 0;
 }
 .lines thead,
 .wide-only {
@@ -202,49 +202,13 @@ figcaption i {
   gap: 10px;
   align-items: center;
   min-height: 44px;
+  padding: 6px 0;
   color: var(--accent);
   font-weight: 500;
   text-decoration: none;
 }
 .contact .button {
   margin-top: 8px;
-}
-.answer-bar {
-  position: sticky;
-  bottom: 0;
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-  align-items: center;
-  order: 1;
-  margin: 4px -16px -16px;
-  padding: 12px 16px 16px;
-  border-radius: 20px 20px 0 0;
-  background: #fff;
-  box-shadow: 0 -2px 14px rgb(17 24 39 / 12%);
-}
-.answer-bar .eyebrow {
-  display: none;
-}
-.answer-bar .amount {
-  font-size: 1.5rem;
-}
-.answer-buttons {
-  display: flex;
-  flex: 1;
-  gap: 4px;
-  justify-content: end;
-  white-space: nowrap;
-}
-.accept-summary {
-  margin-top: 8px;
-  padding: 10px 14px;
-  border-radius: 12px;
-  background: var(--page);
-}
-[aria-busy='true'] {
-  opacity: 0.35;
-  transition: opacity 0.2s 0.15s;
 }
 @media screen and (max-width: 639px) {
   .lines {
@@ -262,18 +226,6 @@ figcaption i {
   }
   .separator {
     display: none;
-  }
-  .answer-bar .amount {
-    font-size: 1.125rem;
-  }
-  .answer-bar small {
-    font-size: 0.75rem;
-  }
-  .answer-bar .button {
-    padding-inline: 16px;
-  }
-  .answer-bar .quiet {
-    padding-inline: 6px;
   }
 }
 @media screen {

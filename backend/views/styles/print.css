@@ -122,6 +122,8 @@
   .button {
     flex: none;
     min-height: 36px;
+    border: 0;
+    font-size: 1rem;
     padding-inline: 20px;
   }
   .signature b {

@@ -60,9 +60,11 @@ const runBatchNorm = ({ inputs: [input], parameters: { scale, offset } }) => {
     attributes,
     6,
   );
+  // The kernel normalizes by the population variance but returns the sample variance.
+  const sampleCount = input.shape[0] * input.shape[1] * input.shape[2];
   return {
     output,
-    statistics: { mean, variance },
+    statistics: { mean, variance: scaleTensor(variance, 1 - 1 / sampleCount) },
     backpropagate: gradient => {
       const [inputGradient, scaleGradient, offsetGradient] = runKernel(
         'FusedBatchNormGradV3',

@@ -9,6 +9,7 @@ import {
   UNKNOWN,
   WATER,
 } from '../segmentation/landCover.js';
+import { closeCanopyGaps } from './closeCanopyGaps.js';
 import { convertMetersToPixels } from './planarGeometry.js';
 import { fillFromNearest, measureDistances } from './raster/fillFromNearest.js';
 import { mapRaster } from './raster/raster.js';
@@ -29,14 +30,20 @@ const SPREAD_COSTS = {
   [WATER]: 8,
 };
 
-const measureWoodlandDistances = classes => {
+const findWoodland = classes => {
+  const cover = closeCanopyGaps(classes);
   const depths = measureDistances(
-    classes,
+    cover,
     classId => classId !== CANOPY && classId !== UNKNOWN,
   );
-  return measureDistances(
-    classes,
+  const distances = measureDistances(
+    cover,
     (classId, index) => classId === CANOPY && depths[index] > WOODLAND_DEPTH,
+  );
+  return mapRaster(
+    cover,
+    (classId, index) =>
+      classId === CANOPY && distances[index] <= WOODLAND_RADIUS,
   );
 };
 
@@ -45,9 +52,9 @@ const measureWoodlandDistances = classes => {
  * around them, and woodland becomes SOIL, for which no shape is drawn.
  */
 export const inferGround = classes => {
-  const woodlandDistances = measureWoodlandDistances(classes);
+  const woodland = findWoodland(classes);
   const visibleGround = mapRaster(classes, (classId, index) => {
-    if (classId === CANOPY && woodlandDistances[index] <= WOODLAND_RADIUS) {
+    if (woodland.values[index]) {
       return SOIL;
     }
     return classId === CANOPY || classId === BUILDING ? UNKNOWN : classId;

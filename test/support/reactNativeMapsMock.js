@@ -5,7 +5,7 @@ export const PROVIDER_GOOGLE = 'google';
 
 export const animateCamera = jest.fn();
 
-/** Receives the testID and the props at each render of a map feature. */
+/** Receives the testID and the props at each render of a Polygon or Polyline. */
 export const recordFeatureRender = jest.fn();
 
 const createFeature = testID => props => {
@@ -13,11 +13,10 @@ const createFeature = testID => props => {
   return <View testID={testID} {...props} />;
 };
 
-export const Overlay = createFeature('map-overlay');
+export const Overlay = props => <View testID="map-overlay" {...props} />;
 export const Polygon = createFeature('map-polygon');
 export const Polyline = createFeature('map-polyline');
-export const UrlTile = createFeature('map-tiles');
-export const Marker = createFeature('map-marker');
+export const UrlTile = props => <View testID="map-tiles" {...props} />;
 
 const MapView = ({ ref, ...props }) => {
   useImperativeHandle(ref, () => ({ animateCamera }));

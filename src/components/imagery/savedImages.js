@@ -68,6 +68,8 @@ export const downloadImage = async (platform, { name, url, bounds }) => {
   return openSavedImage(platform, name);
 };
 
+export const deleteSavedImages = platform => updateIndex(platform, () => []);
+
 export const isImageCurrent = (image, bounds) =>
   image !== null &&
   isEqual(image.bounds, bounds) &&

@@ -22,7 +22,7 @@ const Toolbar = ({ autoMeasure, onStartSketch }) => {
     return (
       <>
         <MainToolButton
-          icon="vector-point-minus"
+          icon="minus-circle-outline"
           label="Delete point"
           color="error"
           onPress={() => dispatch({ type: 'deleteVertex' })}

@@ -46,6 +46,7 @@ export const startDrag = (state, { handle }) => {
   return {
     ...state,
     errorMessage: null,
+    selectedVertex: null,
     drag: {
       handle,
       position: handle.position,

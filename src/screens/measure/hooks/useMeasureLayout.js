@@ -8,7 +8,7 @@ const COMPACT_PANEL_MAX_HEIGHT = 250;
 const SIDE_PANEL = { widthFraction: 0.42, maximumWidth: 360 };
 const BOTTOM_PANEL = {
   heightFraction: 0.33,
-  minimumHeight: 204,
+  minimumHeight: 208,
   maximumHeight: 290,
 };
 

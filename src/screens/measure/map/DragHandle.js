@@ -16,8 +16,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 const ICONS = {
   midpoint: { name: 'plus', size: sizes.swatch, color: 'onPrimary' },
-  move: { name: 'cursor-move' },
-  rotate: { name: 'rotate-right' },
+  move: { name: 'cursor-move', size: sizes.iconSmall },
+  rotate: { name: 'rotate-right', size: sizes.iconSmall },
 };
 
 const getAccessibilityLabel = ({ type, address }) => {
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(colors.scrim, 0.75),
   },
   transform: {
-    width: sizes.avatarSmall,
+    width: sizes.iconLarge,
     backgroundColor: colors.card,
     ...shadows.floating,
   },

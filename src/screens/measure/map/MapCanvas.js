@@ -28,14 +28,16 @@ const MapCanvas = ({
   const [initialCamera] = useState(viewport);
   const { isCanopyVisible } = layers;
   const boundary = sketch?.tool === 'lot' ? null : state.lot.boundary;
+  const activeShapeId = sketch ? null : selectedId;
   const centerPoint = [viewport.width / 2, viewport.height / 2];
   const hasPin = !isLocating && !sketch && shapes.length === 0;
   // Views would trail behind the native map while it moves.
   const areOverlaysVisible = !state.isMapMoving || drag !== null;
 
   const features = useMemo(
-    () => buildSavedFeatures({ shapes, selectedId, boundary, isCanopyVisible }),
-    [shapes, selectedId, boundary, isCanopyVisible],
+    () =>
+      buildSavedFeatures({ shapes, activeShapeId, boundary, isCanopyVisible }),
+    [shapes, activeShapeId, boundary, isCanopyVisible],
   );
 
   const resizeViewport = ({ nativeEvent: { layout } }) => {

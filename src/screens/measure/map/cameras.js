@@ -1,13 +1,10 @@
 import { fitCamera, getViewportBounds } from '../../../utils/viewport';
-import {
-  doBoundsOverlap,
-  getBoundsCenter,
-  getGeometryBounds,
-} from '../geometry/bounds';
+import { doBoundsOverlap, getGeometryBounds } from '../geometry/bounds';
 
 const PROPERTY_ZOOM = 19.5;
 const NEIGHBORHOOD_ZOOM = 15;
 const MAXIMUM_FIT_ZOOM = 20.5;
+const ZOOM_TOLERANCE = 0.1;
 const UNITED_STATES_CAMERA = { center: [-96, 38], zoom: 4 };
 // The points of the map that its header, toolbar and margins cover.
 const CONTROLS_SIZE = { width: 48, height: 230 };
@@ -53,14 +50,18 @@ export const getSiteCamera = (site, mapSize) => {
   });
 };
 
-/** Returns a camera centered on `geometry`, or null if some of it is already in view. */
-export const getRevealingCamera = (geometry, viewport) => {
-  const bounds = getGeometryBounds(geometry);
+/** Returns a camera that frames `shape` if it is out of view or too small to review, else null. */
+export const getRevealingCamera = (shape, viewport) => {
   const visibleBounds = getViewportBounds({
     ...viewport,
     ...getUncoveredSize(viewport),
   });
-  return doBoundsOverlap(bounds, visibleBounds)
-    ? null
-    : { center: getBoundsCenter(bounds), zoom: viewport.zoom };
+  const isInView = doBoundsOverlap(
+    getGeometryBounds(shape.geometry),
+    visibleBounds,
+  );
+  const camera = getSiteCamera({ shapes: [shape] }, viewport);
+  const needsCloserView =
+    shape.needsReview && camera.zoom > viewport.zoom - ZOOM_TOLERANCE;
+  return !isInView || needsCloserView ? camera : null;
 };

@@ -14,7 +14,13 @@ import {
 import { TOOLS } from '../editor/tools';
 import { convertToGeometry } from '../geometry/outlines';
 
-const Z_INDEXES = { canopy: 0, shape: 1, lot: 2, preview: 3, active: 4 };
+// Turf and hardscape surround other shapes, whose color wins on a shared edge.
+const Z_INDEX_BY_LABEL = new Map([
+  ['canopy', 0],
+  ['turf', 1],
+  ['hardscape', 2],
+]);
+const Z_INDEXES = { otherShape: 3, lot: 4, preview: 5, active: 6 };
 
 const GUIDE_STYLE = {
   ...createShapeStyle(colors.card),
@@ -25,7 +31,7 @@ const GUIDE_STYLE = {
 
 const CANOPY_COLOR = getLabelColor({ label: 'canopy' });
 const CANOPY_STYLE = {
-  fillColor: applyOpacity(CANOPY_COLOR, 0.25),
+  fillColor: applyOpacity(CANOPY_COLOR, 0.12),
   strokeColor: applyOpacity(colors.tintStrong, 0.6),
   strokeWidth: 1,
   casingColor: colors.transparent,
@@ -46,19 +52,20 @@ const createShapeFeature = shape => ({
   id: shape.id,
   geometry: shape.geometry,
   style: isCanopy(shape) ? CANOPY_STYLE : getSavedStyle(getShapeColor(shape)),
-  zIndex: isCanopy(shape) ? Z_INDEXES.canopy : Z_INDEXES.shape,
+  zIndex: Z_INDEX_BY_LABEL.get(shape.label) ?? Z_INDEXES.otherShape,
 });
 
 /** Returns the MapFeatures that no gesture changes. */
 export const buildSavedFeatures = ({
   shapes,
-  selectedId,
+  activeShapeId,
   boundary,
   isCanopyVisible,
 }) => {
   const features = shapes
     .filter(
-      shape => shape.id !== selectedId && (isCanopyVisible || !isCanopy(shape)),
+      shape =>
+        shape.id !== activeShapeId && (isCanopyVisible || !isCanopy(shape)),
     )
     .map(createShapeFeature);
   return boundary

@@ -7,6 +7,7 @@ import {
   projectToScreen,
   unprojectFromScreen,
 } from '../../../utils/viewport';
+import { getGeometryBounds } from '../geometry/bounds';
 import { getOutlineCenter } from '../geometry/outlines';
 import { getTagAnchor } from '../geometry/tagAnchor';
 import {
@@ -19,12 +20,12 @@ import {
 } from '../geometry/vectors';
 
 // All distances are in points on the screen.
-const VERTEX_MIN_SPACING = 14;
+const VERTEX_MIN_SPACING = 18;
 const MIDPOINT_MIN_EDGE = 56;
 const LENGTH_TAG_MIN_EDGE = 72;
 const LENGTH_TAG_OFFSET = { x: 38, y: 22 };
 const ROTATE_HANDLE_OFFSET = [64, 0];
-const SHAPE_TAG_MIN_CLEARANCE = 14;
+const SHAPE_TAG_MIN_CLEARANCE = 16;
 const TAG_SPACING = { x: 76, y: 26 };
 
 const isVisible = ({ width, height }, [x, y]) =>
@@ -144,11 +145,22 @@ export const layOutLengthTags = ({ paths: [path], isClosed }, viewport) => {
   return removeOverlappingTags(tags, viewport);
 };
 
+/** A cheap test that spares most shapes of a large site the search for an anchor. */
+const isLargeOnScreen = ({ geometry }, viewport) => {
+  const { west, south, east, north } = getGeometryBounds(geometry);
+  const diagonal = getPlanarDistance(
+    projectToScreen(viewport, [west, south]),
+    projectToScreen(viewport, [east, north]),
+  );
+  return diagonal >= 3 * SHAPE_TAG_MIN_CLEARANCE;
+};
+
 /** Returns `{ shape, point }` for the shapes that need review, then for those with room for a tag. */
 export const layOutShapeTags = (shapes, viewport) => {
   const minimumClearanceFeet =
     SHAPE_TAG_MIN_CLEARANCE * getFeetPerPoint(viewport);
   const tags = shapes
+    .filter(shape => shape.needsReview || isLargeOnScreen(shape, viewport))
     .map(shape => ({ shape, ...getTagAnchor(shape.geometry) }))
     .filter(
       ({ shape, clearanceFeet }) =>

@@ -3,10 +3,10 @@ import { AppText, Avatar, Row, Skeleton, Stack } from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
 import useMeasureLayout from '../hooks/useMeasureLayout';
 
-const SKELETON_WIDTHS = ['30%', '34%', '46%'];
+const SKELETON_WIDTHS = ['30%', '34%', '46%', '38%'];
 
 export const TotalsSkeleton = () => (
-  <Stack gap={spacing.lg} style={styles.skeleton}>
+  <Stack gap={spacing.sm} style={styles.skeleton}>
     {SKELETON_WIDTHS.map(width => (
       <Row key={width} justify="space-between">
         <Skeleton width={width} height={spacing.lg} />
@@ -25,15 +25,15 @@ const EmptyTotals = () => {
         Nothing measured yet
       </AppText>
       <AppText color="textSecondary" align="center">
-        Auto-measure finds the turf, beds and hardscape. Or draw an area or a
-        line yourself.
+        Tap Auto-measure to find the turf, beds and hardscape, or draw them
+        yourself.
       </AppText>
     </Stack>
   );
 };
 
 const styles = StyleSheet.create({
-  skeleton: { paddingTop: spacing.md },
+  skeleton: { flexGrow: 1, justifyContent: 'space-evenly' },
   empty: { flexGrow: 1, justifyContent: 'center' },
 });
 

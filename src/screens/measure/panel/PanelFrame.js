@@ -103,7 +103,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button, IconButton, SyncBanner } from '../../../components';
@@ -16,6 +17,7 @@ import { buildTotalRows } from './totalRows';
 /** The live totals by label. Expanded, and at the side, it also lists every shape. */
 const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
   const dispatch = useEditorDispatch();
+  const isFocused = useIsFocused();
   const [shapes, lot] = useEditorState(state => [state.shapes, state.lot]);
   const { hasSidePanel, isPanelCompact, isPanelTall } = useMeasureLayout();
   const [isExpansionRequested, setIsExpansionRequested] = useState(isPanelTall);
@@ -26,7 +28,7 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
     [shapes, isExpanded],
   );
 
-  useBackHandler(isExpanded && !hasSidePanel, () =>
+  useBackHandler(isFocused && isExpanded && !hasSidePanel, () =>
     setIsExpansionRequested(false),
   );
 

@@ -5,13 +5,16 @@ import {
   getLabelName,
   STANDARD_LABELS,
 } from '../../../../backend/domain/labels';
+import { isCanopy } from '../editor/editorState';
 
 /** Returns the chips for `kind`: the standard labels, those on `shapes`, and `currentLabel`. */
 export const getLabelOptions = ({ kind, shapes, currentLabel }) => {
   const labels = [
     ...STANDARD_LABELS.filter(entry => entry.kind === kind),
     ...shapes.filter(shape => getGeometryKind(shape.geometry) === kind),
-  ].map(({ label }) => label);
+  ]
+    .filter(entry => !isCanopy(entry))
+    .map(({ label }) => label);
   return [...new Set([...labels, currentLabel])]
     .sort(compareLabels)
     .map(label => ({

@@ -14,6 +14,13 @@ import { addDocumentEntry } from '../documents/documentTimeline.js';
 import { queueOwnerEmail } from '../emails/queueEmails.js';
 import { findCardPayment, updateAmountPaid } from './ledger.js';
 
+const sumUnfailedRefunds = refunds =>
+  sumAmounts(
+    refunds
+      .filter(({ status }) => status !== 'failed')
+      .map(({ amount }) => amount),
+  );
+
 /** A negative `change` of the refunded amount is a refund that failed. */
 const reportRefundChange = async (write, invoice, change) => {
   const amount = Math.abs(change);
@@ -29,11 +36,8 @@ const reportRefundChange = async (write, invoice, change) => {
 const updateRefundedAmount = async (write, paymentIntentId) => {
   const payment = await findCardPayment(write, paymentIntentId);
   const refunds = await findRefunds(write, { paymentIntentId });
-  const amounts = refunds
-    .filter(({ status }) => status !== 'failed')
-    .map(({ amount }) => amount);
-  // A requested refund can overlap one from the dashboard until it is refused.
-  const refundedAmount = Math.min(sumAmounts(amounts), payment.amount);
+  // A requested refund can overlap one from the dashboard until it is created.
+  const refundedAmount = Math.min(sumUnfailedRefunds(refunds), payment.amount);
   const change = subtractAmount(refundedAmount, payment.refundedAmount);
   if (change !== 0) {
     await updateRecord(write, 'payments', payment.id, { refundedAmount });
@@ -56,10 +60,29 @@ const storeRefund = async (write, paymentIntentId, { refundId, ...fields }) => {
   await updateRefundedAmount(write, paymentIntentId);
 };
 
+/** Refunds no more than what `reportedRefunds` left of the charge. */
+const createRequestedRefund = async (
+  paymentGateway,
+  checkout,
+  request,
+  reportedRefunds,
+) => {
+  const amount = Math.min(
+    request.amount,
+    subtractAmount(checkout.amount, sumUnfailedRefunds(reportedRefunds)),
+  );
+  const refund =
+    amount > 0 &&
+    (await catchRefusal(
+      paymentGateway.createRefund(checkout.accountId, { ...request, amount }),
+    ));
+  return refund || { refundId: request.id, status: 'failed' };
+};
+
 /**
- * Stores the processor's refunds of a paid checkout, then creates those that
- * are still only requested. In that order, a refund is not created twice even
- * after its idempotency key has lapsed.
+ * Stores the processor's refunds of a paid checkout, then creates the refund of
+ * its excess if that is still only requested. In that order, it is not created
+ * twice even after its idempotency key has lapsed.
  */
 export const synchronizeRefunds = async (
   { database, paymentGateway },
@@ -72,20 +95,25 @@ export const synchronizeRefunds = async (
       storeRefund(write, paymentIntentId, refund),
     );
 
-  const reportedRefunds = await catchRefusal(
-    paymentGateway.listRefunds(accountId, paymentIntentId),
-  );
-  for (const refund of reportedRefunds ?? []) {
+  const reportedRefunds =
+    (await catchRefusal(
+      paymentGateway.listRefunds(accountId, paymentIntentId),
+    )) ?? [];
+  for (const refund of reportedRefunds) {
     await saveRefund(refund);
   }
-  const requests = await findRefunds(scope, {
+  const [request] = await findRefunds(scope, {
     paymentIntentId,
     status: 'requested',
   });
-  for (const request of requests) {
-    const refund = await catchRefusal(
-      paymentGateway.createRefund(accountId, request),
+  if (request) {
+    await saveRefund(
+      await createRequestedRefund(
+        paymentGateway,
+        checkout,
+        request,
+        reportedRefunds,
+      ),
     );
-    await saveRefund(refund ?? { refundId: request.id, status: 'failed' });
   }
 };

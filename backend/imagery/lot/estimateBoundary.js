@@ -1,23 +1,25 @@
+import { intersection } from 'polyclip-ts';
 import { findWallAngle } from '../polygons/findWallAngle.js';
 import {
   convertMetersToPixels,
   convertSquareMetersToPixels,
   createExtentRing,
   createRotation,
-  getExtent,
 } from '../polygons/planarGeometry.js';
-import { getPixelCenter } from '../polygons/raster/raster.js';
+import { findRegions } from '../polygons/raster/findRegions.js';
+import { getPixelCenter, mapRaster } from '../polygons/raster/raster.js';
 import { traceRegion } from '../polygons/raster/traceRegion.js';
+import { BUILDING } from '../segmentation/landCover.js';
 import { findBuildings } from './findBuildings.js';
-import { measureSetback } from './measureSetback.js';
+import { findLotLine } from './findLotLine.js';
 
 /** A smaller building is a garage or a shed, and so no sign of another lot. */
 const MINIMUM_HOUSE_AREA = convertSquareMetersToPixels(65);
 
 const MAXIMUM_PIN_DISTANCE = convertMetersToPixels(25);
 
-/** Setback of a side that faces neither a street nor a neighbor. */
-const DEFAULT_SETBACK = convertMetersToPixels(15);
+/** In pixels; well beyond any image that an estimate reads. */
+const HALF_PLANE_SIZE = 10_000;
 
 /** Half the width of the square that stands in for the house on a vacant lot. */
 const VACANT_RADIUS = convertMetersToPixels(4);
@@ -44,8 +46,30 @@ const findHouseAtPin = (houses, size, [pinX, pinY]) => {
   return nearest.house;
 };
 
+/** Uses the whole roof, because findBuildings rounds the corners of a house. */
+const findHouseAngle = (classes, house) => {
+  const { regions, regionIds } = findRegions(
+    mapRaster(classes, classId => classId === BUILDING),
+    0,
+  );
+  const roof = regions[regionIds.values[house.pixelIndexes[0]]];
+  return findWallAngle(traceRegion(regionIds, roof)[0]);
+};
+
+/** Returns a polygon of everything on the house's side of a lot line. */
+const createHalfPlane = ({ intercept, slope }, direction) => [
+  createExtentRing({
+    left: -HALF_PLANE_SIZE,
+    top: -HALF_PLANE_SIZE,
+    right: intercept,
+    bottom: HALF_PLANE_SIZE,
+  })
+    .map(([x, y]) => [x + slope * y, y])
+    .map(createRotation(direction)),
+];
+
 /**
- * Estimates a lot as a rectangle aligned with the house at `pin`, out to the
+ * Estimates a lot as four lines around the house at `pin`, out to the
  * street and halfway to each neighbor. With no house it grows from `pin`.
  *
  * @returns {import('../polygons/raster/raster.js').Point[][]} A single ring.
@@ -59,7 +83,7 @@ export const estimateBoundary = (classes, pin) => {
   const outline = house
     ? traceRegion(regionIds, house)[0]
     : createVacantOutline(pin);
-  const angle = house ? findWallAngle(outline) : 0;
+  const angle = house ? findHouseAngle(classes, house) : 0;
   const surroundings = {
     classes,
     regionIds,
@@ -68,18 +92,12 @@ export const estimateBoundary = (classes, pin) => {
     ),
   };
 
-  // Each side is measured in a frame whose x axis points away from that side.
-  const [right, bottom, left, top] = [0, 1, 2, 3].map(quarterTurnCount => {
+  const halfPlanes = [0, 1, 2, 3].map(quarterTurnCount => {
     const direction = angle + (quarterTurnCount * Math.PI) / 2;
-    const extent = getExtent(outline.map(createRotation(-direction)));
-    return (
-      extent.right +
-      (measureSetback(surroundings, extent, direction) ?? DEFAULT_SETBACK)
+    return createHalfPlane(
+      findLotLine(surroundings, outline, direction),
+      direction,
     );
   });
-  return [
-    createExtentRing({ left: -left, top: -top, right, bottom }).map(
-      createRotation(angle),
-    ),
-  ];
+  return intersection(...halfPlanes)[0];
 };

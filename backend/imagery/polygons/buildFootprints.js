@@ -9,7 +9,7 @@ import { squareBuilding } from './squareBuilding.js';
 const FREEFORM_TOLERANCE = convertMetersToPixels(0.5);
 
 /** Squaring turns a slanted or curved wall into steps, which add vertices. */
-const MAXIMUM_EXTRA_VERTEX_COUNT = 8;
+const MAXIMUM_VERTEX_RATIO = 1.7;
 
 const countVertices = polygons => polygons.flat(2).length;
 
@@ -28,7 +28,7 @@ export const buildFootprints = (classes, lotMask) => {
         { classes, regionIds },
       );
       const freeform = simplifyPolygons([rings], FREEFORM_TOLERANCE);
-      const extraVertexCount = countVertices(squared) - countVertices(freeform);
-      return extraVertexCount > MAXIMUM_EXTRA_VERTEX_COUNT ? freeform : squared;
+      const vertexRatio = countVertices(squared) / countVertices(freeform);
+      return vertexRatio > MAXIMUM_VERTEX_RATIO ? freeform : squared;
     });
 };

@@ -3,7 +3,6 @@ import {
   BUILDING,
   CANOPY,
   HARDSCAPE,
-  ROAD,
   SOIL,
   TURF,
   UNKNOWN,
@@ -20,13 +19,15 @@ const WOODLAND_DEPTH = convertMetersToPixels(11);
 /** Distance from that interior to the woodland's edge, corners included. */
 const WOODLAND_RADIUS = WOODLAND_DEPTH * Math.SQRT2;
 
+/** The edge of a crown often reads as shrubs, so a bed this near does not spread. */
+const CROWN_FRINGE_WIDTH = convertMetersToPixels(2);
+
 /** Trees stand in lawns more often than in paving, so turf spreads farthest. */
 const SPREAD_COSTS = {
   [TURF]: 1,
   [SOIL]: 1,
-  [BED]: 2,
-  [HARDSCAPE]: 2.5,
-  [ROAD]: 2,
+  [BED]: 3,
+  [HARDSCAPE]: 3,
   [WATER]: 8,
 };
 
@@ -59,12 +60,23 @@ export const inferGround = classes => {
     }
     return classId === CANOPY || classId === BUILDING ? UNKNOWN : classId;
   });
+  const canopyDistances = measureDistances(
+    classes,
+    classId => classId === CANOPY,
+  );
+  const sources = mapRaster(visibleGround, (classId, index) =>
+    classId === BED && canopyDistances[index] <= CROWN_FRINGE_WIDTH
+      ? UNKNOWN
+      : classId,
+  );
   const { filled } = fillFromNearest(
-    visibleGround,
+    sources,
     UNKNOWN,
     classId => SPREAD_COSTS[classId],
   );
-  return mapRaster(classes, (classId, index) =>
-    classId === UNKNOWN ? UNKNOWN : filled.values[index],
+  return mapRaster(visibleGround, (classId, index) =>
+    classId === UNKNOWN && classes.values[index] !== UNKNOWN
+      ? filled.values[index]
+      : classId,
   );
 };

@@ -3,7 +3,6 @@ import {
   BUILDING,
   CANOPY,
   HARDSCAPE,
-  ROAD,
   SOIL,
   TURF,
   UNKNOWN,
@@ -24,7 +23,6 @@ const MINIMUM_SQUARE_METERS = {
   [CANOPY]: 4,
   [WATER]: 4,
   [SOIL]: 5,
-  [ROAD]: 5,
 };
 
 const MINIMUM_MEAN_WIDTH = convertMetersToPixels(0.5);

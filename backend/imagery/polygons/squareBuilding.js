@@ -19,7 +19,7 @@ import { createRaster, mapRaster, readPixel } from './raster/raster.js';
 import { traceRegion } from './raster/traceRegion.js';
 
 /** A wall is added only where it corrects at least this area. */
-const WALL_PENALTY = convertSquareMetersToPixels(1.3);
+const WALL_PENALTY = convertSquareMetersToPixels(2);
 
 /** Bounds the cubic cost of findWallPositions for a very large roof. */
 const MAXIMUM_SAMPLE_COUNT = 160;

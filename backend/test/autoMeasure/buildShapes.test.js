@@ -209,6 +209,24 @@ describe('trees', () => {
     expect(sumClassArea(shapes, TURF)).toBeCloseTo(12_800);
   });
 
+  test('does not count a small opening in woodland as lawn', () => {
+    const shapes = buildLawnShapes([
+      [CANOPY, createBox(0, 0, 200, 200)],
+      [TURF, createCircle(100, 100, 10)],
+    ]);
+
+    expect(listLabels(shapes)).toEqual(['canopy']);
+  });
+
+  test("does not spread a bed from a crown's fringe under the tree", () => {
+    const shapes = buildLawnShapes([
+      [BED, createBox(76, 80, 80, 120)],
+      [CANOPY, createBox(80, 80, 120, 120)],
+    ]);
+
+    expect(sumClassArea(shapes, BED)).toBeCloseTo(160);
+  });
+
   test('returns only canopy for a wooded lot', () => {
     expect(
       listLabels(buildLawnShapes([[CANOPY, createBox(0, 0, 200, 200)]])),

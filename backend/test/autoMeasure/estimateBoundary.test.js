@@ -23,13 +23,12 @@ const BLOCK_LOT = { left: 160, top: 130, right: 235, bottom: 260 };
 const estimateExtent = (layers, pin = CENTER) =>
   getExtent(estimateBoundary(paintClasses(400, TURF, layers), pin)[0]);
 
-/** Matches an extent within 1.6 pixels on each side. */
+/** Matches within 1.6 pixels. */
+const matchPosition = position => expect.closeTo(position, -0.5);
+
 const matchExtent = extent =>
   Object.fromEntries(
-    Object.entries(extent).map(([side, value]) => [
-      side,
-      expect.closeTo(value, -0.5),
-    ]),
+    Object.entries(extent).map(([side, value]) => [side, matchPosition(value)]),
   );
 
 test('reaches the street and halfway to each neighbor', () => {
@@ -50,6 +49,31 @@ test('turns with a block that does not face north', () => {
 
   expect(getExtent(rotateRing(ring, -25, CENTER))).toEqual(
     matchExtent(BLOCK_LOT),
+  );
+});
+
+test('follows a street that runs at an angle to the house', () => {
+  const street = [
+    ROAD,
+    [
+      [0, 210],
+      [400, 310],
+      [400, 340],
+      [0, 240],
+      [0, 210],
+    ],
+  ];
+
+  const [ring] = estimateBoundary(
+    paintClasses(400, TURF, [HOUSE, street]),
+    CENTER,
+  );
+
+  expect(ring).toEqual(
+    expect.arrayContaining([
+      [125, 241].map(matchPosition),
+      [275, 279].map(matchPosition),
+    ]),
   );
 });
 

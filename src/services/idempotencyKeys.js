@@ -16,7 +16,8 @@ export const createIdempotencyKeys = createId => {
       keysByFingerprint.clear();
       return result;
     } catch (error) {
-      if (!error.isRetryable) {
+      // A 401 says nothing about an earlier attempt with this key.
+      if (!error.isRetryable && error.status !== 401) {
         keysByFingerprint.delete(fingerprint);
       }
       throw error;

@@ -32,6 +32,14 @@ export const pickRecord = async (schedule, phone, type) => {
   return schedule.random.pickItem(records);
 };
 
+/** Editing a record whose deletion was blocked is a decision to keep it. */
+const saveEdit = ({ ledger }, phone, type, fields, options) => {
+  if (phone.getView().getPendingChange(fields.id)?.problem) {
+    ledger.keptIds.add(fields.id);
+  }
+  return phone.app.actions.saveRecord(type, fields, options);
+};
+
 const createLine = (schedule, shape) => {
   const id = randomUUID();
   const line = {
@@ -112,7 +120,7 @@ export const submitForm = async (schedule, phone) => {
     const field = schedule.random.pickItem(TEXT_FIELDS[type]);
     const fields = { [field]: createText(schedule) };
     schedule.ledger.recordRemoved({ [field]: base[field] });
-    await phone.app.actions.saveRecord(type, { ...base, ...fields }, { base });
+    await saveEdit(schedule, phone, type, { ...base, ...fields }, { base });
     schedule.ledger.recordSaved(fields);
   }
 };
@@ -125,7 +133,7 @@ export const editField = async (schedule, phone) => {
 export const resizeShape = async (schedule, phone) => {
   const shape = await pickRecord(schedule, phone, 'measurements');
   if (shape) {
-    await phone.app.actions.saveRecord('measurements', {
+    await saveEdit(schedule, phone, 'measurements', {
       id: shape.id,
       geometry: createSquare(schedule),
     });
@@ -164,7 +172,7 @@ export const editLines = async (schedule, phone) => {
       shapes,
     );
     schedule.ledger.recordRemoved(removed);
-    await phone.app.actions.saveRecord('proposals', { id: draft.id, items });
+    await saveEdit(schedule, phone, 'proposals', { id: draft.id, items });
     schedule.ledger.recordSaved(added);
   }
 };

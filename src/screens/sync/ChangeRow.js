@@ -3,6 +3,9 @@ import { Avatar, ListRow } from '../../components';
 import { formatTimeAgo } from '../../utils/relativeTime';
 import useChangeDescription from './useChangeDescription';
 
+// With any other problem the record, or its client, is gone or read-only.
+const EDITABLE_PROBLEM_KINDS = ['conflict', 'editedBeforeDeletion'];
+
 const getVerb = ({ value, attempt, edits }) => {
   if (!value) {
     return 'Deleted';
@@ -13,7 +16,9 @@ const getVerb = ({ value, attempt, edits }) => {
 const ChangeRow = ({ change }) => {
   const navigation = useNavigation();
   const { icon, title, context, editorRoute } = useChangeDescription(change);
-  const canOpen = Boolean(change.value) && !change.problem;
+  const canOpen = change.problem
+    ? EDITABLE_PROBLEM_KINDS.includes(change.problem.kind)
+    : Boolean(change.value);
   const history = `${getVerb(change)} ${formatTimeAgo(change.updatedAt)}`;
 
   return (

@@ -13,7 +13,7 @@ const ConnectionNotice = () => {
       variant="warning"
       icon="cloud-off-outline"
       title="Offline."
-      message="Changes sync by themselves when you’re back online."
+      message="Changes sync when you’re back online."
       actionLabel="Retry"
       onAction={syncError ? synchronize : undefined}
     />

@@ -41,6 +41,15 @@ export const createEditActions = ({ store, platform }) => {
       : tombstone?.record;
   };
 
+  // A record whose deletion failed is displayed again, and can be edited.
+  const cancelBlockedDeletion = id => {
+    const { view, outbox } = getReplica();
+    const pendingChange = view.getPendingChange(id);
+    if (pendingChange?.problem && !pendingChange.value) {
+      outbox.discardChange(id);
+    }
+  };
+
   const buildEdit = (type, id, fields, base) => {
     const { view } = getReplica();
     const displayed = view.getRecord(type, id);
@@ -56,7 +65,7 @@ export const createEditActions = ({ store, platform }) => {
       mine: value,
       theirs: unpriced,
     });
-    return { base: unpriced, value: merged.value };
+    return { base: unpriced, value: merged };
   };
 
   /** Returns a promise if the record cannot be edited until the disk is read. */
@@ -89,6 +98,7 @@ export const createEditActions = ({ store, platform }) => {
       return saveRecord(type, { ...fields, id }, { base });
     }
     const { outbox, view } = getReplica();
+    cancelBlockedDeletion(id);
     const edit = buildEdit(type, id, fields, base);
     if (
       !isSameInput(type, edit.base, edit.value) ||

@@ -37,7 +37,8 @@ const rebaseChange = (
     change.type,
     serverRecords.getLiveRecord(change.type, change.id),
   );
-  const { value } = view.resolveOutboxChange(change, preferredSide);
+  const resolved = view.resolveOutboxChange(change);
+  const value = preferredSide === 'mine' ? resolved.value : resolved.theirValue;
   outbox.replaceEdits(
     change.id,
     isSameInput(change.type, base, value) ? [] : [{ base, value }],
@@ -46,13 +47,13 @@ const rebaseChange = (
 
 /** Queues the creation of a deleted record, and returns false if it exists. */
 const restoreRecord = (replica, type, id) => {
-  const { outbox, serverRecords } = replica;
+  const { outbox, serverRecords, view } = replica;
   if (!id || serverRecords.getLiveRecord(type, id)) {
     return false;
   }
-  const change = outbox.getChange(id);
+  const change = view.getPendingChange(id);
   const lastCopy = serverRecords.getLastCopy(type, id);
-  if (change && !change.attempt) {
+  if (change?.problem) {
     rebaseChange(replica, change, 'mine');
   }
   if (lastCopy && !outbox.getChange(id)) {

@@ -39,7 +39,7 @@ export const createQueryActions = ({ store, api }) => {
 
   const refreshStaleQuery = async (key, fetchData, maxAgeMs) => {
     const { fetchedAt = 0, isFetching } = store.getState().queries[key] ?? {};
-    const ageMs = isFetching ? 0 : Date.now() - fetchedAt;
+    const ageMs = isFetching ? 0 : Math.abs(Date.now() - fetchedAt);
     if (ageMs >= maxAgeMs) {
       await refreshQuery(key, fetchData);
     }

@@ -1,11 +1,10 @@
 import { ApiError } from '../../services/ApiError.js';
 import { createIdempotencyKeys } from '../../services/idempotencyKeys.js';
-import { mergeRecord } from '../merge/mergeRecord.js';
+import { findConflicts, mergeRecord } from '../merge/mergeRecord.js';
 import { pickInput } from '../records/recordTypes.js';
 
 const mergeOrRefuse = (type, versions) => {
-  const { value, conflicts } = mergeRecord(type, versions);
-  if (conflicts.length > 0) {
+  if (findConflicts(type, versions).length > 0) {
     throw new ApiError({
       kind: 'refused',
       code: 'version_conflict',
@@ -13,7 +12,7 @@ const mergeOrRefuse = (type, versions) => {
         'Someone else just changed this. Close it and open it again to see their changes.',
     });
   }
-  return value;
+  return mergeRecord(type, versions);
 };
 
 /** Writes to records that bypass the outbox, and so need a connection. */

@@ -5,15 +5,15 @@ import { pickFields } from '../records/recordTypes.js';
  * Fields that only make sense together, and so are merged as one value.
  *
  * @typedef {object} FieldGroup
- * @property {string[]} fields The first one names the group in a Conflict.
+ * @property {string[]} fields The first one names the group in a Difference.
  * @property {(source: object) => unknown} getComparable
  */
 
 /**
- * @typedef {object} Conflict
- * @property {string} field `line` when one side removed a line that the other edited.
- * @property {object} [mine] The record or line on this phone.
- * @property {object} [theirs] The record or line on the server.
+ * @typedef {object} Difference
+ * @property {string} field `line` when only one side has the line.
+ * @property {object} [mine] A record, or a line when `lineId` is set.
+ * @property {object} [theirs]
  * @property {string} [lineId]
  */
 
@@ -29,28 +29,31 @@ const isGroupEqual = (group, first, second) =>
 export const areGroupsEqual = (groups, first, second) =>
   groups.every(group => isGroupEqual(group, first, second));
 
+/** @returns {Difference[]} */
+export const findFieldDifferences = (groups, mine, theirs) =>
+  groups
+    .filter(group => !isGroupEqual(group, mine, theirs))
+    .map(group => ({ field: group.fields[0], mine, theirs }));
+
+const chooseSide = (group, { base, mine, theirs }, preferredSide) => {
+  if (isGroupEqual(group, mine, base)) {
+    return 'theirs';
+  }
+  return isGroupEqual(group, theirs, base) ? 'mine' : preferredSide;
+};
+
 /**
- * Takes each group from the side that changed it. Where both did, and differ,
- * it takes `preferredSide` and reports a Conflict.
+ * Takes each group from the side that changed it, and from `preferredSide`
+ * where both did.
  *
  * @param {FieldGroup[]} groups
  * @param {{ base: object, mine: object, theirs: object }} sides
  * @param {'mine' | 'theirs'} preferredSide
- * @returns {{ value: object, conflicts: Conflict[] }}
  */
-export const mergeFields = (groups, sides, preferredSide) => {
-  const { base, mine, theirs } = sides;
-  const value = {};
-  const conflicts = [];
-  for (const group of groups) {
-    let source = mine;
-    if (isGroupEqual(group, mine, base) || isGroupEqual(group, mine, theirs)) {
-      source = theirs;
-    } else if (!isGroupEqual(group, theirs, base)) {
-      source = sides[preferredSide];
-      conflicts.push({ field: group.fields[0], mine, theirs });
-    }
-    Object.assign(value, pickFields(source, group.fields));
-  }
-  return { value, conflicts };
-};
+export const mergeFields = (groups, sides, preferredSide) =>
+  Object.assign(
+    {},
+    ...groups.map(group =>
+      pickFields(sides[chooseSide(group, sides, preferredSide)], group.fields),
+    ),
+  );

@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import {
   areGroupsEqual,
   createFieldGroup,
+  findFieldDifferences,
   mergeFields,
 } from './mergeFields.js';
 
@@ -48,8 +49,7 @@ export const areLinesEqual = (first = [], second = []) =>
   first.length === second.length &&
   first.every((line, index) => isSameLine(line, second[index]));
 
-/** Removes a line's links to deleted shapes, as the server does. */
-export const dropDeletedLinks = (line, isShapeDeleted) => {
+const dropLineLinks = (line, isShapeDeleted) => {
   if (!line.measurementIds?.some(isShapeDeleted)) {
     return line;
   }
@@ -61,7 +61,16 @@ export const dropDeletedLinks = (line, isShapeDeleted) => {
   };
 };
 
-/** A side is undefined where it lacks the line, and so is a removed `value`. */
+/** Removes a document's links to deleted shapes, as the server does. */
+export const dropDeletedLinks = (record, isShapeDeleted) =>
+  record?.items
+    ? {
+        ...record,
+        items: record.items.map(line => dropLineLinks(line, isShapeDeleted)),
+      }
+    : record;
+
+/** A side that lacks the line is undefined, and so is a removed line. */
 const mergeLine = (sides, preferredSide) => {
   const { base, mine, theirs } = sides;
   if (mine && theirs) {
@@ -73,14 +82,9 @@ const mergeLine = (sides, preferredSide) => {
   }
   const remainingLine = mine ?? theirs;
   if (!base) {
-    return { value: remainingLine, conflicts: [] };
+    return remainingLine;
   }
-  return isSameLine(base, remainingLine)
-    ? { value: undefined, conflicts: [] }
-    : {
-        value: sides[preferredSide],
-        conflicts: [{ field: 'line', mine, theirs }],
-      };
+  return isSameLine(base, remainingLine) ? undefined : sides[preferredSide];
 };
 
 const indexLines = (lines = []) => new Map(lines.map(line => [line.id, line]));
@@ -115,21 +119,27 @@ export const mergeLines = (sides, preferredSide) => {
   const base = indexLines(sides.base.items);
   const mine = indexLines(sides.mine.items);
   const theirs = indexLines(sides.theirs.items);
-  const results = mergeOrder(base, mine, theirs).map(lineId => ({
-    lineId,
-    ...mergeLine(
-      {
-        base: base.get(lineId),
-        mine: mine.get(lineId),
-        theirs: theirs.get(lineId),
-      },
-      preferredSide,
-    ),
-  }));
-  return {
-    items: results.map(({ value }) => value).filter(Boolean),
-    conflicts: results.flatMap(({ lineId, conflicts }) =>
-      conflicts.map(conflict => ({ ...conflict, lineId })),
-    ),
-  };
+  return mergeOrder(base, mine, theirs)
+    .map(id =>
+      mergeLine(
+        { base: base.get(id), mine: mine.get(id), theirs: theirs.get(id) },
+        preferredSide,
+      ),
+    )
+    .filter(Boolean);
+};
+
+/** @returns {import('./mergeFields').Difference[]} Ignores the lines' order. */
+export const findLineDifferences = (myItems, theirItems) => {
+  const [myLines, theirLines] = [indexLines(myItems), indexLines(theirItems)];
+  return [...new Set([...myLines.keys(), ...theirLines.keys()])].flatMap(
+    lineId => {
+      const [mine, theirs] = [myLines.get(lineId), theirLines.get(lineId)];
+      const differences =
+        mine && theirs
+          ? findFieldDifferences(LINE_GROUPS, mine, theirs)
+          : [{ field: 'line', mine, theirs }];
+      return differences.map(difference => ({ ...difference, lineId }));
+    },
+  );
 };

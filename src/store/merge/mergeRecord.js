@@ -2,9 +2,14 @@ import { mapRecordTypes, RECORD_TYPES } from '../records/recordTypes.js';
 import {
   areGroupsEqual,
   createFieldGroup,
+  findFieldDifferences,
   mergeFields,
 } from './mergeFields.js';
-import { areLinesEqual, mergeLines } from './mergeLines.js';
+import {
+  areLinesEqual,
+  findLineDifferences,
+  mergeLines,
+} from './mergeLines.js';
 
 const COMPOUND_FIELDS = {
   properties: [
@@ -32,12 +37,17 @@ export const isSameInput = (type, first, second) =>
       areLinesEqual(first.items, second.items)
     : !first && !second;
 
+/** @returns {import('./mergeFields').Difference[]} */
+export const findDifferences = (type, mine, theirs) => [
+  ...findFieldDifferences(GROUPS_BY_TYPE[type], mine, theirs),
+  ...findLineDifferences(mine.items, theirs.items),
+];
+
 /**
- * Applies the difference between `base` and `mine` to `theirs`.
+ * Applies the changes from `base` to `mine` onto `theirs`.
  *
  * @param {{ base: object | null, mine: object, theirs: object }} versions
- * @param {'mine' | 'theirs'} [preferredSide] Decides the fields in conflict.
- * @returns {{ value: object, conflicts: import('./mergeFields').Conflict[] }}
+ * @param {'mine' | 'theirs'} [preferredSide] Decides what both sides changed.
  */
 export const mergeRecord = (
   type,
@@ -46,12 +56,15 @@ export const mergeRecord = (
 ) => {
   const sides = { base: base ?? {}, mine, theirs };
   const fields = mergeFields(GROUPS_BY_TYPE[type], sides, preferredSide);
-  if (!RECORD_TYPES[type].inputFields.includes('items')) {
-    return fields;
-  }
-  const { items, conflicts } = mergeLines(sides, preferredSide);
-  return {
-    value: { ...fields.value, items },
-    conflicts: [...fields.conflicts, ...conflicts],
-  };
+  return RECORD_TYPES[type].inputFields.includes('items')
+    ? { ...fields, items: mergeLines(sides, preferredSide) }
+    : fields;
 };
+
+/** A conflict is whatever in a merge depends on the preferred side. */
+export const findConflicts = (type, versions) =>
+  findDifferences(
+    type,
+    mergeRecord(type, versions, 'mine'),
+    mergeRecord(type, versions, 'theirs'),
+  );

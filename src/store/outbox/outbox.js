@@ -42,8 +42,11 @@ const appendEdit = (type, edits, edit) => {
 const rebaseEdits = ({ type, attempt, edits }, savedRecord) => {
   const rebaseInput = input =>
     input &&
-    mergeRecord(type, { base: attempt.value, mine: input, theirs: savedRecord })
-      .value;
+    mergeRecord(type, {
+      base: attempt.value,
+      mine: input,
+      theirs: savedRecord,
+    });
   return edits.map(({ base, value }) => ({
     base: rebaseInput(base),
     value: rebaseInput(value),

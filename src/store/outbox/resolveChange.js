@@ -1,5 +1,9 @@
 import { dropDeletedLinks } from '../merge/mergeLines.js';
-import { isSameInput, mergeRecord } from '../merge/mergeRecord.js';
+import {
+  findDifferences,
+  isSameInput,
+  mergeRecord,
+} from '../merge/mergeRecord.js';
 import { isFrozenDocument, pickInput } from '../records/recordTypes.js';
 
 /**
@@ -8,7 +12,7 @@ import { isFrozenDocument, pickInput } from '../records/recordTypes.js';
  * @typedef {object} Problem
  * @property {keyof typeof PROBLEM_MESSAGES | 'refused'} kind
  * @property {string} message
- * @property {import('../merge/mergeFields').Conflict[]} [conflicts]
+ * @property {import('../merge/mergeFields').Difference[]} [conflicts]
  * @property {{ field: string, message: string }[]} [errors]
  */
 
@@ -32,77 +36,78 @@ const describeRefusal = ({ code, message, errors }) =>
     ? createProblem('parentDeleted')
     : { kind: 'refused', message, errors };
 
-const applyEdit = (type, current, { base, value }, preferredSide) => {
-  if (!current) {
-    return { value, problem: base && value && createProblem('deleted') };
+const findDeletionProblem = (type, current, { base, value }) => {
+  if (!current && base && value) {
+    return createProblem('deleted');
   }
-  if (!value) {
-    const wasEdited = !isSameInput(type, base, current);
-    return {
-      value,
-      problem: wasEdited && createProblem('editedBeforeDeletion'),
-    };
-  }
-  const merged = mergeRecord(
-    type,
-    { base, mine: value, theirs: current },
-    preferredSide,
-  );
-  return { value: merged.value, conflicts: merged.conflicts };
+  const wasEdited = current && !value && !isSameInput(type, base, current);
+  return wasEdited ? createProblem('editedBeforeDeletion') : null;
 };
 
-const removeDeletedLinks = (input, isShapeDeleted) =>
-  input?.items
-    ? {
-        ...input,
-        items: input.items.map(line => dropDeletedLinks(line, isShapeDeleted)),
-      }
-    : input;
+const replayEdits = ({ type, serverInput, edits }, preferredSide) => {
+  let value = serverInput;
+  let deletionProblem = null;
+  for (const edit of edits) {
+    deletionProblem ??= findDeletionProblem(type, value, edit);
+    value =
+      value && edit.value
+        ? mergeRecord(
+            type,
+            { base: edit.base, mine: edit.value, theirs: value },
+            preferredSide,
+          )
+        : edit.value;
+  }
+  return { value, deletionProblem };
+};
 
-const findProblem = ({ change, serverRecord, value, results }) => {
+const findProblem = (
+  { type, attempt, refusal },
+  serverRecord,
+  { value, theirValue, deletionProblem },
+) => {
   // An attempt is repeated first, since serverRecord may be its own result.
-  if (change.attempt || isSameInput(change.type, value, serverRecord)) {
+  if (attempt) {
     return null;
   }
-  if (isFrozenDocument(change.type, serverRecord)) {
+  const conflicts = value ? findDifferences(type, value, theirValue) : [];
+  if (conflicts.length === 0 && isSameInput(type, value, serverRecord)) {
+    return null;
+  }
+  if (isFrozenDocument(type, serverRecord)) {
     return createProblem('frozen');
   }
-  const editProblem = results.find(result => result.problem)?.problem;
-  if (editProblem) {
-    return editProblem;
-  }
-  const conflicts = results.flatMap(result => result.conflicts ?? []);
-  if (value && conflicts.length > 0) {
+  if (conflicts.length > 0) {
     return createProblem('conflict', { conflicts });
   }
-  return change.refusal ? describeRefusal(change.refusal) : null;
+  return deletionProblem ?? (refusal ? describeRefusal(refusal) : null);
 };
 
 /**
  * Replays a change on the newest server copy of its record.
  *
  * @param {import('./outbox').Change} change
- * @returns {{ value: object | null, problem: Problem | null }} `value` is the
- *   merged input, or null for a deletion.
+ * @returns {{ value: object | null, theirValue: object | null, problem: Problem | null }}
+ *   `value` is the merged input, or null for a deletion. `theirValue` is the
+ *   same with every conflict decided for the other side.
  */
-export const resolveChange = (
-  change,
-  { serverRecord, isShapeDeleted, preferredSide },
-) => {
+export const resolveChange = (change, { serverRecord, isShapeDeleted }) => {
   const { type, attempt, edits } = change;
-  const results = [];
-  let value = removeDeletedLinks(pickInput(type, serverRecord), isShapeDeleted);
-  for (const edit of attempt ? [attempt, ...edits] : edits) {
-    const normalizedEdit = {
-      base: removeDeletedLinks(edit.base, isShapeDeleted),
-      value: removeDeletedLinks(edit.value, isShapeDeleted),
-    };
-    const result = applyEdit(type, value, normalizedEdit, preferredSide);
-    results.push(result);
-    value = result.value;
-  }
-  return {
-    value,
-    problem: findProblem({ change, serverRecord, value, results }),
+  const normalizeInput = input => dropDeletedLinks(input, isShapeDeleted);
+  const history = {
+    type,
+    serverInput: normalizeInput(pickInput(type, serverRecord)),
+    edits: (attempt ? [attempt, ...edits] : edits).map(edit => ({
+      base: normalizeInput(edit.base),
+      value: normalizeInput(edit.value),
+    })),
   };
+  const { value, deletionProblem } = replayEdits(history, 'mine');
+  const theirValue = replayEdits(history, 'theirs').value;
+  const problem = findProblem(change, serverRecord, {
+    value,
+    theirValue,
+    deletionProblem,
+  });
+  return { value, theirValue, problem };
 };

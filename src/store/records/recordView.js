@@ -29,11 +29,10 @@ export const createRecordView = ({ serverRecords, outbox, getState }) => {
   const isShapeDeleted = id =>
     Boolean(serverRecords.getTombstone(id)) && !outbox.getChange(id);
 
-  const resolveOutboxChange = (change, preferredSide) =>
+  const resolveOutboxChange = change =>
     resolveChange(change, {
       serverRecord: serverRecords.getLiveRecord(change.type, change.id),
       isShapeDeleted,
-      preferredSide,
     });
 
   const refreshPendingChange = id => {

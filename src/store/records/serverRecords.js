@@ -129,6 +129,13 @@ export const createServerRecords = (storage, onChange) => {
     getTombstone: id => tombstonesById.get(id),
     applyUpdates,
     saveUpdates,
+
+    /** Anticipates a change that the server made and the next sync delivers. */
+    replaceRecord(type, record) {
+      applyRecord({ type, record });
+      onChange([{ type, id: record.id }]);
+    },
+
     saveRecords: (type, records) =>
       saveUpdates({ records: records.map(record => ({ type, record })) }),
   };

@@ -1,3 +1,5 @@
+import { unlinkDeletedShape } from './unlinkDeletedShape.js';
+
 const REPLAYABLE_CODES = ['version_conflict', 'document_frozen'];
 
 // A copy with another version was created after this attempt, and stays.
@@ -22,6 +24,9 @@ const acknowledgeAttempt = (replica, change, record) => {
     replica.serverRecords.applyUpdates({ records: [{ type, record }] });
   } else {
     removeAttemptedCopy(replica, change);
+    if (type === 'measurements' && !replica.serverRecords.getRecord(type, id)) {
+      unlinkDeletedShape(replica, change);
+    }
   }
   if (isAttemptPending(replica, change)) {
     replica.outbox.completeAttempt(id, record);

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { mergeRecord } from '../../../src/store/merge/mergeRecord';
+import {
+  findConflicts,
+  mergeRecord,
+} from '../../../src/store/merge/mergeRecord';
 
 const CLIENT = { name: 'Oak Ridge HOA', phone: '555-0100', notes: '' };
 const SOD = {
@@ -25,16 +28,17 @@ const EDGING = {
 };
 const LINKED_SOD = { ...SOD, measurementIds: ['lawn'] };
 
-const mergeChanges = (type, base, myFields, theirFields, preferredSide) =>
-  mergeRecord(
-    type,
-    {
-      base,
-      mine: { ...base, ...myFields },
-      theirs: { ...base, ...theirFields },
-    },
-    preferredSide,
-  );
+const mergeChanges = (type, base, myFields, theirFields, preferredSide) => {
+  const versions = {
+    base,
+    mine: { ...base, ...myFields },
+    theirs: { ...base, ...theirFields },
+  };
+  return {
+    value: mergeRecord(type, versions, preferredSide),
+    conflicts: findConflicts(type, versions),
+  };
+};
 
 const mergeItems = (base, mine, theirs) =>
   mergeChanges(

@@ -160,6 +160,33 @@ test('a deletion does not remove an edit that the user has not seen', async () =
   expect(server.getRecords('proposals')).toHaveLength(1);
 });
 
+test('editing a record whose deletion was blocked cancels the deletion', async () => {
+  const { server, phone, draft } = await setUpPhone();
+  await phone.deleteRecord('proposals', draft.id);
+  server.seedRecord('proposals', { id: draft.id, notes: 'Theirs' });
+  await phone.synchronize();
+
+  await phone.saveRecord('proposals', { id: draft.id, depositPct: 10 });
+  await phone.synchronize();
+
+  expect(server.getRecords('proposals')).toMatchObject([
+    { notes: 'Theirs', depositPct: 10 },
+  ]);
+});
+
+test('a conflict shows the value that I entered last', async () => {
+  const { phone, client } = await editClientTwice(
+    { notes: 'Mine' },
+    { notes: 'Theirs', phone: '555-0199' },
+  );
+
+  await phone.saveRecord('clients', { id: client.id, notes: 'Both' });
+
+  expect(phone.getProblem(client.id).conflicts).toMatchObject([
+    { mine: { notes: 'Both' }, theirs: { notes: 'Theirs' } },
+  ]);
+});
+
 test('a link that the server dropped does not conflict with a typed quantity', async () => {
   const { server, phone, draft, property } = await setUpPhone();
   const shape = server.seedRecord('measurements', {

@@ -64,6 +64,48 @@ test('undoing a shape’s deletion restores its link, despite a draft edit in be
   expect(getFirstLine(phone, draft).measurementIds).toEqual([shape.id]);
 });
 
+test('Undo during a shape’s deletion request restores its link', async () => {
+  const { server, phone, shape } = await setUpLinkedDraft();
+  await phone.deleteRecord('measurements', shape.id);
+  server.overrideRoute('DELETE /measurements/:id', {
+    beforeHandling: () => phone.saveRecord('measurements', shape),
+  });
+
+  await phone.synchronize();
+
+  expect(server.getRecords('proposals')[0].items[0].measurementIds).toEqual([
+    shape.id,
+  ]);
+});
+
+test('a deleted shape can be linked again before the unlinked draft has synced', async () => {
+  const { server, phone, draft, shape } = await setUpLinkedDraft();
+  const linkedLine = getFirstLine(phone, draft);
+  await phone.deleteRecord('measurements', shape.id);
+  server.overrideRoute('GET /sync', { status: 503, times: 1 });
+  await phone.synchronize();
+
+  await phone.saveRecord('measurements', shape);
+  await phone.saveRecord('proposals', { id: draft.id, items: [linkedLine] });
+  await phone.synchronize();
+
+  expect(getFirstLine(phone, draft).measurementIds).toEqual([shape.id]);
+});
+
+test('restoring a draft whose client was deleted restores its linked shape', async () => {
+  const { server, phone, client, draft, shape } = await setUpLinkedDraft();
+  await phone.saveRecord('proposals', { id: draft.id, notes: 'Mine' });
+  server.deleteRecord('clients', client.id);
+  await phone.synchronize();
+
+  await phone.restoreChange(draft.id);
+  await phone.synchronize();
+
+  expect(server.getRecords('proposals')[0].items[0].measurementIds).toEqual([
+    shape.id,
+  ]);
+});
+
 test('marking a client tax exempt offline removes the tax from their drafts', async () => {
   const { phone, client, draft } = await setUpPhone();
 

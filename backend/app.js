@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { handleError } from './middlewares/handleError.js';
+import { createBodyMemoryLimiter } from './middlewares/limitBodyMemory.js';
 import { logRequest } from './middlewares/logRequest.js';
 import { createRateLimiters } from './middlewares/rateLimits.js';
 import { setSecurityHeaders } from './middlewares/setSecurityHeaders.js';
@@ -26,6 +27,7 @@ export const createApp = (
   // Any origin may call: sessions are bearer tokens, never cookies.
   app.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7_200 }));
   app.use(compression());
+  app.use(createBodyMemoryLimiter());
   app.use(routes);
   app.use(handleError);
   return app;

@@ -1979,6 +1979,9 @@ components:
               $ref: '#/components/schemas/PaymentAccountStatus'
             nextProposalNumber: { type: integer }
             nextInvoiceNumber: { type: integer }
+            restoredSequence:
+              type: integer
+              description: The `changeSequence` at the last restore from a backup, or 0.
             changeSequence: { type: integer }
 
     RecordStamp:

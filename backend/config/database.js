@@ -14,6 +14,15 @@ types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 
+// A machine that vanishes in a transaction loses its company lock after about
+// 25 s, and requests that wait for the lock give up their connections.
+const SESSION_OPTIONS = [
+  '-c tcp_keepalives_idle=10',
+  '-c tcp_keepalives_interval=5',
+  '-c tcp_keepalives_count=3',
+  '-c lock_timeout=15s',
+].join(' ');
+
 const convertToCamelCase = memoize(camelCase);
 
 const convertToSnakeCase = identifier =>
@@ -24,14 +33,29 @@ const convertRowKeys = row =>
     ? mapKeys(row, (value, key) => convertToCamelCase(key))
     : row;
 
+const createKnexLogger = logger => ({
+  debug: message => logger.debug(message),
+  deprecate: message => logger.warn(message),
+  warn: message => logger.warn(message),
+  error: message => logger.error(message),
+});
+
 /**
  * Returns a knex instance. The query builder takes and returns camelCase names;
  * `raw` SQL and its `rows` keep the schema's snake_case.
+ * @param {import('pino').Logger} [logger] Defaults to the console.
  */
-export const createDatabase = databaseUrl =>
+export const createDatabase = (databaseUrl, logger) =>
   knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, types },
+    connection: {
+      connectionString: databaseUrl,
+      options: SESSION_OPTIONS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      types,
+    },
+    log: logger && createKnexLogger(logger),
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 10_000,
     migrations: {

@@ -17,7 +17,7 @@ export const createDependencies = (
   config,
   { logger = createLogger(config.logLevel), stripeEndpoint } = {},
 ) => {
-  const database = createDatabase(config.databaseUrl);
+  const database = createDatabase(config.databaseUrl, logger);
   const imagery = createImagery({ config, database, logger });
   return {
     config,

@@ -1,12 +1,31 @@
 import { ConfigurationError } from './ConfigurationError.js';
 
 const MINIMUM_SECRET_LENGTH = 16;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
+const URL_SCHEMES = {
+  DATABASE_URL: ['postgresql', 'postgres'],
+  PUBLIC_URL: ['https', 'http'],
+  SMTP_URL: ['smtps', 'smtp'],
+};
+
+/** The message leaves out `text`, which can hold a password. */
+const assertUrl = (name, text, schemes) => {
+  const prefixes = schemes.map(scheme => `${scheme}://`);
+  if (!URL.canParse(text) || !prefixes.some(prefix => text.startsWith(prefix))) {
+    throw new ConfigurationError(
+      `${name} must be a valid URL that starts with ${prefixes.join(' or ')}.`,
+    );
+  }
+};
 
 export const readRequiredVariable = (environment, name) => {
   if (!environment[name]) {
     throw new ConfigurationError(
       `The environment variable ${name} is not set.`,
     );
+  }
+  if (name in URL_SCHEMES) {
+    assertUrl(name, environment[name], URL_SCHEMES[name]);
   }
   return environment[name];
 };
@@ -47,6 +66,11 @@ export const readConfig = environment => {
   if (config.signingSecret.length < MINIMUM_SECRET_LENGTH) {
     throw new ConfigurationError(
       `SIGNING_SECRET must have at least ${MINIMUM_SECRET_LENGTH} characters.`,
+    );
+  }
+  if (!LOG_LEVELS.includes(config.logLevel)) {
+    throw new ConfigurationError(
+      `LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}, received "${config.logLevel}".`,
     );
   }
   return config;

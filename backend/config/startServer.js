@@ -1,17 +1,35 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { withTimeout } from 'es-toolkit';
 import { createApp } from '../app.js';
 import { startWorker } from '../jobs/index.js';
+import { ConfigurationError } from './ConfigurationError.js';
 import { closeDependencies } from './dependencies.js';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+const DRAIN_TIMEOUT_MS = 20_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 // Above the 60 s for which common proxies reuse an idle connection.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+const startHttpServer = async dependencies => {
+  const { host, port } = dependencies.config;
+  const httpServer = createServer(createApp(dependencies));
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    throw new ConfigurationError(
+      `Cannot listen on ${host}:${port} (${error.code}); correct HOST or PORT.`,
+    );
+  }
+  return httpServer;
+};
+
 const closeHttpServer = async httpServer => {
   const timeout = setTimeout(
     () => httpServer.closeAllConnections(),
-    SHUTDOWN_TIMEOUT_MS,
+    DRAIN_TIMEOUT_MS,
   );
   const interval = setInterval(
     () => httpServer.closeIdleConnections(),
@@ -28,18 +46,21 @@ const closeHttpServer = async httpServer => {
  *   progress, then closes `dependencies`.
  */
 export const startServer = async dependencies => {
-  const { host, port } = dependencies.config;
+  const { config, logger } = dependencies;
+  const httpServer = await startHttpServer(dependencies);
   const worker = await startWorker(dependencies);
-  const httpServer = createApp(dependencies).listen(port, host);
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  await once(httpServer, 'listening');
-  dependencies.logger.info({ host, port }, 'Server started');
+  logger.info({ host: config.host, port: config.port }, 'Server started');
 
-  return async () => {
-    await Promise.all([closeHttpServer(httpServer), worker.stop()]);
+  const stopServer = async () => {
+    // The worker's stop can fail while the database is down.
+    await Promise.allSettled([closeHttpServer(httpServer), worker.stop()]);
     await closeDependencies(dependencies);
-    dependencies.logger.info('Server stopped');
+    logger.info('Server stopped');
   };
+  return () =>
+    withTimeout(stopServer, SHUTDOWN_TIMEOUT_MS).catch(error =>
+      logger.warn({ err: error }, 'Server stopped with work in progress'),
+    );
 };
 
 export const stopOnSignal = stopServer => {

@@ -12,6 +12,7 @@ import {
   reconcileCheckout,
   reconcilePayments,
 } from '../services/payments/reconciliation.js';
+import { recoverJobs } from './recoverJobs.js';
 
 /** Each task is `(dependencies, payload, job) => Promise`. */
 const TASKS = {
@@ -20,6 +21,7 @@ const TASKS = {
   deliverEmail,
   reconcileCheckout,
   reconcilePayments,
+  recoverJobs,
   requeueEmails,
   sendPasswordResetEmail,
   sendReminders,
@@ -27,6 +29,7 @@ const TASKS = {
 
 const CRONTAB = `
 * * * * * reconcilePayments ?max=1
+* * * * * recoverJobs ?max=1
 * * * * * requeueEmails ?max=1
 5 * * * * sendReminders ?max=1
 17 3 * * * deleteExpiredRows

@@ -50,6 +50,7 @@ const List = ({
 
   return (
     <FlashList
+      tabIndex={0}
       data={data}
       renderItem={renderCell}
       keyExtractor={keyExtractor}

@@ -52,6 +52,7 @@ const ScrollArea = ({ contentStyle, style, onRefresh, onScroll, children }) => {
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       style={style}
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"

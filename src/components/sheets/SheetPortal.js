@@ -9,6 +9,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -42,7 +43,8 @@ const SheetPortal = ({ isVisible, children }) => {
     }
   });
 
-  useEffect(() => {
+  // A layout effect, so that the keyboard closes before the next screen focuses an input.
+  useLayoutEffect(() => {
     if (!isVisible) {
       return undefined;
     }

@@ -21,4 +21,5 @@ export {
 } from './hooks/syncHooks';
 export { useCachedQuery } from './hooks/useCachedQuery';
 export { usePaging } from './hooks/usePaging';
+export { useRecordFetch } from './hooks/useRecordFetch';
 export { default as StoreProvider } from './StoreProvider';

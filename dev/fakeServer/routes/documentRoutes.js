@@ -1,8 +1,8 @@
 import { validateInput } from '../../../backend/domain/fieldSchemas.js';
+import { getCountedLines } from '../../../backend/domain/pricing.js';
 import { sendRequestSchema } from '../../../backend/domain/pricingSchemas.js';
 import { HttpError } from '../../../backend/utils/HttpError.js';
 import { pickInput } from '../../../src/store/records/recordTypes.js';
-import { getCountedLines } from '../../../backend/domain/pricing.js';
 import { patchRecord, saveRecord } from '../records.js';
 import { createVersionConflict } from './recordRoutes.js';
 

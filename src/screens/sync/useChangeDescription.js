@@ -1,6 +1,7 @@
 import { formatDocumentNumber } from '../../../backend/domain/formatting';
 import { getLabelName } from '../../../backend/domain/labels';
 import { useLastKnownRecord } from '../../store';
+import { splitAddress } from '../../utils/text';
 
 const nameDocument = (noun, document) =>
   document.number
@@ -24,7 +25,7 @@ const DESCRIBERS = {
   measurements: (shape, { property }) => ({
     icon: 'vector-polygon',
     title: shape.name || `${getLabelName(shape.label)} shape`,
-    context: property?.address.split(',')[0],
+    context: property && splitAddress(property.address).street,
     editorRoute: ['Measure', { propertyId: shape.propertyId }],
   }),
   proposals: (proposal, { client }) => ({

@@ -28,11 +28,19 @@ export const createSyncActions = ({ store, api }) => {
     return { nextCursor, changedCount };
   };
 
+  /** Reads one record into the store, unless it is known to be deleted. */
+  const loadRecord = async (type, id) => {
+    const { serverRecords, outbox } = store.getState().replica;
+    if (!serverRecords.getTombstone(id) && !outbox.getChange(id)) {
+      await serverRecords.saveRecords(type, [await api.getRecord(type, id)]);
+    }
+  };
+
   const setNetworkState = hasNetwork => {
     if (hasNetwork !== store.getState().hasNetwork) {
       store.setState({ hasNetwork, isServerReachable: true, syncError: null });
     }
   };
 
-  return { synchronize, loadPage, setNetworkState };
+  return { synchronize, loadPage, loadRecord, setNetworkState };
 };

@@ -188,6 +188,15 @@ test('a late list page does not bring back a deleted record', async () => {
   expect(phone.getRecords('proposals')).toEqual([]);
 });
 
+test('a record that sync did not deliver can be fetched by id', async () => {
+  const { server, phone, parentIds } = await setUpPhone();
+  const { id } = server.seedRecord('proposals', parentIds);
+
+  await phone.loadRecord('proposals', id);
+
+  expect(phone.getRecord('proposals', id).number).toBe('P-0002');
+});
+
 test('loading more skips the pages that the store already holds', async () => {
   const loadPage = jest
     .fn()

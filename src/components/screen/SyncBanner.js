@@ -48,6 +48,7 @@ const SyncBanner = ({ style }) => {
     noticeProps &&
     !isKeyboardVisible && (
       <Touchable
+        label={`${noticeProps.title} ${noticeProps.message}`}
         accessibilityHint="Opens the list of pending changes"
         onPress={() => navigation.navigate('PendingChanges')}
         style={style}

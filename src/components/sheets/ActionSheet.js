@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { opacities, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../store';
 import Avatar from '../Avatar';
@@ -13,6 +13,7 @@ const ActionSheet = ({ isVisible, onClose, title, actions }) => {
 
   const renderAction = action => {
     const isBlockedOffline = Boolean(action.needsConnection) && !isOnline;
+    const tone = action.isDestructive ? 'danger' : 'tint';
     return (
       <ListRow
         key={action.key ?? action.label}
@@ -20,13 +21,13 @@ const ActionSheet = ({ isVisible, onClose, title, actions }) => {
         subtitle={isBlockedOffline ? 'Needs connection' : action.hint}
         leading={
           <Avatar
-            icon={action.icon}
-            tone={action.isDestructive ? 'danger' : 'tint'}
+            icon={isBlockedOffline ? 'cloud-off-outline' : action.icon}
+            tone={isBlockedOffline ? 'neutral' : tone}
           />
         }
-        isDestructive={action.isDestructive}
+        isDestructive={action.isDestructive && !isBlockedOffline}
         isDisabled={isBlockedOffline}
-        style={[styles.action, isBlockedOffline && styles.disabled]}
+        style={styles.action}
         onPress={() => {
           onClose();
           runAction(action);
@@ -44,7 +45,6 @@ const ActionSheet = ({ isVisible, onClose, title, actions }) => {
 
 const styles = StyleSheet.create({
   action: { paddingVertical: spacing.sm },
-  disabled: { opacity: opacities.pressed },
 });
 
 export default ActionSheet;

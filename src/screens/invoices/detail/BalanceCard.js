@@ -1,20 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../../backend/domain/formatting';
 import { getInvoiceBalance } from '../../../../backend/domain/statuses';
-import {
-  AppText,
-  Card,
-  ProgressBar,
-  Row,
-  Stack,
-  StatusChip,
-} from '../../../components';
+import { AppText, Card, ProgressBar, Row } from '../../../components';
+import AmountHeadline from '../../../components/AmountHeadline';
 import { spacing } from '../../../constants/theme';
 import { useToday } from '../../../store';
 import { formatShortDate } from '../../../utils/relativeTime';
 import { describeDueDate } from '../invoiceText';
-
-const MAX_LARGE_BALANCE_LENGTH = 12;
 
 const BalanceCard = ({ invoice, status }) => {
   const today = useToday();
@@ -29,23 +21,7 @@ const BalanceCard = ({ invoice, status }) => {
 
   return (
     <Card style={styles.card}>
-      <Stack gap={spacing.xxs}>
-        <Row justify="space-between" gap={spacing.xs} isWrapping>
-          <AppText variant="overline" color="textSecondary">
-            Balance due
-          </AppText>
-          <StatusChip status={status} />
-        </Row>
-        <AppText
-          variant={
-            balance.length > MAX_LARGE_BALANCE_LENGTH ? 'title' : 'display'
-          }
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {balance}
-        </AppText>
-      </Stack>
+      <AmountHeadline label="Balance due" amount={balance} status={status} />
       {!isVoid && total > 0 && (
         <ProgressBar label="Amount paid" fraction={amountPaid / total} />
       )}

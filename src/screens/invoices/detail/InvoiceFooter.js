@@ -1,10 +1,13 @@
-import { Button } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../../components';
+import { spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../store';
 
 /** The main action is Send for a draft, and Record payment afterwards. */
 const InvoiceFooter = ({ isDraft, onSend, onRecordPayment }) => {
-  // The offline labels are twice as long.
-  const size = useIsOnline() ? 'regular' : 'small';
+  // The offline labels are twice as long, so the buttons wrap.
+  const isOnline = useIsOnline();
+  const size = isOnline ? 'regular' : 'small';
   const sendAction = { label: 'Send', icon: 'send', onPress: onSend };
   const paymentAction = { label: 'Record payment', onPress: onRecordPayment };
   const [secondaryAction, mainAction] = isDraft
@@ -12,16 +15,21 @@ const InvoiceFooter = ({ isDraft, onSend, onRecordPayment }) => {
     : [sendAction, paymentAction];
 
   return (
-    <>
+    <Row gap={spacing.sm} isWrapping style={styles.buttons}>
       <Button
         variant="tonal"
+        isWide={!isOnline}
         size={size}
         needsConnection
         {...secondaryAction}
       />
       <Button isWide size={size} needsConnection {...mainAction} />
-    </>
+    </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { flex: 1 },
+});
 
 export default InvoiceFooter;

@@ -11,6 +11,7 @@ import {
 } from '../../../../backend/domain/statuses';
 import { Avatar } from '../../../components';
 import { DocumentCard } from '../../../components/documents';
+import useIsNarrowWindow from '../../../hooks/useIsNarrowWindow';
 import { useToday } from '../../../store';
 import { formatShortDate, formatTimeAgo } from '../../../utils/relativeTime';
 import { describeDueDate } from '../invoiceText';
@@ -34,6 +35,7 @@ const InvoiceRow = ({ document: invoice }) => {
   const navigation = useNavigation();
   const client = useInvoiceClient(invoice);
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const status = getInvoiceStatus(invoice, today);
   const amount = isInvoiceOutstanding(invoice)
     ? getInvoiceBalance(invoice)
@@ -41,7 +43,9 @@ const InvoiceRow = ({ document: invoice }) => {
 
   return (
     <DocumentCard
-      leading={<Avatar name={client?.name} tone={AVATAR_TONES[status]} />}
+      leading={
+        !isNarrow && <Avatar name={client?.name} tone={AVATAR_TONES[status]} />
+      }
       title={client?.name}
       caption={`${formatDocumentNumber(invoice)} · ${describeProgress(invoice, today)}`}
       amount={formatMoney(amount, invoice.currency)}

@@ -4,7 +4,7 @@ import {
   formatPayment,
   getNetAmount,
 } from '../../../../backend/domain/payments';
-import { AppText, Avatar, IconButton, Row, Stack } from '../../../components';
+import { AppText, Avatar, Button, Row, Stack } from '../../../components';
 import { sizes, spacing, tones } from '../../../constants/theme';
 import useDisclosure from '../../../hooks/useDisclosure';
 import { useIsOwner } from '../../../store';
@@ -45,9 +45,12 @@ const PaymentRow = ({ payment, currency }) => {
         )}
       </Stack>
       {isReversible && (
-        <IconButton
-          icon="undo-variant"
-          label={`Reverse ${formatPayment(payment, currency)}`}
+        <Button
+          variant="text"
+          size="small"
+          label="Reverse"
+          style={styles.reverseButton}
+          accessibilityLabel={`Reverse ${formatPayment(payment, currency)}`}
           onPress={reversalSheet.open}
         />
       )}
@@ -64,6 +67,7 @@ const PaymentRow = ({ payment, currency }) => {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   texts: { flex: 1 },
+  reverseButton: { paddingRight: 0 },
   uncounted: { textDecorationLine: 'line-through' },
 });
 

@@ -1283,6 +1283,7 @@ paths:
                 paidOn:
                   type: string
                   format: date
+                  pattern: ^(19|20|21)
                   description: Defaults to today in the company's time zone.
                 reference:
                   type: string
@@ -2451,6 +2452,7 @@ components:
         validUntil:
           type: string
           format: date
+          pattern: ^(19|20|21)
           description: Defaults to 30 days from today.
 
     Proposal:
@@ -2526,6 +2528,7 @@ components:
         dueDate:
           type: string
           format: date
+          pattern: ^(19|20|21)
           description:
             Defaults to 30 days from today. Null on a deposit invoice until
             staff send it.
@@ -2625,6 +2628,7 @@ components:
         at:
           type: string
           format: date-time
+          pattern: ^(19|20|21)
           description: Defaults to now.
 
     Activity:

@@ -2,6 +2,18 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { LIMITS } from '../domain/limits.js';
+import { ValidationError } from '../domain/ValidationError.js';
+
+// The validator coerces `1e400` to Infinity and then skips its range checks.
+const rejectInfiniteParameters = (request, response, next) => {
+  const parameters = { ...request.query, ...request.openapi?.pathParams };
+  for (const [name, value] of Object.entries(parameters)) {
+    if (value === Infinity || value === -Infinity) {
+      throw new ValidationError(name, 'This must be a finite number.');
+    }
+  }
+  next();
+};
 
 export const createContractValidator = ({ shouldValidateResponses }) =>
   express.Router().use(
@@ -20,6 +32,7 @@ export const createContractValidator = ({ shouldValidateResponses }) =>
       ajvFormats: { mode: 'full' },
       fileUploader: false,
     }),
+    rejectInfiniteParameters,
   );
 
 /** Parses the body, checks the request against openapi.yaml and adds defaults. */

@@ -30,7 +30,6 @@ const LINE_FIELDS = [
   'priceItemId',
   'quantityRule',
   'visitPricing',
-  'measurementIds',
   'hasDeletedShapes',
 ];
 
@@ -43,6 +42,7 @@ const DRAFT_CONDITIONS = {
 export const readLineInput = line => ({
   id: line.id || randomUUID(),
   ...pick(line, LINE_FIELDS),
+  measurementIds: line.measurementIds.map(id => id.toLowerCase()),
 });
 
 const getLinkedIds = items =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { uniq } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 import routes from '../../routes/index.js';
 import { createEstimator, createOwner } from '../support/accounts.js';
@@ -27,15 +28,15 @@ const selectOperations = predicate =>
 const listRoutes = router =>
   router.stack.flatMap(({ route, handle }) => {
     if (route) {
-      return Object.keys(route.methods).map(
-        method => `${method} ${route.path.replace(/:(\w+)/g, '{$1}')}`,
-      );
+      return Object.keys(route.methods)
+        .filter(method => method !== '_all')
+        .map(method => `${method} ${route.path.replace(/:(\w+)/g, '{$1}')}`);
     }
     return handle.stack ? listRoutes(handle) : [];
   });
 
 test('the routes are exactly the operations in openapi.yaml', () => {
-  expect(listRoutes(routes).sort()).toEqual(
+  expect(uniq(listRoutes(routes)).sort()).toEqual(
     OPERATIONS.map(({ method, path }) => `${method} ${path}`).sort(),
   );
 });

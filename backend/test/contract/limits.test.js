@@ -38,6 +38,10 @@ test('refuses a body nested 100,000 deep', async () => {
   expect(response.status).toBe(422);
 });
 
+test('refuses an infinite page size', async () => {
+  expect((await owner.get('/clients?limit=1e400')).status).toBe(422);
+});
+
 test('refuses a document with 501 lines', async () => {
   const response = await putNewRecord(owner, 'invoices', {
     clientId: property.clientId,

@@ -86,7 +86,10 @@ const listTargets = ({ parameters, requestBody }) => [
     })),
   ...Object.entries(requestBody?.content ?? {}).flatMap(
     ([contentType, { schema }]) =>
-      listFieldPaths(schema, 'body').map(path => ({
+      (contentType === 'multipart/form-data'
+        ? ['body']
+        : listFieldPaths(schema, 'body')
+      ).map(path => ({
         path,
         values:
           contentType === 'application/json' && path !== 'body'

@@ -187,6 +187,18 @@ describe('linked quantities', () => {
     ]);
   });
 
+  test('links a shape by its id in uppercase', async () => {
+    const { shape, proposal } = await createLinkedProposal();
+
+    const response = await editProposal(proposal, {
+      items: [
+        { ...proposal.items[0], measurementIds: [shape.id.toUpperCase()] },
+      ],
+    });
+
+    expect(response.body.items[0].measurementIds).toEqual([shape.id]);
+  });
+
   test("never measures another company's shape", async () => {
     const foreignShape = await createMeasurement(await createOwner(server));
 

@@ -1,22 +1,41 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { ConfigurationError } from '../config/ConfigurationError.js';
 
 /** Stores files in a directory that all server processes share. */
 export const createMediaStore = ({ mediaDirectory }) => {
   const directory = path.resolve(mediaDirectory);
   const getFilePath = url => path.join(directory, path.basename(url));
 
+  const deleteFile = url => rm(getFilePath(url), { force: true });
+
+  /** Returns the file's URL, relative to PUBLIC_URL. */
+  const saveFile = async (fileName, bytes) => {
+    const temporaryName = `.${randomUUID()}`;
+    await mkdir(directory, { recursive: true });
+    try {
+      await writeFile(getFilePath(temporaryName), bytes, { flush: true });
+      await rename(getFilePath(temporaryName), getFilePath(fileName));
+    } finally {
+      await deleteFile(temporaryName);
+    }
+    return `/media/${fileName}`;
+  };
+
   return {
     directory,
+    deleteFile,
+    saveFile,
 
-    /** Returns the file's URL, relative to PUBLIC_URL. */
-    saveFile: async (fileName, bytes) => {
-      const temporaryPath = getFilePath(`.${randomUUID()}`);
-      await mkdir(directory, { recursive: true });
-      await writeFile(temporaryPath, bytes);
-      await rename(temporaryPath, getFilePath(fileName));
-      return `/media/${fileName}`;
+    assertWritable: async () => {
+      try {
+        await deleteFile(await saveFile(`.${randomUUID()}`, ''));
+      } catch (error) {
+        throw new ConfigurationError(
+          `Cannot write to ${directory} (${error.code}); correct its permissions or MEDIA_DIRECTORY.`,
+        );
+      }
     },
 
     /** Returns null when there is no `url` or its file is missing. */
@@ -34,7 +53,5 @@ export const createMediaStore = ({ mediaDirectory }) => {
         throw error;
       }
     },
-
-    deleteFile: url => rm(getFilePath(url), { force: true }),
   };
 };

@@ -11,6 +11,7 @@ const launchBrowser = async executablePath => {
   return chromium.launch({
     executablePath,
     // The server closes the browser itself, after the requests in progress.
+    handleSIGHUP: false,
     handleSIGINT: false,
     handleSIGTERM: false,
   });

@@ -1,9 +1,9 @@
+import { isDatabaseUnavailable } from '../config/isDatabaseUnavailable.js';
 import { ValidationError } from '../domain/ValidationError.js';
 import { HttpError } from '../utils/HttpError.js';
 
 // SQLSTATE class 22 is a value that PostgreSQL cannot store, such as U+0000.
 const DATA_EXCEPTION_CODE = /^22...$/;
-const UNAVAILABLE_CODE = /^(08...|53...|57P0.|ECONNREFUSED|ECONNRESET)$/;
 
 const describeFieldErrors = errors => ({
   status: 422,
@@ -72,7 +72,7 @@ export const describeProblem = error => {
       },
     ]);
   }
-  if (UNAVAILABLE_CODE.test(error.code) || error.name === 'KnexTimeoutError') {
+  if (isDatabaseUnavailable(error)) {
     return {
       status: 503,
       code: 'service_unavailable',

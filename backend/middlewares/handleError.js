@@ -1,14 +1,18 @@
 import { STATUS_CODES } from 'node:http';
 import { describeProblem } from './describeProblem.js';
 
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+
 /** Logs a server fault, sets the status and headers, and returns the problem. */
 export const prepareErrorResponse = (error, request, response) => {
   const problem = describeProblem(error);
-  if (problem.status >= 500) {
-    request.app.locals.logger.error({ err: error }, 'Request failed');
-  }
-  if (error.retryAfterSeconds) {
-    response.set('Retry-After', String(error.retryAfterSeconds));
+  const { logger } = request.app.locals;
+  if (problem.status === 503) {
+    const { retryAfterSeconds = DEFAULT_RETRY_AFTER_SECONDS } = error;
+    logger.warn({ err: error }, 'Service unavailable');
+    response.set('Retry-After', String(retryAfterSeconds));
+  } else if (problem.status >= 500) {
+    logger.error({ err: error }, 'Request failed');
   }
   response.status(problem.status);
   return problem;

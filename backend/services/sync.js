@@ -10,17 +10,25 @@ const PAGE_SIZE = 500;
 const CURSOR_PATTERN = /^\d{1,15} [\da-f-]{36} \d{1,15}$/;
 const MAXIMUM_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-const readPosition = (cursor, company) => {
-  const [afterSequence, afterId, firstSyncSequence] = cursor
-    ? decodeCursor(cursor, CURSOR_PATTERN)
-    : [0, MAXIMUM_UUID, company.changeSequence];
-  if (Number(afterSequence) > company.changeSequence) {
+/** A cursor from before a restore covers changes that the database has lost. */
+const assertPositionCurrent = (position, company) => {
+  const sequence = Math.max(position.afterSequence, position.firstSyncSequence);
+  if (
+    sequence > company.changeSequence ||
+    sequence < company.restoredSequence
+  ) {
     throw new HttpError(
       409,
       'cursor_ahead',
       'The server was restored from a backup. Sync again from the start.',
     );
   }
+};
+
+const readPosition = (cursor, company) => {
+  const [afterSequence, afterId, firstSyncSequence] = cursor
+    ? decodeCursor(cursor, CURSOR_PATTERN)
+    : [0, MAXIMUM_UUID, company.changeSequence];
   return {
     afterSequence: Number(afterSequence),
     afterId,
@@ -46,6 +54,7 @@ const loadRecords = async (scope, keys) => {
 export const readSyncPage = async (scope, cursor) => {
   const company = await findCompany(scope.database, scope.company.id);
   const position = readPosition(cursor, company);
+  assertPositionCurrent(position, company);
   const finalCursor = encodeCursor([company.changeSequence, MAXIMUM_UUID, 0]);
   const keys =
     cursor === finalCursor

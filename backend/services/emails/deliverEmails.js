@@ -76,7 +76,8 @@ export const deliverEmail = async (dependencies, { emailId }) => {
     return;
   }
   try {
-    await mailer.sendMail(await renderEmail(dependencies, email));
+    const message = await renderEmail(dependencies, email);
+    await mailer.sendMail({ ...message, id: email.id });
   } catch (error) {
     await handleFailedAttempt(dependencies, email, error);
     return;
@@ -85,8 +86,8 @@ export const deliverEmail = async (dependencies, { emailId }) => {
 };
 
 /**
- * A task that runs every minute and recovers the emails of a killed process,
- * whose jobs graphile-worker would keep locked for four hours.
+ * A task that runs every minute and recovers the emails whose lease expired,
+ * because their process was killed or lost the database.
  */
 export const requeueEmails = async ({ database }) => {
   for (const emailId of await findDueEmailIds(database)) {

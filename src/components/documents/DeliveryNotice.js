@@ -17,7 +17,7 @@ const getNoticeProps = ({ deliveryStatus, recipientEmail, sentAt }) => {
     default:
       return {
         icon: 'email-check-outline',
-        message: `Emailed to ${recipientEmail} · ${formatTimeAgo(sentAt)}`,
+        message: `Emailed to ${recipientEmail}, ${formatTimeAgo(sentAt)}`,
       };
   }
 };

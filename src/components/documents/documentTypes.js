@@ -3,6 +3,8 @@ import { PROPOSAL_REMINDER_DAYS } from '../../../backend/domain/reminders';
 /** What differs between the two kinds of document, by record type. */
 export const DOCUMENT_TYPES = {
   proposals: {
+    title: 'Proposal',
+    idParam: 'proposalId',
     noun: 'proposal',
     draftNoun: 'estimate',
     dateField: 'validUntil',
@@ -10,6 +12,8 @@ export const DOCUMENT_TYPES = {
     reminderHint: `One email after ${PROPOSAL_REMINDER_DAYS} days without an answer.`,
   },
   invoices: {
+    title: 'Invoice',
+    idParam: 'invoiceId',
     noun: 'invoice',
     draftNoun: 'invoice',
     dateField: 'dueDate',

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import useBackHandler from '../../../hooks/useBackHandler';
 import useDisclosure from '../../../hooks/useDisclosure';
+import useIsNarrowWindow from '../../../hooks/useIsNarrowWindow';
 import { useActions } from '../../../store';
 import Button from '../../Button';
 import ChipGroup from '../../ChipGroup';
@@ -32,6 +33,7 @@ const DocumentListScreen = ({
 }) => {
   const { synchronize } = useActions();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowWindow();
   const listRef = useRef(null);
   const search = useDisclosure();
   const [query, setQuery] = useState('');
@@ -96,7 +98,7 @@ const DocumentListScreen = ({
           )}
           <Button
             label={createLabel}
-            icon="plus"
+            icon={isNarrow ? undefined : 'plus'}
             variant="surface"
             size="small"
             onPress={onCreate}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing, typography } from '../../../constants/theme';
+import { useIsOnline } from '../../../store';
 import Card from '../../Card';
 import ErrorNotice from '../../ErrorNotice';
 import Row from '../../Row';
@@ -16,6 +17,7 @@ const SkeletonCard = () => (
 
 /** `query` comes from `useCachedQuery`, and `getCards(data)` returns the props of each SummaryCard. */
 const SummaryCards = ({ query, getCards }) => {
+  const isOnline = useIsOnline();
   if (query.isLoading) {
     return (
       <Row aria-hidden>
@@ -26,8 +28,8 @@ const SummaryCards = ({ query, getCards }) => {
   }
   if (!query.data) {
     // The offline banner already explains a missing summary.
-    return query.error.kind === 'offline' ? null : (
-      <ErrorNotice error={query.error} onRetry={query.refresh} />
+    return (
+      isOnline && <ErrorNotice error={query.error} onRetry={query.refresh} />
     );
   }
   return (

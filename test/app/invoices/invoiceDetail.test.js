@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, setConnected } from '../../support/interactions';
+import { expectStoredRecords, expectText } from '../estimates/estimateFixtures';
+import { renderInvoice } from './invoiceFixtures';
+
+test('shows the balance and what is paid', async () => {
+  await renderInvoice({ payment: {} });
+
+  await expectText('$477.60');
+  await expectText('$300.00 of $777.60 paid');
+});
+
+test('sends a draft', async () => {
+  const { server } = await renderInvoice({ fields: { status: 'draft' } });
+
+  await pressButton('Send');
+  await pressButton('Send · $777.60');
+
+  await expectStoredRecords(server, 'invoices', [{ status: 'sent' }]);
+});
+
+test('copies the pay link', async () => {
+  const { platform, seeded, server } = await renderInvoice();
+
+  await pressButton('Copy pay link');
+
+  await expectText('Pay link copied');
+  expect(platform.clipboard.copyText).toHaveBeenCalledWith(
+    `${server.url}/i/${seeded.publicToken}`,
+  );
+});
+
+test('asks before a pay link issues a draft', async () => {
+  await renderInvoice({ fields: { status: 'draft' } });
+
+  await pressButton('Copy pay link');
+
+  await expectText('Issue this invoice?');
+});
+
+test('voids after a confirmation', async () => {
+  await renderInvoice();
+
+  await pressButton('More actions');
+  await pressButton('Void');
+  await pressButton('Void invoice');
+
+  await expectText(/^Voided /);
+});
+
+test('says why Void was refused', async () => {
+  const { server } = await renderInvoice({ payment: { method: 'card' } });
+  server.overrideRoute('POST /invoices/:id/void', {
+    status: 409,
+    detail: 'INV-0001 has a card payment.',
+  });
+
+  await pressButton('More actions');
+  await pressButton('Void');
+  await pressButton('Void invoice');
+
+  await expectText('INV-0001 has a card payment.');
+});
+
+test('offers no payment on a paid invoice', async () => {
+  await renderInvoice({ fields: { amountPaid: 777.6 } });
+
+  await expectText('$777.60 of $777.60 paid');
+  expect(screen.queryByText('Record payment')).toBeNull();
+});
+
+test('reports an overpayment whose refund failed', async () => {
+  await renderInvoice({ fields: { amountPaid: 1077.6 } });
+
+  await expectText('Overpaid by $300.00.');
+});
+
+test('says which actions need a connection', async () => {
+  const { platform } = await renderInvoice();
+
+  await setConnected(platform, false);
+
+  await expectText('Send · Needs connection');
+  await expectText('Record payment · Needs connection');
+  await expectText('Copy pay link · Needs connection');
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+import { expectStoredRecords, expectText } from '../estimates/estimateFixtures';
+import { renderInvoice } from './invoiceFixtures';
+
+const recordAmount = async amount => {
+  await pressButton('Record payment');
+  await fillField('Amount', amount);
+  await pressButton('Save payment');
+};
+
+test('records a partial cash payment', async () => {
+  await renderInvoice();
+
+  await recordAmount('300');
+
+  await expectText('Partially paid');
+  await expectText('$477.60');
+});
+
+test('records a check for the whole balance, with its number', async () => {
+  const { server } = await renderInvoice();
+
+  await pressButton('Record payment');
+  await pressControl('radio', 'Check');
+  await fillField('Check number (optional)', '1042');
+  await pressButton('Save payment');
+
+  await expectStoredRecords(server, 'payments', [
+    { amount: 777.6, method: 'check', reference: '1042' },
+  ]);
+});
+
+test('suggests the deposit while only that is due', async () => {
+  const { server } = await renderInvoice({
+    fields: { dueDate: null, depositPct: 25 },
+  });
+
+  await pressButton('Record payment');
+  await pressButton('Save payment');
+
+  await expectStoredRecords(server, 'payments', [{ amount: 194.4 }]);
+});
+
+test('rejects more than the balance', async () => {
+  await renderInvoice({ payment: {} });
+
+  await recordAmount('477.61');
+
+  await expectText('That is more than the $477.60 still owed.');
+});
+
+test('records a payment once when its first response is lost', async () => {
+  const { server } = await renderInvoice();
+  server.overrideRoute('POST /invoices/:id/payments', {
+    dropsResponse: true,
+    times: 1,
+  });
+
+  await recordAmount('300');
+  await pressButton('Retry');
+
+  await expectText('$300.00 cash payment recorded');
+  expect(server.getRecords('payments')).toHaveLength(1);
+});
+
+test('offers no receipt for a client without an email', async () => {
+  await renderInvoice({ fields: { status: 'draft' }, client: { email: null } });
+
+  await pressButton('Record payment');
+
+  await expectText('$777.60 still owed');
+  expect(screen.queryByText('Email a receipt')).toBeNull();
+});
+
+test('lets an owner reverse a payment with a reason', async () => {
+  await renderInvoice({ payment: {} });
+
+  await pressButton('Reverse $300.00 cash payment');
+  await fillField('Reason', 'Wrong invoice');
+  await pressButton('Reverse payment');
+
+  await expectText('Reversed: Wrong invoice');
+  await expectText('$0.00 of $777.60 paid');
+});
+
+test.each([
+  ['to an estimator', 'estimator', 'cash'],
+  ['for a card payment', 'owner', 'card'],
+])('offers no reversal %s', async (_name, role, method) => {
+  await renderInvoice({ role, payment: { method } });
+
+  await expectText(`$300.00 ${method}`);
+  expect(screen.queryByLabelText(/^Reverse/)).toBeNull();
+});
+
+test('shows the refund and dispute of a card payment', async () => {
+  await renderInvoice({
+    payment: {
+      method: 'card',
+      refundedAmount: 50,
+      disputeStatus: 'needs_response',
+    },
+  });
+
+  await expectText('$50.00 refunded · Disputed. Respond in Stripe.');
+});

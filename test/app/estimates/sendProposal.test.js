@@ -1,0 +1,156 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import Svg from 'react-native-svg';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+import {
+  expectStoredRecords,
+  expectText,
+  renderProposal,
+} from './estimateFixtures';
+
+const SEND_ROUTE = 'POST /proposals/:id/send';
+
+const renderPreview = options => renderProposal('ProposalPreview', options);
+
+/** Svg.toDataURL needs a native module. */
+const stubSnapshotCapture = async () => {
+  await screen.findByRole('img');
+  screen.UNSAFE_getAllByType(Svg).forEach(({ instance }) => {
+    instance.toDataURL = onCaptured => onCaptured('cG5n');
+  });
+};
+
+const openSendSheet = async options => {
+  const app = await renderPreview({ hasMulch: true, ...options });
+  await stubSnapshotCapture();
+  await pressButton('Send');
+  return app;
+};
+
+const submitSheet = () => pressButton(/^Send ·/);
+
+const expectSent = () => expectText('Proposal total');
+
+describe('preview', () => {
+  test("shows the company's name and terms", async () => {
+    await renderPreview({
+      company: { name: 'Northfield', terms: 'Due in 30 days.' },
+    });
+
+    await expectText('Northfield');
+    await expectText('Due in 30 days.');
+  });
+
+  test('prints the unit price with the markup included and unnamed', async () => {
+    await renderPreview();
+
+    await expectText('1 each × $220.00');
+    expect(screen.queryByText(/markup|margin/i)).toBeNull();
+  });
+
+  test('lists only the priced shapes in the legend', async () => {
+    await renderPreview({ hasMulch: true });
+
+    await expectText('Beds 640 sq ft');
+    expect(screen.queryByText(/^Turf/)).toBeNull();
+  });
+
+  test('shares the downloaded PDF', async () => {
+    const { platform } = await renderPreview({ hasMulch: true });
+    await stubSnapshotCapture();
+
+    await pressButton('More actions');
+    await pressButton('Download PDF');
+
+    await waitFor(() =>
+      expect(platform.share.shareFile).toHaveBeenCalledWith(
+        expect.objectContaining({ name: 'P-0001.pdf' }),
+      ),
+    );
+  });
+});
+
+describe('send', () => {
+  test('sends the proposal with its snapshot', async () => {
+    const { server } = await openSendSheet();
+
+    await submitSheet();
+
+    await expectSent();
+    await expectStoredRecords(server, 'proposals', [
+      {
+        status: 'sent',
+        recipientEmail: 'pat@example.com',
+        snapshotUrl: expect.any(String),
+      },
+    ]);
+  });
+
+  test('turns reminders off for one proposal', async () => {
+    const { server } = await openSendSheet();
+
+    await pressControl('switch', 'Send reminders');
+    await submitSheet();
+
+    await expectStoredRecords(server, 'proposals', [
+      { status: 'sent', remindersEnabled: false },
+    ]);
+  });
+
+  test('asks for an email when the client has none', async () => {
+    await openSendSheet({ client: { email: null } });
+
+    await submitSheet();
+
+    await expectText("Enter the client's email.");
+  });
+
+  test('asks for a new date when the validity date has passed', async () => {
+    const { server } = await openSendSheet({
+      fields: { validUntil: '2020-01-01' },
+    });
+
+    await expectText(/^The earlier date has passed/);
+    await submitSheet();
+
+    await expectStoredRecords(server, 'proposals', [{ status: 'sent' }]);
+  });
+
+  test('sends a proposal that changed since the preview only on a second press', async () => {
+    const { server, seeded } = await openSendSheet();
+    server.seedRecord('proposals', { ...seeded.proposal, discount: 70 });
+
+    await submitSheet();
+    await expectText(/wasn’t sent. The total is now \$540.00/);
+    await pressButton('Send · $540.00');
+
+    await expectSent();
+  });
+
+  test('uploads one snapshot when a send is retried after a lost response', async () => {
+    const { server, platform } = await openSendSheet();
+    server.overrideRoute(SEND_ROUTE, { dropsResponse: true, times: 1 });
+
+    await submitSheet();
+    await pressButton('Retry');
+
+    await expectSent();
+    expect(platform.files.saveBase64).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the typed message after a server error', async () => {
+    const { server } = await openSendSheet();
+    server.overrideRoute(SEND_ROUTE, { status: 500 });
+
+    await fillField('Message', 'Thanks for your time.');
+    await submitSheet();
+
+    await expectText('Retry');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Thanks for your time.',
+    );
+  });
+});

@@ -9,9 +9,8 @@
   background-size: 32px 32px;
 }
 
-/* Tiles overlap slightly, because fractional zoom leaves seams between them. */
+/* Hides the seams that a fractional zoom leaves between tiles. */
 .preview-map.leaflet-container img.leaflet-tile {
-  box-sizing: content-box;
   outline: 1px solid transparent;
   mix-blend-mode: normal;
 }

@@ -216,12 +216,41 @@ describe('smoothing', () => {
     expect(Math.abs(editor.getValues()[0] - 1257)).toBeLessThan(12.57);
   });
 
+  test('keeps the straight side of a bed along a wall', () => {
+    const geometry = createPolygon([
+      [0, 0],
+      [40, 0],
+      [40, 8],
+      [30, 14],
+      [10, 14],
+      [0, 8],
+    ]);
+    const editor = createEditorWithSelection(createLawn({ geometry }));
+
+    editor.dispatch('smoothShape');
+
+    expect(
+      editor.state.lastChange.shapes[0].after.geometry.coordinates[0][1],
+    ).toEqual(convertOffset([40, 0]));
+  });
+
+  test('leaves a rectangle unchanged and says why', () => {
+    const editor = createEditorWithSelection();
+
+    editor.dispatch('smoothShape');
+
+    expect(editor.state).toMatchObject({
+      lastChange: null,
+      errorMessage: expect.stringContaining('Nothing to smooth.'),
+    });
+  });
+
   test('keeps the ends of a line', () => {
     const editor = createEditorWithSelection(
       createLawn({
         geometry: createLine([
           [0, 0],
-          [20, 20],
+          [20, 10],
           [40, 0],
         ]),
       }),

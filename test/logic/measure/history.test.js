@@ -16,7 +16,6 @@ const EDITS = Object.entries({
       [0, 30],
       [100, 30],
     ]),
-  smoothing: editor => editor.dispatch('smoothShape'),
   'a new label': editor =>
     editor.dispatch('updateShape', { fields: { label: 'bed' } }),
   'a deletion': editor => editor.dispatch('deleteShape'),
@@ -66,7 +65,7 @@ test('does not undo a saved shape from inside a new drawing', () => {
 
 test('a new edit discards the redo history', () => {
   const editor = createEditorWithSelection();
-  editor.dispatch('smoothShape');
+  editor.dispatch('updateShape', { fields: { label: 'bed' } });
   editor.dispatch('undoEdit');
 
   editor.dispatch('deleteShape');

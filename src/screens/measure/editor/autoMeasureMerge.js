@@ -1,3 +1,7 @@
+import {
+  measureGeometry,
+  sumNumbers,
+} from '../../../../backend/domain/geometry';
 import { findGeometryError } from '../../../../backend/domain/shapeValidation';
 import {
   calculateOverlapArea,
@@ -26,15 +30,14 @@ const trimToUncovered = (shape, keptShapes, canopies) => {
   const covers = keptShapes
     .filter(kept => isCanopy(kept) === isCanopy(shape))
     .map(getGeometry);
-  if (
-    calculateOverlapArea(shape.geometry, covers) <
-    NEGLIGIBLE_OVERLAP_SQUARE_FEET
-  ) {
+  const remainders = subtractPolygons(shape.geometry, covers);
+  const coveredArea =
+    measureGeometry(shape.geometry) -
+    sumNumbers(remainders.map(measureGeometry));
+  if (coveredArea < NEGLIGIBLE_OVERLAP_SQUARE_FEET) {
     return [shape];
   }
-  const pieces = subtractPolygons(shape.geometry, covers).filter(
-    piece => !isSliver(piece),
-  );
+  const pieces = remainders.filter(piece => !isSliver(piece));
   if (pieces.some(findGeometryError)) {
     return [{ ...shape, needsReview: true }];
   }

@@ -73,8 +73,16 @@ export const commitShapeOutline = (state, outline) =>
     { shape: getSelectedShape(state), pieces: [convertToGeometry(outline)] },
   ]);
 
-export const smoothShape = state =>
-  commitShapeOutline(state, smoothOutline(getEditableOutline(state)));
+export const smoothShape = state => {
+  const outline = getEditableOutline(state);
+  const smoothedOutline = smoothOutline(outline);
+  return smoothedOutline.paths[0].length > outline.paths[0].length
+    ? commitShapeOutline(state, smoothedOutline)
+    : rejectEdit(
+        state,
+        'Nothing to smooth. Sharp corners stay sharp, so add points along the curve.',
+      );
+};
 
 /** Cuts the selected area, or without a selection every area under `cutter`. A fully covered area is left whole. */
 export const cutOutPolygon = (state, cutter, createId) => {

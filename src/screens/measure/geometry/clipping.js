@@ -81,10 +81,12 @@ export const calculateOverlapArea = (polygon, otherPolygons) => {
 };
 
 /** Returns what remains of `polygon`, largest piece first. An enclosed cutter becomes a hole. */
-export const subtractPolygons = (polygon, cutters) =>
-  convertToPieces(
-    difference(polygon.coordinates, ...getNearbyCoordinates(polygon, cutters)),
-  );
+export const subtractPolygons = (polygon, cutters) => {
+  const nearbyCoordinates = getNearbyCoordinates(polygon, cutters);
+  return nearbyCoordinates.length === 0
+    ? [polygon]
+    : convertToPieces(difference(polygon.coordinates, ...nearbyCoordinates));
+};
 
 /** Returns the rings of a polygon that covers everything of `polygon` on the left of `path`. */
 const buildLeftSide = (polygon, path) => {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii } from '../../../constants/theme';
+import { fontScaleLimits, radii } from '../../../constants/theme';
 
 const TABLET_MIN_WIDTH = 700;
 const TALL_PANEL_MIN_HEIGHT = 600;
@@ -20,7 +20,7 @@ export const PANEL_OVERLAP = radii.sheet;
  * for every tool, so that the map never shifts under the finger.
  */
 const useMeasureLayout = () => {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   if (width > height || width >= TABLET_MIN_WIDTH) {
@@ -39,14 +39,15 @@ const useMeasureLayout = () => {
     };
   }
   const { heightFraction, minimumHeight, maximumHeight } = BOTTOM_PANEL;
-  const panelHeight =
-    insets.bottom +
-    Math.round(
-      Math.min(Math.max(height * heightFraction, minimumHeight), maximumHeight),
-    );
+  const contentHeight = Math.min(
+    Math.max(height * heightFraction, minimumHeight),
+    maximumHeight,
+  );
+  const textScale = Math.min(Math.max(fontScale, 1), fontScaleLimits.chrome);
+  const panelHeight = insets.bottom + Math.round(contentHeight * textScale);
   return {
     hasSidePanel: false,
-    isPanelCompact: panelHeight - insets.bottom <= COMPACT_PANEL_MAX_HEIGHT,
+    isPanelCompact: contentHeight <= COMPACT_PANEL_MAX_HEIGHT,
     isPanelTall: false,
     panelHeight,
     mapSize: { width, height: height - panelHeight + PANEL_OVERLAP },

@@ -15,6 +15,11 @@ const usePropertyLocator = (property, { showPosition }) => {
   const [search, setSearch] = useState(null);
   const isLocating = isMovingPin || !getPropertyPosition(property);
 
+  const startMovingPin = () => {
+    setIsMovingPin(true);
+    showPosition(getPropertyPosition(property));
+  };
+
   const savePin = async ([lng, lat], placeId = null) => {
     const isOutsideLot =
       property.boundary &&
@@ -54,7 +59,8 @@ const usePropertyLocator = (property, { showPosition }) => {
     userPosition,
     search,
     savePin,
-    setIsMovingPin,
+    startMovingPin,
+    stopMovingPin: () => setIsMovingPin(false),
     selectPlace: placeSelection.runAction,
     showUserPosition: userLocation.runAction,
     openSearch: () => setSearch({}),

@@ -23,7 +23,7 @@ const useToolExit = locator => {
 
   const closeTool = async () => {
     if (locator.isMovingPin) {
-      locator.setIsMovingPin(false);
+      locator.stopMovingPin();
     } else if (!isSketching) {
       dispatch({ type: 'clearSelection' });
     } else if (

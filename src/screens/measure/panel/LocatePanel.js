@@ -16,7 +16,7 @@ const LocatePanel = ({ locator, onSkip }) => {
             <Button
               variant="tonal"
               label="Cancel"
-              onPress={() => locator.setIsMovingPin(false)}
+              onPress={locator.stopMovingPin}
             />
           ) : (
             <Button variant="tonal" label="Skip" onPress={onSkip} />

@@ -52,7 +52,7 @@ const PanelFrame = ({
   const content = (
     <>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
       ) : (
@@ -70,9 +70,10 @@ const PanelFrame = ({
       aria-label="Measurements"
       style={[
         styles.panel,
+        styles.sidePanel,
         {
           width: panelWidth,
-          paddingTop: insets.top + spacing.lg,
+          borderTopWidth: insets.top,
           paddingRight: insets.right,
           paddingBottom,
         },
@@ -94,6 +95,8 @@ const PanelFrame = ({
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: colors.card, ...shadows.bar },
+  // The top border lies behind the status bar, whose text is white.
+  sidePanel: { paddingTop: spacing.lg, borderTopColor: colors.scrim },
   bottomPanel: {
     position: 'absolute',
     left: 0,

@@ -1,7 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button, IconButton, SyncBanner } from '../../../components';
+import {
+  AppText,
+  Button,
+  IconButton,
+  Stack,
+  SyncBanner,
+} from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
 import useBackHandler from '../../../hooks/useBackHandler';
 import { useEditorDispatch, useEditorState } from '../EditorContext';
@@ -19,7 +25,7 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
   const dispatch = useEditorDispatch();
   const isFocused = useIsFocused();
   const [shapes, lot] = useEditorState(state => [state.shapes, state.lot]);
-  const { hasSidePanel, isPanelCompact, isPanelTall } = useMeasureLayout();
+  const { hasSidePanel, isPanelTall } = useMeasureLayout();
   const [isExpansionRequested, setIsExpansionRequested] = useState(isPanelTall);
   const hasShapes = shapes.length > 0;
   const isExpanded = isExpansionRequested && hasShapes;
@@ -35,8 +41,7 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
   const lotNotice = lot.boundary && (
     <LotNotice lot={lot} onAdjust={onAdjustLot} style={styles.notice} />
   );
-  const isLotNoticeFirst =
-    lot.boundarySource === 'estimated' || !isPanelCompact;
+  const isLotEstimated = lot.boundarySource === 'estimated';
 
   const renderRow = ({ item: { total, shape, name } }) =>
     total ? (
@@ -85,13 +90,23 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
         data={rows}
         renderItem={renderRow}
         persistentScrollbar
+        tabIndex={0}
         ListHeaderComponent={
           <>
             <SyncBanner style={styles.notice} />
-            {isLotNoticeFirst && lotNotice}
+            {isLotEstimated && lotNotice}
           </>
         }
-        ListFooterComponent={isLotNoticeFirst ? null : lotNotice}
+        ListFooterComponent={
+          <Stack gap={spacing.xs} style={styles.listFooter}>
+            {!isLotEstimated && lotNotice}
+            {hasShapes && !isExpanded && (
+              <AppText variant="caption" color="textSecondary">
+                Tap a shape on the map to reshape, split or relabel it.
+              </AppText>
+            )}
+          </Stack>
+        }
         ListEmptyComponent={isMeasuring ? <TotalsSkeleton /> : <EmptyTotals />}
         contentContainerStyle={styles.list}
       />
@@ -102,6 +117,7 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: spacing.lg },
   notice: { marginBottom: spacing.xs },
+  listFooter: { paddingTop: spacing.sm },
   listButton: { width: sizes.button, height: sizes.button },
 });
 

@@ -42,7 +42,7 @@ const MapOptionsSheet = ({
 
   const movePin = () => {
     dispatch({ type: 'clearSelection' });
-    locator.setIsMovingPin(true);
+    locator.startMovingPin();
   };
 
   const actions = [

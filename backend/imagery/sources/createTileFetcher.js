@@ -6,6 +6,7 @@ import { HttpError } from '../../utils/HttpError.js';
 const CONCURRENT_REQUEST_COUNT = 12;
 const CACHE_BYTE_COUNT = 96 * 1024 * 1024;
 const CACHE_TTL_MS = 24 * 60 * 60 * 1000;
+const RETRY_AFTER_SECONDS = 10;
 const NO_IMAGERY_STATUSES = [204, 404];
 
 const createUnavailableError = () =>
@@ -13,7 +14,7 @@ const createUnavailableError = () =>
     503,
     'imagery_unavailable',
     'Aerial imagery is unavailable right now. Try again in a moment.',
-    { retryAfterSeconds: 10 },
+    { retryAfterSeconds: RETRY_AFTER_SECONDS },
   );
 
 /**
@@ -22,6 +23,8 @@ const createUnavailableError = () =>
  */
 export const createTileFetcher = ({ tileSize, timeoutMs, logger }) => {
   const queue = new PQueue({ concurrency: CONCURRENT_REQUEST_COUNT });
+  // After a timeout, queued tiles fail at once instead of each waiting for its own.
+  let suspendedUntilMs = 0;
 
   const downloadPixels = async (url, signal) => {
     const response = await fetch(url, { signal });
@@ -46,11 +49,17 @@ export const createTileFetcher = ({ tileSize, timeoutMs, logger }) => {
     // An entry that is evicted while it downloads still reaches its callers.
     ignoreFetchAbort: true,
     fetchMethod: async url => {
+      if (Date.now() < suspendedUntilMs) {
+        throw createUnavailableError();
+      }
       // Time in the queue counts toward the timeout.
       const signal = AbortSignal.timeout(timeoutMs);
       try {
         return { pixels: await queue.add(() => downloadPixels(url, signal)) };
       } catch (error) {
+        if (signal.aborted) {
+          suspendedUntilMs = Date.now() + RETRY_AFTER_SECONDS * 1000;
+        }
         logger.warn({ err: error }, 'Imagery request failed');
         throw createUnavailableError();
       }

@@ -117,6 +117,17 @@ test.each([
   });
 });
 
+test('stops calling the service after a timeout', async () => {
+  const { imagery, urls } = await startService(() => {}, { timeoutMs: 500 });
+  await expect(imagery.readImage(REQUEST)).rejects.toThrow();
+
+  await expect(
+    imagery.findCoverage({ lat: 0.0003, lng: 0.0003 }),
+  ).rejects.toThrow();
+
+  expect(urls).not.toContain('/19/262144/262143');
+});
+
 test('does not cache an outage', async () => {
   const { imagery, urls } = await startService(response =>
     urls.length === 1 ? response.writeHead(502).end() : sendTile(response),

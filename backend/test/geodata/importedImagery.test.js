@@ -213,6 +213,12 @@ test('a second import replaces the attribution and adds no block', async () => {
   ).toEqual(['State survey']);
 });
 
+test('refuses floating-point samples', async () => {
+  const tags = { ...createGeographicTags(CORNER), SampleFormat: [3, 3, 3] };
+
+  await expect(importColor(red, tags)).rejects.toThrow('unsigned integers');
+});
+
 test('refuses a datum that would be misplaced', async () => {
   await expect(
     importColor(red, createProjectedTags(26717, [500_000, 4_427_757])),

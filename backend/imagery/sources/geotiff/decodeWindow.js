@@ -1,7 +1,37 @@
+import { range } from 'es-toolkit';
 import { globals } from 'geotiff';
 
 const { BlackIsZero, RGB } = globals.photometricInterpretations;
 const { Unspecified } = globals.ExtraSamplesValues;
+const UNSIGNED_INTEGER_FORMAT = 1;
+const WEBP_COMPRESSION = 50_001;
+const MASK_SUBFILE_TYPE = 4;
+
+export const assertDecodable = image => {
+  if (
+    image.getSampleFormat() !== UNSIGNED_INTEGER_FORMAT ||
+    image.getBitsPerSample() > 16
+  ) {
+    throw new Error('its samples must be 8-bit or 16-bit unsigned integers');
+  }
+  if (image.getFileDirectory().getValue('Compression') === WEBP_COMPRESSION) {
+    throw new Error('WebP compression is not supported');
+  }
+};
+
+/** Returns the 1-bit image in which a JPEG file marks its missing pixels, or null. */
+export const findMaskImage = async file => {
+  const images = await Promise.all(
+    range(await file.getImageCount()).map(index => file.getImage(index)),
+  );
+  return (
+    images.find(
+      image =>
+        image.getFileDirectory().getValue('NewSubfileType') ===
+        MASK_SUBFILE_TYPE,
+    ) ?? null
+  );
+};
 
 const findAlphaBand = image => {
   const extraSamples = [
@@ -41,15 +71,14 @@ const readSamples = async (image, window) => {
 /**
  * Returns a rectangle of a GeoTIFF as 8-bit RGBA with alpha 0 or 255. NAIP tags
  * its near-infrared band as alpha, so every alpha above 0 counts as opaque.
- * @param {import('geotiff').GeoTIFFImage} image
  */
-export const decodeWindow = async (image, { left, top, width, height }) => {
-  const { samples, bandCount, maximum } = await readSamples(image, [
-    left,
-    top,
-    left + width,
-    top + height,
-  ]);
+export const decodeWindow = async (
+  { image, maskImage },
+  { left, top, width, height },
+) => {
+  const window = [left, top, left + width, top + height];
+  const { samples, bandCount, maximum } = await readSamples(image, window);
+  const mask = await maskImage?.readRasters({ window, interleave: true });
   const noDataValue = image.getGDALNoData();
   const isMissing = offset =>
     (bandCount === 4 && samples[offset + 3] === 0) ||
@@ -60,7 +89,7 @@ export const decodeWindow = async (image, { left, top, width, height }) => {
   const pixels = new Uint8ClampedArray(width * height * 4);
   let opaqueCount = 0;
   for (let index = 0; index < width * height; index += 1) {
-    if (!isMissing(index * bandCount)) {
+    if (mask?.[index] !== 0 && !isMissing(index * bandCount)) {
       for (let band = 0; band < 3; band += 1) {
         pixels[index * 4 + band] =
           (samples[index * bandCount + band] * 255) / maximum;

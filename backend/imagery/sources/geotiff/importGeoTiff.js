@@ -7,7 +7,11 @@ import { METERS_PER_FOOT } from '../../../domain/units.js';
 import { saveImageryBlock } from '../../../models/imageryBlocks.js';
 import { writeBlockFile } from '../blockFiles.js';
 import { applyTransform, getCorners } from '../transforms.js';
-import { decodeWindow } from './decodeWindow.js';
+import {
+  assertDecodable,
+  decodeWindow,
+  findMaskImage,
+} from './decodeWindow.js';
 import { moveTransformOrigin, readGeoreference } from './readGeoreference.js';
 
 // 64 MB of RGBA, which bounds the import's memory for a file of any size.
@@ -63,12 +67,14 @@ export const importGeoTiff = async (
   const file = await fromFile(filePath);
   try {
     const image = await file.getImage();
+    assertDecodable(image);
     const georeference = readGeoreference(image);
+    const maskImage = await findMaskImage(file);
     for (const window of splitIntoWindows(
       image.getWidth(),
       image.getHeight(),
     )) {
-      const content = await decodeWindow(image, window);
+      const content = await decodeWindow({ image, maskImage }, window);
       if (!content.isEmpty) {
         const block = describeBlock(georeference, window, content.pixels);
         const levelCount = await writeBlockFile(mediaDirectory, block, content);

@@ -17,6 +17,9 @@ export const printProgress = throttle(
  * @param {import('../services/geodata/importEntries.js').ImportSummary} summary
  */
 export const describeSummary = summary => {
+  if (summary.readCount === 0) {
+    throw new Error('it has no rows or features');
+  }
   const skips = [...summary.skipsByReason];
   const report = [
     describeCounts(summary),

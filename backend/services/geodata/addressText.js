@@ -1,5 +1,6 @@
 import { capitalize } from 'es-toolkit';
 import { getSearchTerms, normalizeSearchText } from '../../domain/search.js';
+import { removeNumberFormatting } from '../csv/cellNumbers.js';
 import { findStateCode } from './addressWords.js';
 
 // 12, 12B, 104-20, N64W23 or 123 1/2, but not the ordinal of "5th St".
@@ -35,12 +36,14 @@ export const formatRegion = text => {
   return region.length <= 3 ? region.toUpperCase() : formatProperName(region);
 };
 
-/** Restores the leading zero that a spreadsheet drops from a ZIP code. */
-export const restorePostcode = (postcode, region) =>
-  /^\d{4}$/.test(postcode) &&
-  /^(?:CT|MA|ME|NH|NJ|RI|VT)$/.test(formatRegion(region))
+/** Restores a ZIP code that a spreadsheet saved as a number, without its leading zero. */
+export const restorePostcode = (text, region) => {
+  const postcode = removeNumberFormatting(text);
+  return /^\d{4}$/.test(postcode) &&
+    /^(?:CT|MA|ME|NH|NJ|RI|VT)$/.test(formatRegion(region))
     ? `0${postcode}`
     : postcode;
+};
 
 export const removeZipExtension = text => text.replace(ZIP_EXTENSION, '');
 

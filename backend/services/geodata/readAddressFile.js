@@ -1,5 +1,5 @@
 import { mapKeys, mapValues } from 'es-toolkit';
-import { parseNumberInput } from '../../domain/numberInput.js';
+import { parseCellNumber, removeNumberFormatting } from '../csv/cellNumbers.js';
 import {
   findRowDefect,
   normalizeHeader,
@@ -39,7 +39,9 @@ const CSV_FORMAT = {
 
 /** @returns {import('./importEntries.js').Entry} */
 const buildEntry = (position, fields) => {
-  const houseNumber = collapseSpaces(fields.houseNumber).toUpperCase();
+  const houseNumber = collapseSpaces(
+    removeNumberFormatting(fields.houseNumber),
+  ).toUpperCase();
   if (!houseNumber || houseNumber === '0' || !fields.street) {
     return { position, skipReason: 'no house number or street' };
   }
@@ -65,8 +67,8 @@ async function* readCsvEntries(text) {
       ? { position, skipReason }
       : buildEntry(position, {
           ...fields,
-          lat: parseNumberInput(fields.lat, '.'),
-          lng: parseNumberInput(fields.lng, '.'),
+          lat: parseCellNumber(fields.lat),
+          lng: parseCellNumber(fields.lng),
         });
   }
 }
@@ -76,7 +78,10 @@ async function* readGeoJsonEntries(text) {
     const properties = mapKeys(feature?.properties ?? {}, (value, key) =>
       key.toLowerCase(),
     );
-    const readText = name => String(properties[name] ?? '').trim();
+    const readText = name =>
+      String(properties[name] ?? '')
+        .replaceAll('\0', '')
+        .trim();
     const [lng, lat] = feature?.geometry?.coordinates ?? [];
     yield buildEntry(position, {
       lng,

@@ -1,5 +1,5 @@
-import { parseNumberInput } from '../../domain/numberInput.js';
 import { getUnitName, UNITS } from '../../domain/units.js';
+import { parseCellNumber } from '../csv/cellNumbers.js';
 import { normalizeHeader } from '../csv/readCsvTable.js';
 import { createCellError } from './rowErrors.js';
 
@@ -39,7 +39,7 @@ export const parseUnitCell = (field, text) => {
 
 /** `1,250` and `1.250` are valid with either decimal separator. */
 const isAmbiguous = text =>
-  !Object.is(parseNumberInput(text, '.'), parseNumberInput(text, ','));
+  !Object.is(parseCellNumber(text, '.'), parseCellNumber(text, ','));
 
 /**
  * Returns the decimal separator that a file's other numbers show, or null if
@@ -63,7 +63,7 @@ export const parseNumberCell = (field, text, decimalSeparator) => {
       'This could be thousands or decimals. Write it with two or four decimal places.',
     );
   }
-  const value = parseNumberInput(text, decimalSeparator ?? '.');
+  const value = parseCellNumber(text, decimalSeparator ?? '.');
   if (!Number.isFinite(value)) {
     throw createCellError(field, text, 'Enter a number.');
   }

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { isEqual, sortBy, uniqBy } from 'es-toolkit';
 import { formatNumber } from '../../domain/formatting.js';
 import { LIMITS } from '../../domain/limits.js';
-import { parseNumberInput } from '../../domain/numberInput.js';
+import { parseCellNumber } from '../csv/cellNumbers.js';
 import { unescapeFormula } from '../csv/formulaEscapes.js';
 import { CHUNK_BYTE_COUNT, openTextStream } from '../csv/openTextStream.js';
 import {
@@ -27,8 +27,9 @@ import {
  */
 
 const MAXIMUM_SAMPLE_LENGTH = 100;
-const FOOTER_LABEL =
-  /^(?:(?:grand |sub)?totals?:?$|[a-z]{3,6}day, [a-z]+ \d{1,2}, \d{4}\b)/i;
+const TOTAL_LABEL = /^(?:grand |sub)?totals?:?$/i;
+const REPORT_TIMESTAMP = /^[a-z]{3,6}day, [a-z]+ \d{1,2}, \d{4} \d/i;
+const HORIZONTAL_RULE = /^[-=_*`~]{3,}$/;
 
 export const defineColumn = (key, label, pattern) => ({
   key,
@@ -56,12 +57,13 @@ const matchColumns = (headers, columnRules) =>
     };
   });
 
-/** Reports end with totals or with the time at which they were run. */
+/** Reports end with a rule, totals or the time at which they were run. */
 const isReportFooter = cells => {
   const [label, ...amounts] = cells.filter(Boolean);
   return (
-    FOOTER_LABEL.test(label) &&
-    amounts.every(text => Number.isFinite(parseNumberInput(text, '.')))
+    HORIZONTAL_RULE.test(cells.join('')) ||
+    ((TOTAL_LABEL.test(label) || REPORT_TIMESTAMP.test(label)) &&
+      amounts.every(text => Number.isFinite(parseCellNumber(text))))
   );
 };
 

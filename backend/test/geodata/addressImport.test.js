@@ -34,6 +34,11 @@ test.each([
     'Add_Number,AddNo_Full,St_Name,StNam_Full,Inc_Muni,Post_City,State,Zip_Code,Longitude,Latitude\n2,2,Elm,Elm St,Acton,Not stated,MA,01720,-71.43,42.48',
   ],
   [
+    'a CSV with formatted numbers',
+    'csv',
+    'LON,LAT,NUMBER,STREET,CITY,REGION,POSTCODE\n\u221271.43,4.248E+01,2.0,Elm St,Acton,MA,"1,720"',
+  ],
+  [
     'a CSV that a spreadsheet saved',
     'csv',
     'Town addresses\r\n\r\nLon;Lat;Number;Street;City;Region;Postcode\r\n-71,43;42,48;2;Elm St;Acton;MA;1720\r\n;;;;;;\r\n',

@@ -79,6 +79,15 @@ test('clients with one name and different emails stay apart', async () => {
   expect(result.createdCount).toBe(2);
 });
 
+test('refuses the 201st client of one name', async () => {
+  const result = await importClients(owner, [
+    'Name,Phone',
+    ...range(201).map(index => `Resident,${index}`),
+  ]);
+
+  expect(result.errors).toMatchObject([{ row: 202, field: 'name' }]);
+});
+
 test('fills blank details of an existing client and overwrites none', async () => {
   await createClient(owner, {
     name: 'Sam Lee',

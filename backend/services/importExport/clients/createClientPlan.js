@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readClientPages } from '../../../models/importExport.js';
-import { createClientIndex, getAddressKey } from './createClientIndex.js';
+import { createCellError } from '../rowErrors.js';
+import {
+  findMatchingEntry,
+  getAddressKey,
+  getContactKeys,
+  getNameKey,
+} from './matchClient.js';
 import { readClientRow } from './readClientRow.js';
 
 /**
@@ -8,6 +14,7 @@ import { readClientRow } from './readClientRow.js';
  * @property {object} client With the details that the file adds.
  * @property {object} addedDetails
  * @property {object[]} addedProperties
+ * @property {string[]} contactKeys
  * @property {Set<string>} addressKeys Of its stored and added properties.
  * @property {'created' | 'updated' | 'unchanged'} outcome
  * @property {string} [sourceId]
@@ -15,24 +22,19 @@ import { readClientRow } from './readClientRow.js';
 
 export const DETAIL_FIELDS = ['email', 'phone', 'billingAddress', 'notes'];
 
-const createEntry = (client, properties, outcome) => ({
-  client,
-  addedDetails: {},
-  addedProperties: [],
-  addressKeys: new Set(properties.map(({ address }) => getAddressKey(address))),
-  outcome,
-});
+// Each row is compared with every client of its name.
+const MAXIMUM_CLIENTS_PER_NAME = 200;
 
 /** Fills blanks and adds the property. An import never overwrites a value. */
-const mergeRow = (entry, { client, property }) => {
+const mergeRow = (entry, { client, property, addressKey }) => {
   const blankFields = DETAIL_FIELDS.filter(
     field => client[field] && !entry.client[field],
   );
   for (const field of blankFields) {
     entry.client[field] = client[field];
     entry.addedDetails[field] = client[field];
+    entry.contactKeys = getContactKeys(entry.client);
   }
-  const addressKey = property && getAddressKey(property.address);
   const isNewProperty = property && !entry.addressKeys.has(addressKey);
   if (isNewProperty) {
     entry.addressKeys.add(addressKey);
@@ -48,31 +50,69 @@ const mergeRow = (entry, { client, property }) => {
 
 /** @returns {Promise<import('../importCsv.js').ImportPlan>} */
 export const createClientPlan = async scope => {
-  const index = createClientIndex();
+  const entriesByName = new Map();
   const entriesBySourceId = new Map();
   const importedEntries = new Set();
 
+  const addEntry = (client, properties, outcome) => {
+    const entry = {
+      client,
+      addedDetails: {},
+      addedProperties: [],
+      contactKeys: getContactKeys(client),
+      addressKeys: new Set(
+        properties.map(({ address }) => getAddressKey(address)),
+      ),
+      outcome,
+    };
+    const nameKey = getNameKey(client.name);
+    entriesByName.set(
+      nameKey,
+      (entriesByName.get(nameKey) ?? []).concat(entry),
+    );
+    return entry;
+  };
+
+  const findOrAddEntry = ({ sourceId, client, addressKey }) => {
+    const sameNameEntries = entriesByName.get(getNameKey(client.name)) ?? [];
+    const match = findMatchingEntry(
+      sameNameEntries.filter(entry => !(sourceId && entry.sourceId)),
+      { contactKeys: getContactKeys(client), addressKey },
+    );
+    if (!match && sameNameEntries.length >= MAXIMUM_CLIENTS_PER_NAME) {
+      throw createCellError(
+        'name',
+        client.name,
+        `More than ${MAXIMUM_CLIENTS_PER_NAME} clients would have this name.`,
+      );
+    }
+    return match ?? addEntry({ ...client, id: randomUUID() }, [], 'created');
+  };
+
   for await (const page of readClientPages(scope)) {
     for (const { client, properties } of page) {
-      const entry = createEntry(client, properties, 'unchanged');
-      index.addEntry(entry, properties);
-      entriesBySourceId.set(client.id, entry);
+      entriesBySourceId.set(
+        client.id,
+        addEntry(client, properties, 'unchanged'),
+      );
     }
   }
 
   return {
     addRow: values => {
-      const row = readClientRow(values);
-      const entry =
-        entriesBySourceId.get(row.sourceId) ??
-        index.findEntry(row) ??
-        createEntry({ ...row.client, id: randomUUID() }, [], 'created');
+      const { sourceId, client, property } = readClientRow(values);
+      const row = {
+        sourceId,
+        client,
+        property,
+        addressKey: property && getAddressKey(property.address),
+      };
+      const entry = entriesBySourceId.get(sourceId) ?? findOrAddEntry(row);
       mergeRow(entry, row);
-      index.addEntry(entry, row.property ? [row.property] : []);
       importedEntries.add(entry);
-      if (row.sourceId) {
-        entry.sourceId = row.sourceId;
-        entriesBySourceId.set(row.sourceId, entry);
+      if (sourceId) {
+        entry.sourceId = sourceId;
+        entriesBySourceId.set(sourceId, entry);
       }
     },
     getEntries: () => [...importedEntries],

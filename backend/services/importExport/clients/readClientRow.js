@@ -1,7 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 import { clientSchema, propertySchema } from '../../../domain/clientSchemas.js';
-import { parseNumberInput } from '../../../domain/numberInput.js';
 import {
+  isScientificNotation,
+  parseCellNumber,
+  removeNumberFormatting,
+} from '../../csv/cellNumbers.js';
+import {
+  collapseSpaces,
   formatAddress,
   formatRegion,
   restorePostcode,
@@ -9,6 +14,7 @@ import {
 import { isValidPosition } from '../../geodata/positions.js';
 import { parseBooleanCell } from '../cellValues.js';
 import { createCellError, validateRow } from '../rowErrors.js';
+import { getPhoneKey } from './matchClient.js';
 
 // Google Contacts separates a cell's values with three colons.
 const LIST_SEPARATOR = /:::|[;,\n]/;
@@ -16,10 +22,7 @@ const LIST_SEPARATOR = /:::|[;,\n]/;
 const PHONE_SEPARATOR =
   /:::|[;\n]|,(?= ?[+(\d])|\b(?:phone|mobile|work|home|other): ?/i;
 const FAX_NUMBER = /\bfax: ?[\d\s()+.-]+/i;
-const SCIENTIFIC_NOTATION = /^\d[.,]\d+e\+\d+$/i;
 const POST_OFFICE_BOX = /^p\.? ?o\.? box\b/i;
-
-export const getPhoneKey = phone => phone.replace(/\D/g, '').slice(-10);
 
 const splitList = (text, separator) =>
   text
@@ -56,7 +59,7 @@ const readProperty = values => {
     return null;
   }
   const [lat, lng] = [values.lat, values.lng].map(text =>
-    parseNumberInput(text ?? '', '.'),
+    parseCellNumber(text ?? ''),
   );
   return {
     ...validateRow(propertySchema, { address }),
@@ -72,10 +75,12 @@ const readPhones = values => {
     values.workPhone,
     values.otherPhone,
   ]
+    .filter(Boolean)
+    .map(removeNumberFormatting)
     .join(';')
     .replace(FAX_NUMBER, '');
   const phones = uniqBy(splitList(text, PHONE_SEPARATOR), getPhoneKey);
-  if (SCIENTIFIC_NOTATION.test(phones[0])) {
+  if (isScientificNotation(phones[0])) {
     throw createCellError(
       'phone',
       phones[0],
@@ -90,7 +95,7 @@ const readContactDetails = values => {
   const contactName =
     values.contactName ||
     [values.firstName, values.lastName].filter(Boolean).join(' ');
-  const name = values.name || values.companyName || contactName;
+  const name = collapseSpaces(values.name || values.companyName || contactName);
   const [email = null, ...otherEmails] = splitList(
     values.email ?? '',
     LIST_SEPARATOR,
@@ -102,7 +107,7 @@ const readContactDetails = values => {
     'Other email': otherEmails.join(', '),
     'Other phone': otherPhones.join(', '),
   })
-    .filter(([, text]) => text && !name.includes(text))
+    .filter(([, text]) => text && !name.includes(collapseSpaces(text)))
     .map(([label, text]) => `${label}: ${text}`);
   return {
     name,

@@ -78,7 +78,7 @@ test('leads from a search without a match back to all clients', async () => {
 test('shows the balance of an issued invoice as due', async () => {
   await renderApp({
     company: { taxRatePct: 8 },
-    seed: seedInvoiceDue('2999-01-01'),
+    seed: seedInvoiceDue('2099-01-01'),
   });
 
   expect(screen.getByRole('button', { name: /Oak Ridge/ })).toHaveTextContent(

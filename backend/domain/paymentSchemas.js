@@ -5,6 +5,7 @@ import {
   createTextSchema,
 } from './fieldSchemas.js';
 import { formatDate, formatMoney } from './formatting.js';
+import { COUNTRY_OPTIONS } from './paymentCountries.js';
 import { getInvoiceBalance } from './statuses.js';
 
 export const EARLIEST_PAYMENT_DATE = '2000-01-01';
@@ -39,4 +40,14 @@ export const createPaymentSchema = (invoice, today) =>
 
 export const reversalSchema = object({
   reason: createTextSchema(500).required('Enter a reason.'),
+});
+
+export const onboardingSchema = object({
+  country: string()
+    .uppercase()
+    .oneOf(
+      COUNTRY_OPTIONS.map(({ value }) => value),
+      'Choose a country.',
+    )
+    .default('US'),
 });

@@ -1,3 +1,5 @@
+import { validateInput } from '../../domain/fieldSchemas.js';
+import { onboardingSchema } from '../../domain/paymentSchemas.js';
 import { catchRefusal } from '../../integrations/stripe/ProcessorError.js';
 import { findCompany, updateCompany } from '../../models/companies.js';
 import { getInstantAfter } from '../../utils/instants.js';
@@ -81,11 +83,8 @@ const createOnboardingUrl = ({ config, paymentGateway }, accountId, token) =>
   });
 
 /** Returns the single-use URL of the processor's onboarding. */
-export const startOnboarding = async (
-  dependencies,
-  scope,
-  { country = 'US' } = {},
-) => {
+export const startOnboarding = async (dependencies, scope, input = {}) => {
+  const { country } = validateInput(onboardingSchema, input);
   const accountId = await findOrCreateAccountId(dependencies, scope, country);
   const token = createSignedToken(getSigner(dependencies.config), {
     subject: accountId,

@@ -104,6 +104,16 @@ test('refuses onboarding to an estimator', async () => {
   expect(response.status).toBe(403);
 });
 
+test('refuses a country in which no account can be opened', async () => {
+  const response = await owner.post('/payment-account/onboarding-link', {
+    country: 'ZZ',
+  });
+
+  expect(response.body.errors).toEqual([
+    { field: 'country', message: 'Choose a country.' },
+  ]);
+});
+
 test('tells the owner when the processor is down', async () => {
   processor.setAvailable(false);
 

@@ -1,5 +1,9 @@
 import { Linking } from 'react-native';
-import { object, string } from 'yup';
+import {
+  COUNTRY_OPTIONS,
+  getCurrencyCountry,
+} from '../../../backend/domain/paymentCountries';
+import { onboardingSchema } from '../../../backend/domain/paymentSchemas';
 import {
   Button,
   Card,
@@ -13,14 +17,9 @@ import { useApi, useCompany, useIsOwner } from '../../store';
 import OwnerOnlyNotice from '../settings/OwnerOnlyNotice';
 import AccountStatusCard from './AccountStatusCard';
 import CardPaymentFacts from './CardPaymentFacts';
-import { COUNTRY_OPTIONS, getCurrencyCountry } from './countries';
 import usePaymentAccount from './usePaymentAccount';
 
 const DASHBOARD_URL = 'https://dashboard.stripe.com';
-
-const countrySchema = object({
-  country: string().required('Choose a country.'),
-});
 
 const CardPaymentsScreen = () => {
   const api = useApi();
@@ -36,7 +35,7 @@ const CardPaymentsScreen = () => {
 
   const form = useForm({
     initialValues: { country: getCurrencyCountry(currency) },
-    schema: countrySchema,
+    schema: onboardingSchema,
     onSubmit: openOnboarding,
   });
 

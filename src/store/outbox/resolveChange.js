@@ -102,8 +102,9 @@ export const resolveChange = (change, { serverRecord, isShapeDeleted }) => {
       value: normalizeInput(edit.value),
     })),
   };
-  const { value, deletionProblem } = replayEdits(history, 'mine');
-  const theirValue = replayEdits(history, 'theirs').value;
+  const { value } = replayEdits(history, 'mine');
+  // Only this replay keeps all of their edits for a deletion to be checked against.
+  const { value: theirValue, deletionProblem } = replayEdits(history, 'theirs');
   const problem = findProblem(change, serverRecord, {
     value,
     theirValue,

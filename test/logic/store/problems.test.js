@@ -160,6 +160,21 @@ test('a deletion does not remove an edit that the user has not seen', async () =
   expect(server.getRecords('proposals')).toHaveLength(1);
 });
 
+test('a deletion does not remove their side of an open conflict', async () => {
+  const { server, phone, draft } = await editDraftBefore(setup =>
+    setup.server.seedRecord('proposals', {
+      id: setup.draft.id,
+      notes: 'Theirs',
+      depositPct: 10,
+    }),
+  );
+
+  await phone.deleteRecord('proposals', draft.id);
+  await phone.synchronize();
+
+  expect(server.getRecords('proposals')).toMatchObject([{ notes: 'Theirs' }]);
+});
+
 test('editing a record whose deletion was blocked cancels the deletion', async () => {
   const { server, phone, draft } = await setUpPhone();
   await phone.deleteRecord('proposals', draft.id);

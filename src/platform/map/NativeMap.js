@@ -103,10 +103,9 @@ const NativeMap = ({
     onSatelliteAvailabilityChange(true);
   };
 
-  // A press on the map itself has the action 'press' on Android and none on iOS.
+  // A press that bubbles from a feature has another action, or is at 0,0.
   const reportPress = ({ nativeEvent: { action, coordinate } }) => {
-    const isMapPress = !action || action === 'press';
-    if (isMapPress && (coordinate?.latitude || coordinate?.longitude)) {
+    if (action === 'press' && (coordinate.latitude || coordinate.longitude)) {
       onPress([coordinate.longitude, coordinate.latitude]);
     }
   };

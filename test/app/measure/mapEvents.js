@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 /** The payload of `makeClickEventData` in MapView.java, or of `onPress` in RNMapsGoogleMapView.mm. */
 export const createPressEvent = ([longitude, latitude], fields = {}) => ({
   nativeEvent: {
     coordinate: { latitude, longitude },
     position: { x: 540, y: 960 },
-    ...Platform.select({ android: { action: 'press' }, ios: {} }),
+    action: 'press',
     ...fields,
   },
 });

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { createPackageLine } from '../../domain/packages.js';
+import { findRecords } from '../../models/records.js';
 import { findUser, updateUser } from '../../models/users.js';
 import { registerUser } from '../../services/accounts/accounts.js';
 import {
@@ -6,6 +9,8 @@ import {
 } from '../../services/accounts/companies.js';
 import { runCompanyWrite } from '../../services/companyWrite.js';
 import { storeImage } from '../../services/media.js';
+import { saveRecord } from '../../services/records/editRecords.js';
+import { lineItemTemplateResource } from '../../services/records/priceListResources.js';
 import { getCurrentInstant } from '../../utils/instants.js';
 import { loadDemoNeighborhood } from '../neighborhood/loadDemoNeighborhood.js';
 import { TEST_LOGINS } from '../testLogins.js';
@@ -26,6 +31,28 @@ const COMPANY_SETTINGS = {
     'Prices include materials, labor and cleanup. We schedule work within two weeks of acceptance, weather permitting. Plants and sod are guaranteed for one season when watered as directed.',
   paymentInstructions:
     'Make checks payable to Northfield Landscape Co., or pay the crew lead on site.',
+};
+
+const PATIO_SERVICES = [
+  'Pavers',
+  'Gravel base',
+  'Bedding sand',
+  'Edge restraint',
+  'Labor',
+];
+
+const createPatioPackage = async write => {
+  const priceItems = await findRecords(write, 'priceItems', {});
+  const items = PATIO_SERVICES.map(name =>
+    createPackageLine(priceItems.find(item => item.name === name)),
+  );
+  await saveRecord(write, lineItemTemplateResource, randomUUID(), {
+    name: 'Paver patio',
+    label: 'hardscape',
+    items: items.map(line =>
+      line.unit === 'hour' ? { ...line, qty: 24 } : line,
+    ),
+  });
 };
 
 const createTeam = async database => {
@@ -60,6 +87,7 @@ export const seedDemoCompany = async ({ dependencies, standIns }) => {
       changeCompanySettings(write, { ...COMPANY_SETTINGS, logoUrl }),
     );
     await runCompanyWrite(scope, standIns.cardProcessor.connectCompany);
+    await runCompanyWrite(scope, createPatioPackage);
     for (const job of DEMO_JOBS) {
       const lot = lots.find(({ address }) => address.startsWith(job.address));
       await seedDemoJob(dependencies, scope, job, lot);

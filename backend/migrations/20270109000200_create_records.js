@@ -196,11 +196,15 @@ const createIndexes = async database => {
     create index on price_items (company_id, created_at, id);
     create index on proposals (company_id, created_at, id);
     create index on proposals (company_id, status, created_at, id);
+    create index on proposals (company_id, created_at, id, valid_until)
+      where status in ('sent', 'viewed');
     create index on proposals (client_id);
     create index on proposals (property_id);
     create unique index on proposals (company_id, number) where status = 'draft';
     create index on invoices (company_id, created_at, id);
     create index on invoices (company_id, status, created_at, id);
+    create index on invoices (company_id, created_at, id, due_date)
+      where status in ('sent', 'partially_paid');
     create index on invoices (client_id);
     create index on invoices (property_id);
     create index on invoices (proposal_id);

@@ -38,19 +38,6 @@ const filterByStatuses = (query, scope, recordType, statuses) => {
   }
 };
 
-// Search terms hold no punctuation, and so no LIKE wildcard.
-const filterBySearchTerm = (query, scope, recordType, term) => {
-  const pattern = `%${term}%`;
-  if (recordType === 'clients') {
-    query.where('searchText', 'like', pattern);
-    return;
-  }
-  const clientIds = selectRows(scope, 'clients')
-    .where('searchText', 'like', pattern)
-    .select('id');
-  query.whereILike('number', pattern).orWhereIn('clientId', clientIds);
-};
-
 /** Returns a page, newest first. `parentIds` are filters such as `clientId`. */
 export const findRecordPage = async (
   scope,
@@ -67,8 +54,9 @@ export const findRecordPage = async (
   if (recordType === 'clients') {
     query.whereNull('deletedAt');
   }
+  // Search terms hold no punctuation, and so no LIKE wildcard.
   for (const term of getSearchTerms(q)) {
-    query.where(group => filterBySearchTerm(group, scope, recordType, term));
+    query.where('searchText', 'like', `%${term}%`);
   }
   if (cursor) {
     query.whereRaw('(??, id) < (?, ?)', [

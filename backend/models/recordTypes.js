@@ -19,7 +19,7 @@ export const RECORD_TYPES = {
   lineItemTemplates: { recordName: 'package' },
   proposals: {
     recordName: 'proposal',
-    presentRow: (row, today) => ({
+    presentRow: ({ searchText, ...row }, today) => ({
       ...row,
       status: getProposalStatus(row, today),
       pdfUrl: `/proposals/${row.id}/pdf`,
@@ -27,7 +27,7 @@ export const RECORD_TYPES = {
   },
   invoices: {
     recordName: 'invoice',
-    presentRow: (row, today) => ({
+    presentRow: ({ searchText, ...row }, today) => ({
       ...row,
       status: getInvoiceStatus(row, today),
       balance: getInvoiceBalance(row),

@@ -22,8 +22,8 @@ const CHANNEL_COUNT = 4;
 const KERNEL_RADIUS = 2;
 // In source pixels. Closes the rounding gap between adjacent files.
 const EDGE_TOLERANCE = 0.25;
-// About a millisecond of work, after which other requests get a turn.
-const PIXELS_PER_SLICE = 8_192;
+// About 0.1 ms of work, after which other requests get a turn.
+const PIXELS_PER_SLICE = 1_024;
 
 /**
  * Chooses the overview level nearest to the image's resolution and the window

@@ -1,3 +1,6 @@
+// The timeout covers the whole upload, which is slow on a weak signal.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 /**
  * @param {import('./httpClient').HttpClient} http
  * @param {import('../platform/PlatformContext').Platform} platform
@@ -12,6 +15,7 @@ export const createMediaApi = (http, platform) => ({
       // Android rejects a FormData body under axios's default content type.
       headers: { 'Content-Type': 'multipart/form-data' },
       idempotencyKey: platform.createId(),
+      timeout: UPLOAD_TIMEOUT_MS,
     }),
 
   /** Media URLs are relative to the server's address. */

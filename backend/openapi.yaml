@@ -448,6 +448,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
         - name: q
           in: query
+          allowEmptyValue: true
           description: Words to find, ignoring case and accents.
           allowReserved: true
           schema: { type: string, maxLength: 200 }
@@ -818,6 +819,7 @@ paths:
             items: { $ref: '#/components/schemas/ProposalStatus' }
         - name: q
           in: query
+          allowEmptyValue: true
           description: Words to find, ignoring case and accents.
           allowReserved: true
           schema: { type: string, maxLength: 200 }
@@ -901,6 +903,7 @@ paths:
             items: { $ref: '#/components/schemas/InvoiceStatus' }
         - name: q
           in: query
+          allowEmptyValue: true
           description: Words to find, ignoring case and accents.
           allowReserved: true
           schema: { type: string, maxLength: 200 }
@@ -1649,6 +1652,7 @@ paths:
       parameters:
         - name: q
           in: query
+          allowEmptyValue: true
           required: true
           allowReserved: true
           schema: { type: string, maxLength: 200 }
@@ -1839,6 +1843,7 @@ components:
     Cursor:
       name: cursor
       in: query
+      allowEmptyValue: true
       description: The `nextCursor` of the previous page.
       allowReserved: true
       schema: { type: string, maxLength: 500 }

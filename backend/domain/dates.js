@@ -4,29 +4,32 @@ const DEFAULT_TERM_DAYS = 30;
 
 const dateFormatByTimeZone = new Map();
 
-// Luxon's named zones need formatToParts, which is unreliable in Hermes.
-const getDateFormat = timeZone => {
-  if (!dateFormatByTimeZone.has(timeZone)) {
-    dateFormatByTimeZone.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', {
-        timeZone,
-        year: 'numeric',
-        month: '2-digit',
-        day: '2-digit',
-      }),
-    );
-  }
-  return dateFormatByTimeZone.get(timeZone);
-};
+const createDateFormat = timeZone =>
+  new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
 
 export const isValidTimeZone = timeZone => {
   try {
-    getDateFormat(timeZone);
+    createDateFormat(timeZone);
     return true;
   } catch {
     return false;
   }
+};
+
+/** A phone whose system does not list `timeZone` uses its own zone. */
+const getDateFormat = timeZone => {
+  if (!dateFormatByTimeZone.has(timeZone)) {
+    dateFormatByTimeZone.set(
+      timeZone,
+      createDateFormat(isValidTimeZone(timeZone) ? timeZone : undefined),
+    );
+  }
+  return dateFormatByTimeZone.get(timeZone);
 };
 
 /**

@@ -3,9 +3,10 @@ import { PixelRatio, Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
 import { getPaths } from '../../../backend/domain/geometry';
 
-// A Polygon ignores zIndex on both platforms and stays at 0. It therefore draws
-// the fill and the casing, and Polylines draw the outline above it.
-const OUTLINE_Z_INDEX = 1;
+// iOS can leave imagery at 0, so fills lie above 0. Android leaves every Polygon
+// at 0, so Polylines draw the outlines, whose order matters.
+const FILL_Z_INDEX = 1;
+const OUTLINE_Z_INDEX = 2;
 
 // Dash lengths are meters on iOS and physical pixels on Android, where the
 // default round cap turns dashes into dots.
@@ -43,6 +44,7 @@ const MapFeature = memo(({ geometry, style, zIndex }) => {
     strokeColor: style.casingColor,
     strokeWidth: style.casingWidth,
     tappable: false,
+    zIndex: FILL_Z_INDEX,
   };
 
   return (

@@ -1,10 +1,4 @@
-import {
-  Fragment,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Overlay, PROVIDER_GOOGLE, UrlTile } from 'react-native-maps';
 import { projectToMercator } from '../../../backend/domain/mercator';
@@ -29,7 +23,6 @@ import MapFeatures, { convertToCoordinate } from './MapFeatures';
  * @property {MapFeature[]} features Not rendered again while the array keeps its identity.
  * @property {MapFeature[]} activeFeatures The few that change during a gesture.
  * @property {number} attributionInset Points at the bottom edge that other views cover.
- * @property {boolean} isTapZoomEnabled
  * @property {(position: [number, number]) => void} onPress
  * @property {(camera: Camera, details: { isMoving: boolean }) => void} onCameraChange
  * @property {(isAvailable: boolean) => void} onSatelliteAvailabilityChange
@@ -66,7 +59,6 @@ const NativeMap = ({
   features,
   activeFeatures,
   attributionInset,
-  isTapZoomEnabled,
   onPress,
   onCameraChange,
   onSatelliteAvailabilityChange,
@@ -144,7 +136,8 @@ const NativeMap = ({
       toolbarEnabled={false}
       poiClickEnabled={false}
       showsIndoors={false}
-      zoomTapEnabled={isTapZoomEnabled}
+      // Two quick taps add two vertices. iOS reads this only at the first render.
+      zoomTapEnabled={false}
       onLayout={event => {
         widthRef.current = event.nativeEvent.layout.width;
       }}
@@ -164,21 +157,18 @@ const NativeMap = ({
           zIndex={IMAGERY_Z_INDEX}
         />
       )}
-      {/* An iOS Overlay has no z-index, so the features are mounted again after it. */}
-      <Fragment key={savedImage?.uri}>
-        {savedImage && (
-          <Overlay
-            image={{ uri: savedImage.uri }}
-            bounds={[
-              [savedImage.bounds.north, savedImage.bounds.east],
-              [savedImage.bounds.south, savedImage.bounds.west],
-            ]}
-            style={styles.savedImage}
-          />
-        )}
-        <MapFeatures features={features} />
-        <MapFeatures features={activeFeatures} />
-      </Fragment>
+      {savedImage && (
+        <Overlay
+          image={{ uri: savedImage.uri }}
+          bounds={[
+            [savedImage.bounds.north, savedImage.bounds.east],
+            [savedImage.bounds.south, savedImage.bounds.west],
+          ]}
+          style={styles.savedImage}
+        />
+      )}
+      <MapFeatures features={features} />
+      <MapFeatures features={activeFeatures} />
     </MapView>
   );
 };

@@ -69,7 +69,7 @@ const RootNavigator = () => {
       fallback={<LaunchScreen />}
     >
       <SheetHost>
-        <ConfirmationProvider>
+        <ConfirmationProvider resetKey={status}>
           <RootStack.Navigator
             screenOptions={{
               headerShown: false,

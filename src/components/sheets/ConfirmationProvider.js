@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import AppText from '../AppText';
@@ -7,7 +7,8 @@ import Stack from '../Stack';
 import { ConfirmationContext } from './ConfirmationContext';
 import Sheet from './Sheet';
 
-const ConfirmationProvider = ({ children }) => {
+/** A change of `resetKey` cancels the open confirmation. */
+const ConfirmationProvider = ({ resetKey, children }) => {
   const [request, setRequest] = useState(null);
   const {
     title,
@@ -23,9 +24,12 @@ const ConfirmationProvider = ({ children }) => {
   );
 
   const resolveRequest = isConfirmed => {
-    request.resolve(isConfirmed);
+    request?.resolve(isConfirmed);
     setRequest(null);
   };
+
+  const cancelRequest = useEffectEvent(() => resolveRequest(false));
+  useEffect(() => cancelRequest(), [resetKey]);
 
   return (
     <ConfirmationContext value={requestConfirmation}>

@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../support/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  setConnected,
+} from '../../support/interactions';
 import { navigateTo, renderApp } from '../../support/renderApp';
 
 const submitSignIn = async password => {
@@ -63,6 +67,21 @@ test('explains a sign-out caused by an expired session', async () => {
   await navigateTo('Team');
 
   expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+});
+
+test('closes an open confirmation when the session expires', async () => {
+  const { server, platform } = await renderApp({ route: 'Settings' });
+  await setConnected(platform, false);
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  server.expireSessions();
+
+  await setConnected(platform, true);
+
+  await screen.findByText(/^You were signed out/);
+  await waitFor(() =>
+    expect(screen.queryAllByText('Sign out?').length).toBe(0),
+  );
 });
 
 test('requests a password reset for the email typed at sign-in', async () => {

@@ -5,10 +5,8 @@ import CurrencyField from '../../components/company/CurrencyField';
 import TaxRateField from '../../components/company/TaxRateField';
 import useForm from '../../hooks/useForm';
 import { useActions } from '../../store';
+import { getPhoneTimeZone } from '../../utils/timeZones';
 import WelcomeFrame from './WelcomeFrame';
-
-const getPhoneTimeZone = () =>
-  new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const CreateCompanyScreen = ({ navigation }) => {
   const { createCompany, signOut } = useActions();

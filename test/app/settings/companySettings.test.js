@@ -4,6 +4,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  selectOption,
   setConnected,
 } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
@@ -29,6 +30,15 @@ test('sends only the settings that changed', async () => {
   expect(
     server.requests.find(request => request.method === 'PATCH').body,
   ).toEqual({ brandColor: '#C2410C', terms: 'Net 30.' });
+});
+
+test('saves a corrected time zone', async () => {
+  const { server } = await renderApp({ route: 'Branding' });
+  await selectOption('Time zone', 'Mountain time');
+
+  await saveSettings();
+
+  expect(server.getCompany().timeZone).toBe('America/Denver');
 });
 
 test('rejects an incomplete color code', async () => {

@@ -70,6 +70,29 @@ test('makes an estimator an owner', async () => {
   ).toBeOnTheScreen();
 });
 
+test('an owner steps down when there is another owner', async () => {
+  await openTeam();
+  await pressButton('Manage Marco Reyes');
+  await pressButton('Make owner');
+  await pressButton('Manage Dana Whitfield');
+  await pressButton('Step down to estimator');
+
+  await pressButton('Step down');
+
+  expect(
+    await screen.findByText('Only an owner can change the team.'),
+  ).toBeOnTheScreen();
+});
+
+test('does not offer the only owner to step down', async () => {
+  await openTeam();
+  await screen.findByText('Dana Whitfield (you)');
+
+  expect(
+    screen.queryByRole('button', { name: 'Manage Dana Whitfield' }),
+  ).toBeNull();
+});
+
 test('removes a member after confirmation', async () => {
   await openTeam();
   await pressButton('Manage Marco Reyes');

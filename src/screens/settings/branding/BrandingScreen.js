@@ -12,6 +12,7 @@ import CompanySettingsForm from '../CompanySettingsForm';
 import BrandColorField from './BrandColorField';
 import BrandingSummary from './BrandingSummary';
 import LogoField from './LogoField';
+import TimeZoneField from './TimeZoneField';
 
 const TITLE = 'Branding and terms';
 
@@ -22,6 +23,7 @@ const FIELD_NAMES = [
   'email',
   'phone',
   'address',
+  'timeZone',
   'terms',
   'paymentInstructions',
   'currency',
@@ -62,6 +64,7 @@ const BrandingScreen = () => {
           autoCapitalize="words"
           autoComplete="street-address"
         />
+        <TimeZoneField />
       </Card>
       <SectionHeading title="Printed on documents" />
       <Card variant="fields">

@@ -1,4 +1,5 @@
 import { FactList, Screen } from '../../../components';
+import { formatTimeZone } from '../../../utils/timeZones';
 import OwnerOnlyNotice from '../OwnerOnlyNotice';
 import BrandPreview from './BrandPreview';
 
@@ -11,6 +12,7 @@ const BrandingSummary = ({ title, company }) => (
         { label: 'Email', value: company.email },
         { label: 'Phone', value: company.phone },
         { label: 'Address', value: company.address },
+        { label: 'Time zone', value: formatTimeZone(company.timeZone) },
         { label: 'Currency', value: company.currency },
         { label: 'Terms', value: company.terms },
         { label: 'Payment instructions', value: company.paymentInstructions },

@@ -1,11 +1,12 @@
 import { Avatar, ListRow, OverflowMenu } from '../../../components';
 import useConfirmation from '../../../hooks/useConfirmation';
 import useToast from '../../../hooks/useToast';
-import { useApi, useIsOwner, useSession } from '../../../store';
+import { useActions, useApi, useIsOwner, useSession } from '../../../store';
 import { ROLES } from './roles';
 
-const MemberRow = ({ member, onChanged }) => {
+const MemberRow = ({ member, ownerCount, onChanged }) => {
   const api = useApi();
+  const { synchronize } = useActions();
   const isOwner = useIsOwner();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -33,7 +34,30 @@ const MemberRow = ({ member, onChanged }) => {
     }
   };
 
-  const actions = [
+  const requestStepDown = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Step down to estimator?',
+      message:
+        'You won’t be able to change prices, branding, payments or the team. Only another owner can undo this.',
+      confirmLabel: 'Step down',
+    });
+    if (isConfirmed) {
+      await api.updateMember(member.id, { role: 'estimator' });
+      // The signed-in user's own role arrives with the sync.
+      await Promise.all([synchronize(), onChanged()]);
+      showToast('You’re now an estimator');
+    }
+  };
+
+  const stepDownAction = {
+    label: 'Step down to estimator',
+    hint: ROLES.estimator.description,
+    icon: 'account-arrow-down',
+    needsConnection: true,
+    onPress: requestStepDown,
+  };
+
+  const teammateActions = [
     {
       label: `Make ${otherRole}`,
       hint: ROLES[otherRole].description,
@@ -57,12 +81,12 @@ const MemberRow = ({ member, onChanged }) => {
       leading={<Avatar name={displayName} />}
       trailing={
         isOwner &&
-        !isSelf && (
+        (!isSelf || ownerCount > 1) && (
           <OverflowMenu
             variant="plain"
             label={`Manage ${displayName}`}
             title={displayName}
-            actions={actions}
+            actions={isSelf ? [stepDownAction] : teammateActions}
           />
         )
       }

@@ -31,6 +31,7 @@ const TeamScreen = () => {
   const inviteForm = useDisclosure();
   const [openInvite, setOpenInvite] = useState(null);
   const invites = (isOwner && inviteQuery.data?.items) || [];
+  const ownerCount = members?.filter(({ role }) => role === 'owner').length;
   const error = isOnline && (memberQuery.error ?? inviteQuery.error);
 
   const refreshTeam = () =>
@@ -70,6 +71,7 @@ const TeamScreen = () => {
             <MemberRow
               key={member.id}
               member={member}
+              ownerCount={ownerCount}
               onChanged={memberQuery.refresh}
             />
           ))}

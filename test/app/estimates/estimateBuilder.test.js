@@ -12,6 +12,9 @@ import {
   expectStoredRecords,
   expectText,
   renderProposal,
+  SAMPLE_ITEMS,
+  seedMeasuredProperty,
+  seedProposal,
 } from './estimateFixtures';
 
 const renderBuilder = options => renderProposal('EstimateBuilder', options);
@@ -45,6 +48,22 @@ describe('lines', () => {
       'Overseeding',
       'Spring cleanup',
     ]);
+  });
+
+  test('names every label that a line is measured from', async () => {
+    await renderApp({
+      seed: server => {
+        const { property, shapes } = seedMeasuredProperty(server);
+        const measurementIds = [shapes.poolBed.id, shapes.lawn.id];
+        return seedProposal(server, property, {
+          items: [{ ...SAMPLE_ITEMS[0], measurementIds }],
+        });
+      },
+      route: 'EstimateBuilder',
+      params: proposal => ({ proposalId: proposal.id }),
+    });
+
+    await expectText('Turf + Beds, 2 areas');
   });
 
   test('reorders lines', async () => {

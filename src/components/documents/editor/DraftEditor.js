@@ -49,6 +49,7 @@ const DraftEditor = ({ editor, onMeasure }) => {
       {hasLines && (
         <DraftLines
           draft={draft}
+          measurements={measurements}
           onEditLine={editLine}
           onReorder={lineActions.reorderLine}
         />

@@ -5,7 +5,7 @@ import LineRow from '../LineRow';
 import LineSource from './LineSource';
 import ReorderSheet from './ReorderSheet';
 
-const DraftLines = ({ draft, onEditLine, onReorder }) => {
+const DraftLines = ({ draft, measurements, onEditLine, onReorder }) => {
   const reorderSheet = useDisclosure();
   return (
     <>
@@ -17,7 +17,7 @@ const DraftLines = ({ draft, onEditLine, onReorder }) => {
             currency={draft.currency}
             onPress={() => onEditLine(line)}
           >
-            <LineSource line={line} />
+            <LineSource line={line} measurements={measurements} />
           </LineRow>
         ))}
         {draft.items.length > 1 && (

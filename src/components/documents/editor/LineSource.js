@@ -4,7 +4,11 @@ import {
   formatNumber,
   formatQuantity,
 } from '../../../../backend/domain/formatting';
-import { getLabelColor, getLabelName } from '../../../../backend/domain/labels';
+import {
+  compareLabels,
+  getLabelColor,
+  getLabelName,
+} from '../../../../backend/domain/labels';
 import {
   getConversionFields,
   getMeasurementBasis,
@@ -16,8 +20,15 @@ import Icon from '../../Icon';
 import Row from '../../Row';
 import Swatch from '../../Swatch';
 
-const describeShapes = line => {
-  const labelName = getLabelName(line.measurementLabel);
+const getLinkedLabels = (line, measurements) => {
+  const labels = measurements
+    .filter(({ id }) => line.measurementIds.includes(id))
+    .map(({ label }) => label);
+  return [...new Set(labels)].sort(compareLabels);
+};
+
+const describeShapes = (line, labels) => {
+  const labelName = labels.map(getLabelName).join(' + ');
   const shapeCount = line.measurementIds.length;
   const basis = getMeasurementBasis(line);
   if (basis !== 'area') {
@@ -41,11 +52,11 @@ const describeShapes = line => {
 };
 
 /** What only staff see of a line: where its quantity comes from, markup and tax. */
-const LineSource = ({ line }) => {
-  const isLinked = line.measurementIds.length > 0;
+const LineSource = ({ line, measurements }) => {
+  const labels = getLinkedLabels(line, measurements);
   const text = [
     line.hasDeletedShapes && 'Shapes deleted, check the quantity',
-    isLinked && describeShapes(line),
+    labels.length > 0 && describeShapes(line, labels),
     line.markupPct > 0 && `Includes ${formatNumber(line.markupPct)}% markup`,
     !line.isTaxable && 'No tax',
   ]
@@ -62,9 +73,9 @@ const LineSource = ({ line }) => {
       {line.hasDeletedShapes && (
         <Icon name="alert" size={sizes.swatch} color={color} />
       )}
-      {isLinked && (
-        <Swatch color={getLabelColor({ label: line.measurementLabel, kind })} />
-      )}
+      {labels.map(label => (
+        <Swatch key={label} color={getLabelColor({ label, kind })} />
+      ))}
       <AppText variant="caption" color={color} style={styles.text}>
         {text}
       </AppText>

@@ -5,6 +5,7 @@ import {
   pressControl,
   setConnected,
 } from '../../support/interactions';
+import { createBox } from '../../support/measureGeometry';
 import { renderApp } from '../../support/renderApp';
 
 const MAPLE_ADDRESS = '1420 Maple Ave, Columbus, OH 43212';
@@ -147,6 +148,45 @@ test('keeps the location of a saved property whose address is corrected', async 
   await expectServerRecords(server, 'properties', [
     { address: '1420 Maple Avenue', lat: 40 },
   ]);
+});
+
+describe('another address for a measured property', () => {
+  const SECOND_ADDRESS = '1428 Maple Ave, Columbus, OH 43212';
+
+  const selectSecondAddress = async () => {
+    const app = await openEditForm(server => {
+      const { clientId, propertyId } = seedClient(server);
+      server.seedRecord('measurements', {
+        propertyId,
+        label: 'turf',
+        geometry: createBox(),
+      });
+      return { clientId };
+    });
+    await fillField('Property address', '1428 map');
+    await pressButton(SECOND_ADDRESS);
+    return app;
+  };
+
+  test('warns that the shapes stay at the old address', async () => {
+    await selectSecondAddress();
+
+    expect(
+      await screen.findByText(/^1 measured shape stays at 1420 Maple Ave/),
+    ).toBeOnTheScreen();
+  });
+
+  test('becomes a second property with Keep both', async () => {
+    const { server } = await selectSecondAddress();
+
+    await pressButton('Keep both');
+    await pressButton('Save client');
+
+    await expectServerRecords(server, 'properties', [
+      { address: MAPLE_ADDRESS, lat: 40 },
+      { address: SECOND_ADDRESS },
+    ]);
+  });
 });
 
 test('deletes a removed property after confirmation', async () => {

@@ -7,6 +7,7 @@ import useFormField from '../../../components/forms/useFormField';
 import { useChildRecords } from '../../../store';
 import { splitAddress } from '../../../utils/text';
 import { NO_LOCATION } from './clientFormValues';
+import MovedPropertyNotice from './MovedPropertyNotice';
 
 const getLocationHint = ({ isSaved, lat }) => {
   if (lat === null) {
@@ -43,7 +44,10 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
     setIsSearching(false);
     setSelectedStreet(splitAddress(place.address).street);
     updateRow(place);
-    field.focusNextInput();
+    // A saved property stays in view, since it may show MovedPropertyNotice.
+    if (!row.isSaved) {
+      field.focusNextInput();
+    }
   };
 
   return (
@@ -87,6 +91,7 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
           />
         </View>
       )}
+      <MovedPropertyNotice row={row} />
     </BoundTextBox>
   );
 };

@@ -50,10 +50,12 @@ export const createFormSchema = requiredPropertyId =>
     ),
   });
 
+export const hasLocationChanged = (row, base) =>
+  base?.lat !== row.lat || base?.lng !== row.lng;
+
 /** Returns the fields to save for `row`, or null when it equals the `base` record. */
 export const getPropertyChanges = ({ isSaved, ...fields }, base) => {
-  const hasMoved = base?.lat !== fields.lat || base?.lng !== fields.lng;
-  if (hasMoved) {
+  if (hasLocationChanged(fields, base)) {
     return { ...fields, boundary: null, boundarySource: null };
   }
   return base.address === fields.address ? null : fields;

@@ -7,6 +7,7 @@ import DateField from '../forms/DateField';
 import EmailField from '../forms/EmailField';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
+import { CAPTURE_ERROR_CODE } from '../imagery/captureSvg';
 import FormSheet from '../sheets/FormSheet';
 import { DOCUMENT_TYPES } from './documentTypes';
 import useDocumentSend from './useDocumentSend';
@@ -50,6 +51,7 @@ const SendSheet = ({
       initialValues={{
         recipientEmail: knownEmail ?? '',
         message: '',
+        isSnapshotOmitted: false,
         remindersEnabled: (document.sentAt ? document : company)
           .remindersEnabled,
         newDate: hasDatePassed ? getDefaultTermDate(today) : undefined,
@@ -59,8 +61,15 @@ const SendSheet = ({
       submitLabel={`Send · ${formatMoney(document.balance ?? document.total, document.currency)}`}
       onSubmit={submitValues}
     >
-      {({ values }) => (
+      {({ values, status }) => (
         <>
+          {(values.isSnapshotOmitted ||
+            status?.error.code === CAPTURE_ERROR_CODE) && (
+            <SwitchField
+              name="isSnapshotOmitted"
+              label="Send without the picture"
+            />
+          )}
           <EmailField
             name="recipientEmail"
             label="Client’s email"

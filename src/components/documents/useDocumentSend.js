@@ -26,7 +26,7 @@ const useDocumentSend = ({ type, document, isSheetOpen, uploadSnapshot }) => {
     }
   }, [isSheetOpen, document]);
 
-  return async ({ newDate, ...request }) => {
+  return async ({ newDate, isSnapshotOmitted, ...request }) => {
     const attempt = attemptRef.current;
     if (newDate) {
       await saveRecord(type, {
@@ -34,8 +34,10 @@ const useDocumentSend = ({ type, document, isSheetOpen, uploadSnapshot }) => {
         [DOCUMENT_TYPES[type].dateField]: newDate,
       });
     }
-    // A retry must repeat the same body, or its Idempotency-Key is refused.
-    attempt.snapshotUrl ??= await uploadSnapshot?.();
+    if (!isSnapshotOmitted) {
+      // A retry must repeat the same body, or its Idempotency-Key is refused.
+      attempt.snapshotUrl ??= await uploadSnapshot?.();
+    }
     try {
       return await sendDocument(type, attempt.document, {
         ...request,

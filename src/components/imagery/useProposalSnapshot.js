@@ -60,11 +60,10 @@ const useProposalSnapshot = ({ property, shapes }) => {
 
   const uploadSnapshot = async () => {
     await waitUntilDrawn();
-    const base64 =
-      svgRef.current && (await captureSvg(svgRef.current, SNAPSHOT_PIXEL_SIZE));
-    if (!base64) {
+    if (!svgRef.current) {
       return undefined;
     }
+    const base64 = await captureSvg(svgRef.current, SNAPSHOT_PIXEL_SIZE);
     const file = await files.saveBase64({
       name: 'snapshot.png',
       type: 'image/png',

@@ -16,10 +16,10 @@ const SEND_ROUTE = 'POST /proposals/:id/send';
 const renderPreview = options => renderProposal('ProposalPreview', options);
 
 /** Svg.toDataURL needs a native module. */
-const stubSnapshotCapture = async () => {
+const stubSnapshotCapture = async (getBase64 = () => 'cG5n') => {
   await screen.findByRole('img');
   screen.UNSAFE_getAllByType(Svg).forEach(({ instance }) => {
-    instance.toDataURL = onCaptured => onCaptured('cG5n');
+    instance.toDataURL = onCaptured => onCaptured(getBase64());
   });
 };
 
@@ -152,5 +152,42 @@ describe('send', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(
       'Thanks for your time.',
     );
+  });
+});
+
+describe('after the picture could not be captured', () => {
+  const failFirstCapture = async () => {
+    const app = await renderPreview({ hasMulch: true });
+    await stubSnapshotCapture(jest.fn(() => 'cG5n').mockReturnValueOnce(null));
+    await pressButton('Send');
+    await submitSheet();
+    await expectText('The picture of the property couldn’t be prepared.');
+    return app;
+  };
+
+  const listSentSnapshotUrls = server =>
+    server.requests
+      .filter(({ path }) => path.endsWith('/send'))
+      .map(({ body }) => body.snapshotUrl);
+
+  test('Retry sends the proposal with it', async () => {
+    const { server } = await failFirstCapture();
+
+    await pressButton('Retry');
+
+    await expectSent();
+    expect(listSentSnapshotUrls(server)).toEqual([
+      expect.stringContaining('/media/'),
+    ]);
+  });
+
+  test('the user may send the proposal without it', async () => {
+    const { server } = await failFirstCapture();
+
+    await pressControl('switch', 'Send without the picture');
+    await submitSheet();
+
+    await expectSent();
+    expect(listSentSnapshotUrls(server)).toEqual([undefined]);
   });
 });

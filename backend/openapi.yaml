@@ -1283,10 +1283,13 @@ paths:
                   type: number
                   description: Above 0, in whole cents, and at most the balance.
                 method: { type: string, enum: [cash, check] }
+                paidAt:
+                  type: string
+                  format: date-time
+                  description: In place of `paidOn`, an instant on that day.
                 paidOn:
                   type: string
                   format: date
-                  pattern: ^(19|20|21)
                   description: Defaults to today in the company's time zone.
                 reference:
                   type: string
@@ -1658,10 +1661,12 @@ paths:
           schema: { type: string, maxLength: 200 }
         - name: lat
           in: query
-          schema: { type: number, minimum: -85, maximum: 85 }
+          allowEmptyValue: true
+          schema: { type: number, nullable: true, minimum: -85, maximum: 85 }
         - name: lng
           in: query
-          schema: { type: number, minimum: -180, maximum: 180 }
+          allowEmptyValue: true
+          schema: { type: number, nullable: true, minimum: -180, maximum: 180 }
       responses:
         '200':
           description: The result.

@@ -13,6 +13,9 @@ export const getCountedLines = items =>
 export const getMaximumDiscount = items =>
   sumLineTotals(items.filter(line => !line.isOptional));
 
+export const capDiscount = ({ items, discount }) =>
+  Math.min(discount, getMaximumDiscount(items));
+
 export const getClientTaxRate = (company, client) =>
   client?.isTaxExempt ? 0 : company.taxRatePct;
 
@@ -29,7 +32,7 @@ export const calculateTotals = ({
   const lines = getCountedLines(items);
   const itemsTotal = sumLineTotals(lines);
   const taxableTotal = sumLineTotals(lines.filter(line => line.isTaxable));
-  const subtotal = subtractAmount(itemsTotal, discount);
+  const subtotal = subtractAmount(itemsTotal, capDiscount({ items, discount }));
   const tax =
     taxableTotal === 0
       ? 0
@@ -45,8 +48,9 @@ export const calculateTotals = ({
 };
 
 /**
- * Returns every derived value of a draft proposal or invoice. The discount is
- * capped, because a shape edit can shrink the lines below it.
+ * Returns every derived value of a draft proposal or invoice. A shape edit can
+ * shrink the lines below the discount: it then stays as typed, the totals cap
+ * it, and findPricingErrors stops the document from being sent.
  * @param {{ items: object[], discount?: number, depositPct?: number }} draft
  * @param {{ company: object, client: object, measurements?: object[] }} context
  */
@@ -59,7 +63,7 @@ export const priceDraft = (draft, { company, client, measurements = [] }) => {
     items,
     currency: company.currency,
     taxRatePct: getClientTaxRate(company, client),
-    discount: Math.min(draft.discount ?? 0, getMaximumDiscount(items)),
+    discount: draft.discount ?? 0,
   };
   return {
     ...pricing,

@@ -10,10 +10,26 @@ import {
 } from './geometry.js';
 import { findTouchingBounds } from './intersections.js';
 import { compareLabels } from './labels.js';
+import { insertTouchingVertices } from './sharedEdges.js';
 
-// A union is slow and is requested again on every keystroke in an estimate.
-// The key is a cluster's first polygon; geometries are never mutated.
-const unionCache = new WeakMap();
+/**
+ * Remembers the last result for each first element. Merging is slow and is
+ * requested again on every keystroke in an estimate; geometries never mutate.
+ */
+const memoizeByElements = calculateResult => {
+  const cache = new WeakMap();
+  return elements => {
+    const key = elements[0] ?? elements;
+    const cachedElements = cache.get(key)?.elements;
+    const isCached =
+      cachedElements?.length === elements.length &&
+      cachedElements.every((element, index) => element === elements[index]);
+    if (!isCached) {
+      cache.set(key, { elements, result: calculateResult(elements) });
+    }
+    return cache.get(key).result;
+  };
+};
 
 /** Groups the polygons that are connected through touching bounds. */
 const clusterPolygons = polygons => {
@@ -36,48 +52,60 @@ const clusterPolygons = polygons => {
   );
 };
 
-const mergeCluster = cluster => {
+// Merging halves drops inner edges early, so that they are never intersected.
+const mergeByHalves = polygons => {
+  const middleIndex = Math.floor(polygons.length / 2);
+  return middleIndex === 0
+    ? polygons
+    : union(
+        mergeByHalves(polygons.slice(0, middleIndex)),
+        mergeByHalves(polygons.slice(middleIndex)),
+      );
+};
+
+const mergeCluster = memoizeByElements(cluster => {
   if (cluster.length === 1) {
     return cluster;
   }
-  const cachedCluster = unionCache.get(cluster[0])?.cluster;
-  const isCached =
-    cachedCluster?.length === cluster.length &&
-    cachedCluster.every((rings, index) => rings === cluster[index]);
-  if (!isCached) {
-    unionCache.set(cluster[0], { cluster, polygons: union(...cluster) });
-  }
-  return unionCache.get(cluster[0]).polygons;
-};
+  const rings = insertTouchingVertices(cluster.flat());
+  return mergeByHalves(cluster.map(polygon => rings.splice(0, polygon.length)));
+});
 
-const getCoordinatesOfType = (shapes, type) =>
-  shapes
-    .filter(shape => shape.geometry.type === type)
-    .map(shape => shape.geometry.coordinates);
+const getGeometries = shapes => shapes.map(shape => shape.geometry);
 
-const mergePolygons = shapes =>
-  clusterPolygons(getCoordinatesOfType(shapes, 'Polygon')).flatMap(
+const getCoordinatesOfType = (geometries, type) =>
+  geometries
+    .filter(geometry => geometry.type === type)
+    .map(geometry => geometry.coordinates);
+
+const mergePolygons = geometries =>
+  clusterPolygons(getCoordinatesOfType(geometries, 'Polygon')).flatMap(
     mergeCluster,
   );
 
-/** Returns the square feet that `shapes` cover, an overlap counted once. */
-export const calculateCombinedArea = shapes =>
-  roundToTenth(sumNumbers(mergePolygons(shapes).map(calculatePolygonArea)));
-
-/** Returns the feet along lines and around areas, a shared segment once. */
-export const calculateCombinedLength = shapes => {
-  const segments = [
-    ...getCoordinatesOfType(shapes, 'LineString'),
-    ...mergePolygons(shapes).flat(),
-  ].flatMap(getSegments);
+const sumDistinctSegments = memoizeByElements(geometries => {
+  const segments = insertTouchingVertices([
+    ...getCoordinatesOfType(geometries, 'LineString'),
+    ...mergePolygons(geometries).flat(),
+  ]).flatMap(getSegments);
   const lengthBySegment = new Map(
     segments.map(segment => [
       segment.map(String).sort().join(' '),
       calculateDistance(...segment),
     ]),
   );
-  return roundToTenth(sumNumbers([...lengthBySegment.values()]));
-};
+  return sumNumbers([...lengthBySegment.values()]);
+});
+
+/** Returns the square feet that `shapes` cover, an overlap counted once. */
+export const calculateCombinedArea = shapes =>
+  roundToTenth(
+    sumNumbers(mergePolygons(getGeometries(shapes)).map(calculatePolygonArea)),
+  );
+
+/** Returns the feet along lines and around areas, a shared stretch once. */
+export const calculateCombinedLength = shapes =>
+  roundToTenth(sumDistinctSegments(getGeometries(shapes)));
 
 /**
  * @param {{ label: string, geometry: object }[]} shapes

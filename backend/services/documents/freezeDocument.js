@@ -6,6 +6,7 @@ import {
 } from '../../domain/ValidationError.js';
 import { updateCompany } from '../../models/companies.js';
 import { getRecord, updateRecord } from '../../models/records.js';
+import { runGeometryTask } from '../geometry/geometryPool.js';
 import { findLinkedShapes } from '../records/draftPricing.js';
 import { getDocumentType } from './documentTypes.js';
 
@@ -28,7 +29,7 @@ export const loadCurrentDetails = async (scope, document) => {
       labelTotals: frozenDetails.labelTotals,
     };
   }
-  return buildDocumentDetails({
+  return runGeometryTask('buildDocumentDetails', {
     ...parties,
     pricedShapes: await findLinkedShapes(scope, document),
   });

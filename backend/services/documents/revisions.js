@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit';
 import { getDefaultTermDate } from '../../domain/dates.js';
 import { formatDocumentNumber } from '../../domain/formatting.js';
-import { priceDraft } from '../../domain/pricing.js';
 import {
   findRecords,
   getRecord,
@@ -11,7 +10,7 @@ import {
 } from '../../models/records.js';
 import { HttpError } from '../../utils/HttpError.js';
 import { createRandomToken } from '../../utils/tokens.js';
-import { findLinkedShapes } from '../records/draftPricing.js';
+import { priceWithShapes } from '../records/draftPricing.js';
 import { CLIENT_PARENT, getParent } from '../records/editRecords.js';
 
 const COPIED_FIELDS = [
@@ -41,13 +40,10 @@ const getUnacceptedRevisions = async (write, proposal) => {
 
 const insertRevision = async (write, proposal, revision) => {
   const today = getToday(write);
+  const client = await getParent(write, CLIENT_PARENT, proposal);
   return insertRecord(write, 'proposals', {
     ...pick(proposal, COPIED_FIELDS),
-    ...priceDraft(proposal, {
-      company: write.company,
-      client: await getParent(write, CLIENT_PARENT, proposal),
-      measurements: await findLinkedShapes(write, proposal),
-    }),
+    ...(await priceWithShapes(write, proposal, client)),
     revision,
     publicToken: createRandomToken(),
     statusHistory: [{ status: 'draft', at: write.now }],

@@ -28,7 +28,14 @@ export const recordManualPayment = async (write, invoiceId, input) => {
     await getRecord(write, 'invoices', invoiceId),
   );
   const { amount, method, reference, paidOn, shouldEmailReceipt } =
-    validateInput(createPaymentSchema(issuedInvoice, getToday(write)), input);
+    validateInput(createPaymentSchema(issuedInvoice, getToday(write)), {
+      paidOn:
+        input.paidAt &&
+        DateTime.fromISO(input.paidAt, {
+          zone: write.company.timeZone,
+        }).toISODate(),
+      ...input,
+    });
   const { invoice, payment } = await addPayment(write, issuedInvoice, {
     amount,
     method,

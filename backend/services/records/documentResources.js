@@ -48,7 +48,12 @@ const buildDraftFields = async (write, input, current) => {
   }
   const propertyId = property?.id ?? null;
   return {
-    ...(await priceDraftInput(write, { ...input, propertyId }, client)),
+    ...(await priceDraftInput(
+      write,
+      { ...input, propertyId },
+      client,
+      current,
+    )),
     clientId: client.id,
     propertyId,
     notes: input.notes,

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { keyBy, pick, uniq } from 'es-toolkit';
 import {
   calculateTotals,
+  capDiscount,
   findPricingErrors,
   getClientTaxRate,
-  priceDraft,
 } from '../../domain/pricing.js';
 import {
   assertNoFieldErrors,
@@ -16,6 +16,7 @@ import {
   getRecord,
   updateRecord,
 } from '../../models/records.js';
+import { runGeometryTask } from '../geometry/geometryPool.js';
 
 const LINE_FIELDS = [
   'description',
@@ -58,23 +59,26 @@ export const findLinkedShapes = async (scope, { items, propertyId }) => {
   return shapes.filter(shape => shape.propertyId === propertyId);
 };
 
-const priceWithShapes = async (write, draft, client) =>
-  priceDraft(draft, {
+export const priceWithShapes = async (write, draft, client) =>
+  runGeometryTask('priceDraft', draft, {
     company: write.company,
     client,
     measurements: await findLinkedShapes(write, draft),
   });
 
 /** Returns the lines and totals of a PUT, whatever totals it carried. */
-export const priceDraftInput = async (write, input, client) => {
+export const priceDraftInput = async (write, input, client, current) => {
   const items = input.items.map(readLineInput);
   if (uniq(items.map(line => line.id)).length < items.length) {
     throw new ValidationError('items', 'Each line needs an id of its own.');
   }
   const pricing = await priceWithShapes(write, { ...input, items }, client);
-  assertNoFieldErrors(
-    findPricingErrors({ ...pricing, discount: input.discount }),
-  );
+  // A stored discount that a shape edit made too large blocks only sending.
+  const discount =
+    input.discount === current?.discount
+      ? capDiscount(pricing)
+      : input.discount;
+  assertNoFieldErrors(findPricingErrors({ ...pricing, discount }));
   return pricing;
 };
 

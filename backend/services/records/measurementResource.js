@@ -1,12 +1,12 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { measurementSchema } from '../../domain/clientSchemas.js';
 import { validateInput } from '../../domain/fieldSchemas.js';
 import { formatNumber } from '../../domain/formatting.js';
 import { getGeometryKind, measureGeometry } from '../../domain/geometry.js';
 import { LIMITS } from '../../domain/limits.js';
-import { validateGeometry } from '../../domain/shapeValidation.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 import { countRecords, deleteRecords } from '../../models/records.js';
+import { runGeometryTask } from '../geometry/geometryPool.js';
 import { updateLinkedDrafts } from './draftPricing.js';
 import { getParent, PROPERTY_PARENT } from './editRecords.js';
 
@@ -18,6 +18,8 @@ const MEASUREMENT_FIELDS = [
   'needsReview',
   'areaUnderCanopy',
 ];
+
+const PRICED_FIELDS = ['label', 'geometry'];
 
 const assertBelowShapeLimit = async (write, propertyId) => {
   const shapeCount = await countRecords(write, 'measurements', { propertyId });
@@ -38,7 +40,11 @@ export const measurementResource = {
     if (!current) {
       await assertBelowShapeLimit(write, property.id);
     }
-    const geometry = validateGeometry(input.geometry, 'geometry');
+    const geometry = await runGeometryTask(
+      'validateGeometry',
+      input.geometry,
+      'geometry',
+    );
     const kind = getGeometryKind(geometry);
     if (input.kind && input.kind !== kind) {
       throw new ValidationError('kind', `A ${geometry.type} measures ${kind}.`);
@@ -53,7 +59,10 @@ export const measurementResource = {
   },
 
   updateDependents: async (write, measurement, previous) => {
-    if (previous) {
+    if (
+      previous &&
+      !isEqual(pick(previous, PRICED_FIELDS), pick(measurement, PRICED_FIELDS))
+    ) {
       await updateLinkedDrafts(write, measurement);
     }
   },

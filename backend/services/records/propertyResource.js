@@ -1,10 +1,10 @@
 import { propertySchema } from '../../domain/clientSchemas.js';
 import { validateInput } from '../../domain/fieldSchemas.js';
-import { validateGeometry } from '../../domain/shapeValidation.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 import { refreshClientSearchText } from '../../models/clientSearch.js';
 import { countRecords, deleteRecords } from '../../models/records.js';
 import { HttpError } from '../../utils/HttpError.js';
+import { runGeometryTask } from '../geometry/geometryPool.js';
 import { CLIENT_PARENT, getParent } from './editRecords.js';
 
 export const deletePropertyWithShapes = async (write, propertyId) => {
@@ -32,7 +32,9 @@ export const propertyResource = {
       lat,
       lng,
       placeId,
-      boundary: boundary ? validateGeometry(boundary, 'boundary') : null,
+      boundary: boundary
+        ? await runGeometryTask('validateGeometry', boundary, 'boundary')
+        : null,
       boundarySource: boundary ? (boundarySource ?? 'user') : null,
     };
   },

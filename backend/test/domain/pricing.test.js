@@ -71,6 +71,12 @@ test('limits the discount to the required lines', () => {
   ]);
 });
 
+test('never totals below zero', () => {
+  expect(
+    priceSampleDraft({ items: [createLine(100)], discount: 500 }).total,
+  ).toBe(0);
+});
+
 test('takes the deposit from the total with tax', () => {
   expect(
     priceSampleDraft({ items: SAMPLE_ITEMS, depositPct: 25 }).depositAmount,

@@ -119,6 +119,14 @@ describe('recording a payment', () => {
     ]);
   });
 
+  test("dates a payment by the company's day of paidAt", async () => {
+    await postPayment(owner, invoice, { paidAt: '2026-07-02T03:00:00Z' });
+
+    expect(await listPayments(owner, invoice)).toMatchObject([
+      { paidAt: '2026-07-01T19:00:00.000Z' },
+    ]);
+  });
+
   test('adds a timeline entry', async () => {
     await postPayment(owner, invoice);
 

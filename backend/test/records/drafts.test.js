@@ -164,6 +164,23 @@ describe('linked quantities', () => {
     });
   });
 
+  test('keeps the typed discount while the shape is too small for it', async () => {
+    const { shape, proposal } = await createLinkedProposal();
+    await editProposal(proposal, { discount: 500 });
+    const shapePath = `/measurements/${shape.id}`;
+    await owner.put(shapePath, {
+      ...shape,
+      geometry: createRectangle({ width: 10, height: 10 }),
+    });
+
+    await owner.put(shapePath, { ...shape, version: 2 });
+
+    expect(await readProposal(owner, proposal)).toMatchObject({
+      discount: 500,
+      subtotal: 17_000,
+    });
+  });
+
   test('keeps the quantity and flags the line when its shape is deleted', async () => {
     const { shape, proposal } = await createLinkedProposal();
 

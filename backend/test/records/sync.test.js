@@ -1,8 +1,12 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { insertRecords } from '../../models/records.js';
 import { runCompanyWrite } from '../../services/companyWrite.js';
 import { createOwner, getSuccessBody } from '../support/accounts.js';
-import { createClient, putNewRecord } from '../support/records.js';
+import {
+  createClient,
+  createProperty,
+  putNewRecord,
+} from '../support/records.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -93,4 +97,42 @@ test('rejects a malformed cursor', async () => {
   const owner = await createOwner(server);
 
   expect((await owner.get('/sync?cursor=abc')).status).toBe(422);
+});
+
+describe('with 12 shapes of 5,000 vertices', () => {
+  let owner;
+
+  beforeAll(async () => {
+    owner = await createOwner(server);
+    const ring = Array.from({ length: 5_000 }, (_, index) => {
+      const angle = (2 * Math.PI * index) / 5_000;
+      return [-83 + Math.cos(angle) / 1_000, 40 + Math.sin(angle) / 1_000];
+    });
+    const shapes = Array(12).fill({
+      propertyId: (await createProperty(owner)).id,
+      label: 'turf',
+      kind: 'area',
+      value: 1,
+      geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]]] },
+    });
+    await runCompanyWrite(
+      { database: server.dependencies.database, company: owner.company },
+      write => insertRecords(write, 'measurements', shapes),
+    );
+  });
+
+  test('keeps a page under 1.5 MB', async () => {
+    const { text } = await owner.get('/sync').expect(200);
+
+    expect(text.length).toBeLessThan(1_500_000);
+  });
+
+  test('delivers every shape over several pages', async () => {
+    const pages = [await readPage(owner)];
+    while (pages.at(-1).hasMore) {
+      pages.push(await readPage(owner, pages.at(-1).nextCursor));
+    }
+
+    expect(pages.flatMap(page => page.records.measurements)).toHaveLength(12);
+  });
 });

@@ -52,23 +52,12 @@ const clusterPolygons = polygons => {
   );
 };
 
-// Merging halves drops inner edges early, so that they are never intersected.
-const mergeByHalves = polygons => {
-  const middleIndex = Math.floor(polygons.length / 2);
-  return middleIndex === 0
-    ? polygons
-    : union(
-        mergeByHalves(polygons.slice(0, middleIndex)),
-        mergeByHalves(polygons.slice(middleIndex)),
-      );
-};
-
 const mergeCluster = memoizeByElements(cluster => {
   if (cluster.length === 1) {
     return cluster;
   }
   const rings = insertTouchingVertices(cluster.flat());
-  return mergeByHalves(cluster.map(polygon => rings.splice(0, polygon.length)));
+  return union(...cluster.map(polygon => rings.splice(0, polygon.length)));
 });
 
 const getGeometries = shapes => shapes.map(shape => shape.geometry);

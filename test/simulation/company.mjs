@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { createSession } from '../../backend/models/sessions.js';
 import { insertUser } from '../../backend/models/users.js';
 import { hashPassword } from '../../backend/services/accounts/passwords.js';
@@ -6,6 +7,7 @@ import { createApi } from '../../src/services/createApi.js';
 import { createHeadlessPlatform } from '../support/createHeadlessPlatform.js';
 
 const PASSWORD = randomUUID();
+const POLL_INTERVAL_MS = 25;
 
 // Users are inserted with one shared hash, since hashing would dominate the run.
 const passwordHash = await hashPassword(PASSWORD);
@@ -45,6 +47,14 @@ export const createCompany = async ({ url, dependencies: { database } }) => {
         session: { ...session, company },
         credentials: { email: session.user.email, password: PASSWORD },
       };
+    },
+
+    /** Delivery updates the proposal, at a time that the seed does not fix. */
+    async waitForDeliveries() {
+      const conditions = { companyId: company.id, deliveryStatus: 'queued' };
+      while (await database('proposals').where(conditions).first('id')) {
+        await waitForDelay(POLL_INTERVAL_MS);
+      }
     },
 
     /** Returns the records by type, except for the price list. */

@@ -1,14 +1,8 @@
 import assert from 'node:assert/strict';
 import { findMarkers } from './ledger.mjs';
 
-// The mail worker changes deliveryStatus, and with it the stamps, at any time.
 const indexRecords = records =>
-  Object.fromEntries(
-    records.map(({ deliveryStatus, changeSequence, updatedAt, ...record }) => [
-      record.id,
-      record,
-    ]),
-  );
+  Object.fromEntries(records.map(record => [record.id, record]));
 
 const findDuplicates = values =>
   values.filter((value, index) => values.indexOf(value) !== index);

@@ -2,6 +2,14 @@ import axios from 'axios';
 
 const sendOverHttp = axios.getAdapter('http');
 
+const deliverRequest = async (config, { company }) => {
+  const response = await sendOverHttp(config);
+  if (config.url.endsWith('/send')) {
+    await company.waitForDeliveries();
+  }
+  return response;
+};
+
 const failRequest = code =>
   Promise.reject(Object.assign(new Error(code), { code }));
 
@@ -14,11 +22,11 @@ const GATEWAY_PROBLEM = {
 const FAULTS = {
   droppedRequest: () => failRequest('ECONNRESET'),
 
-  lostResponse: config =>
-    sendOverHttp(config).then(() => failRequest('ETIMEDOUT')),
+  lostResponse: (config, schedule) =>
+    deliverRequest(config, schedule).then(() => failRequest('ETIMEDOUT')),
 
-  errorAfterCommit: config =>
-    sendOverHttp(config).then(() => ({ ...GATEWAY_PROBLEM })),
+  errorAfterCommit: (config, schedule) =>
+    deliverRequest(config, schedule).then(() => ({ ...GATEWAY_PROBLEM })),
 
   captivePortal: async (config, { random }) => ({
     status: random.pickItem([200, 401, 404, 511]),
@@ -26,8 +34,8 @@ const FAULTS = {
     data: '<html>Sign in to Wi-Fi</html>',
   }),
 
-  lateDelivery(config, { delayedRequests }) {
-    delayedRequests.push(() => sendOverHttp(config));
+  lateDelivery(config, schedule) {
+    schedule.delayedRequests.push(() => deliverRequest(config, schedule));
     return failRequest('ETIMEDOUT');
   },
 };
@@ -36,12 +44,12 @@ const FAULTS = {
 export const sendWithFaults = async (config, schedule) => {
   const { random } = schedule;
   if (!schedule.hasFaults) {
-    return sendOverHttp(config);
+    return deliverRequest(config, schedule);
   }
   await schedule.interleaveStep();
   try {
     if (!random.isChosen(schedule.faultProbability)) {
-      return await sendOverHttp(config);
+      return await deliverRequest(config, schedule);
     }
     const faultName = random.pickItem(Object.keys(FAULTS));
     schedule.countEvent(faultName);

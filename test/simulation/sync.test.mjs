@@ -2,6 +2,8 @@ import { after, test } from 'node:test';
 import { startTemporaryServer } from '../../backend/dev/startTemporaryServer.js';
 import { runSchedule } from './runSchedule.mjs';
 
+const SCHEDULE_TIMEOUT_MS = 300_000;
+
 const firstSeed = Number(process.env.FIRST_SEED ?? 1);
 const scheduleCount = Number(process.env.SCHEDULE_COUNT ?? 20);
 
@@ -15,7 +17,7 @@ test('three phones converge, with no edit lost or duplicated', async context => 
   };
 
   for (let seed = firstSeed; seed < firstSeed + scheduleCount; seed += 1) {
-    await context.test(`seed ${seed}`, () =>
+    await context.test(`seed ${seed}`, { timeout: SCHEDULE_TIMEOUT_MS }, () =>
       runSchedule({ server, seed, countEvent }),
     );
   }

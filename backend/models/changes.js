@@ -21,6 +21,23 @@ const FIRST_SYNC_CONDITIONS = {
   deletions: 'false',
 };
 
+/** The columns that can hold more than a few hundred bytes. */
+const LARGE_COLUMNS = {
+  clients: ['notes'],
+  properties: ['boundary'],
+  measurements: ['geometry'],
+  lineItemTemplates: ['items'],
+  proposals: ['items', 'notes', 'frozen_details'],
+  invoices: ['items', 'notes', 'frozen_details'],
+  activities: ['text'],
+};
+
+// pg_column_size gives a value's compressed size without reading the value.
+const buildByteCountSql = table =>
+  LARGE_COLUMNS[table]
+    ?.map(column => `coalesce(pg_column_size(${column}), 0)`)
+    .join(' + ') ?? '0';
+
 const selectChangeKeys = (scope, table, range) => {
   const { database } = scope;
   const isDeletion = table === 'deletions';
@@ -28,6 +45,7 @@ const selectChangeKeys = (scope, table, range) => {
     .select('id', 'changeSequence', {
       recordType: isDeletion ? 'recordType' : database.raw('?::text', [table]),
       isDeletion: database.raw('?::boolean', [isDeletion]),
+      byteCount: database.raw(buildByteCountSql(table)),
     })
     .whereRaw('(change_sequence, id) > (?, ?)', [
       range.afterSequence,
@@ -49,7 +67,7 @@ const selectChangeKeys = (scope, table, range) => {
 
 /**
  * Returns the keys of changed and deleted records in `(changeSequence, id)`
- * order.
+ * order, each with the approximate `byteCount` of its record.
  * @param {object} range
  * @param {number} range.afterSequence
  * @param {string} range.afterId

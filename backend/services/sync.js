@@ -7,6 +7,8 @@ import { decodeCursor, encodeCursor } from '../utils/cursors.js';
 import { HttpError } from '../utils/HttpError.js';
 
 const PAGE_SIZE = 500;
+// A page must arrive within the app's timeout, also over a weak connection.
+const PAGE_BYTE_BUDGET = 512 * 1024;
 const CURSOR_PATTERN = /^\d{1,15} [\da-f-]{36} \d{1,15}$/;
 const MAXIMUM_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
@@ -36,6 +38,18 @@ const readPosition = (cursor, company) => {
   };
 };
 
+/** Includes the key that exceeds the budget, so that a page is never empty. */
+const takeWithinByteBudget = keys => {
+  let byteCount = 0;
+  for (const [index, key] of keys.entries()) {
+    byteCount += key.byteCount;
+    if (byteCount > PAGE_BYTE_BUDGET) {
+      return keys.slice(0, index + 1);
+    }
+  }
+  return keys;
+};
+
 const loadRecords = async (scope, keys) => {
   const records = {};
   for (const recordType of Object.keys(RECORD_TYPES)) {
@@ -56,7 +70,7 @@ export const readSyncPage = async (scope, cursor) => {
   const position = readPosition(cursor, company);
   assertPositionCurrent(position, company);
   const finalCursor = encodeCursor([company.changeSequence, MAXIMUM_UUID, 0]);
-  const keys =
+  const candidateKeys =
     cursor === finalCursor
       ? []
       : await findChangeKeys(scope, {
@@ -64,15 +78,19 @@ export const readSyncPage = async (scope, cursor) => {
           lastSequence: company.changeSequence,
           limit: PAGE_SIZE,
         });
+  const keys = takeWithinByteBudget(candidateKeys);
   const [deletedKeys, changedKeys] = partition(keys, key => key.isDeletion);
-  const hasMore = keys.length === PAGE_SIZE;
+  const hasMore =
+    keys.length === PAGE_SIZE || keys.length < candidateKeys.length;
   const lastKey = keys.at(-1);
 
   return {
     user: scope.user,
     company,
     records: await loadRecords(scope, changedKeys),
-    deletions: deletedKeys.map(({ isDeletion, ...deletion }) => deletion),
+    deletions: deletedKeys.map(
+      ({ isDeletion, byteCount, ...deletion }) => deletion,
+    ),
     hasMore,
     nextCursor: hasMore
       ? encodeCursor([

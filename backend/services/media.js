@@ -8,7 +8,8 @@ import { hashText } from '../utils/tokens.js';
 const ACCEPTED_FORMATS = ['png', 'jpeg', 'webp', 'gif'];
 const MAXIMUM_SIDE_PIXELS = 1_600;
 
-const runInQueue = createBoundedQueue({ concurrency: 2, maximumWaiting: 16 });
+// An interlaced 16-bit PNG at the pixel limit takes 400 MB to decode.
+const runInQueue = createBoundedQueue({ concurrency: 1, maximumWaiting: 16 });
 
 const rejectUnreadableImage = () => {
   throw new ValidationError(

@@ -1,3 +1,5 @@
+import { retry } from 'es-toolkit';
+import { isDatabaseUnavailable } from '../../config/isDatabaseUnavailable.js';
 import { isPermanentRejection } from '../../integrations/mailer.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import {
@@ -17,6 +19,12 @@ import { formatDocumentTitle } from '../documents/documentTypes.js';
 const LEASE_SECONDS = 90;
 const MAXIMUM_RETRY_DELAY_SECONDS = 300;
 const RETRY_PERIOD_HOURS = 48;
+// An email that was sent but not recorded goes out again when its lease expires.
+const RECORDING_RETRY_OPTIONS = {
+  retries: 30,
+  delay: 2_000,
+  shouldRetry: isDatabaseUnavailable,
+};
 
 export const scheduleDelivery = (database, emailId, runAt) =>
   enqueueJob(
@@ -82,7 +90,10 @@ export const deliverEmail = async (dependencies, { emailId }) => {
     await handleFailedAttempt(dependencies, email, error);
     return;
   }
-  await finishDelivery(database, email, 'sent');
+  await retry(
+    () => finishDelivery(database, email, 'sent'),
+    RECORDING_RETRY_OPTIONS,
+  );
 };
 
 /**

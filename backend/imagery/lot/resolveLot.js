@@ -4,10 +4,10 @@ import {
   getBounds,
   measureGeometry,
 } from '../../domain/geometry.js';
-import { validateGeometry } from '../../domain/shapeValidation.js';
 import { LIMITS } from '../../domain/limits.js';
 import { SQUARE_FEET_PER_ACRE } from '../../domain/units.js';
 import { ValidationError } from '../../domain/ValidationError.js';
+import { runGeometryTask } from '../../services/geometry/geometryPool.js';
 import { createImageFrame } from './imageFrame.js';
 
 /** Bounds the image of a long, narrow lot to about 10 megapixels. */
@@ -51,7 +51,11 @@ const createKnownLot = (boundary, boundarySource) => ({
  */
 export const resolveLot = async ({ lat, lng, boundary }, findParcel) => {
   if (boundary) {
-    const userBoundary = validateGeometry(boundary, 'boundary');
+    const userBoundary = await runGeometryTask(
+      'validateGeometry',
+      boundary,
+      'boundary',
+    );
     const message = findSizeError(userBoundary);
     if (message) {
       throw new ValidationError('boundary', message);

@@ -224,3 +224,26 @@ test('refuses a datum that would be misplaced', async () => {
     importColor(red, createProjectedTags(26717, [500_000, 4_427_757])),
   ).rejects.toThrow('EPSG:26717 is not supported');
 });
+
+test.each([
+  ['oblique Mercator', 3078, [620_000, 240_000]],
+  ['equidistant cylindrical', 4087, [-9_239_518, 4_429_529]],
+  ['Mercator with a standard parallel', 5641, [5_000_000, 9_000_000]],
+  ['west and south axes', 2048, [50_000, 3_750_000]],
+  ['a datum shift', 7375, [650_000, 2_610_000]],
+])('refuses %s', async (description, epsgCode, center) => {
+  await expect(
+    importColor(red, createProjectedTags(epsgCode, center)),
+  ).rejects.toThrow(`EPSG:${epsgCode} is not supported`);
+});
+
+test('refuses meters in a file that has only a geographic key', async () => {
+  const tags = {
+    ...createGeographicTags([-9_239_518, 4_865_942], 1),
+    GTModelTypeGeoKey: 32_767,
+  };
+
+  await expect(importColor(red, tags)).rejects.toThrow(
+    'its corner (-9239518, 4865942) is outside the range',
+  );
+});

@@ -1,38 +1,25 @@
 import { pipeline } from 'node:stream';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { DecodeStream } from 'encoding-sniffer';
 
 export const CHUNK_BYTE_COUNT = 65_536;
 
-// What spreadsheets save, by chardet's name, with the superset that decodes it.
-const ENCODINGS = {
-  ASCII: 'utf-8',
-  'UTF-8': 'utf-8',
-  'UTF-16LE': 'utf-16le',
-  'UTF-16BE': 'utf-16be',
-  'ISO-8859-1': 'windows-1252',
-  'windows-1252': 'windows-1252',
-};
+// The library reads only a byte order mark in 3 bytes, and no HTML <meta> tag.
+const DECODE_OPTIONS = { defaultEncoding: 'utf-8', maxBytes: 3 };
+
+// A read error reaches the consumer through the returned stream.
+const decodeBytes = byteStream =>
+  pipeline(byteStream, new DecodeStream(DECODE_OPTIONS), () => {});
 
 /**
- * Decodes a file. `sample` is the text of its first chunk.
+ * Decodes UTF-8, or UTF-16 with a byte order mark. `sample` is the text at the
+ * start of the file.
  * @param {() => import('node:stream').Readable} openByteStream Called twice.
  */
 export const openTextStream = async openByteStream => {
-  const [firstChunk = Buffer.alloc(0)] = await openByteStream()
-    .take(1)
-    .toArray();
-  const match = chardet
-    .analyse(firstChunk)
-    .find(({ name }) => name in ENCODINGS);
-  const encoding = ENCODINGS[match?.name ?? 'windows-1252'];
-  return {
-    sample: iconv.decode(firstChunk, encoding),
-    // A read error reaches the consumer through the returned stream.
-    textStream: pipeline(
-      openByteStream(),
-      iconv.decodeStream(encoding),
-      () => {},
-    ),
-  };
+  const [sample = ''] = await decodeBytes(openByteStream()).take(1).toArray();
+  return { sample, textStream: decodeBytes(openByteStream()) };
 };
+
+/** Legacy encodings decode to U+FFFD, and UTF-16 without a byte order mark to NUL. */
+export const hasUnreadableCharacter = text =>
+  text.includes('\uFFFD') || text.includes('\0');

@@ -1,5 +1,6 @@
-import { mapKeys, mapValues } from 'es-toolkit';
+import { isSubset, mapKeys, mapValues, pickBy } from 'es-toolkit';
 import { parseCellNumber, removeNumberFormatting } from '../csv/cellNumbers.js';
+import { hasUnreadableCharacter } from '../csv/openTextStream.js';
 import {
   findRowDefect,
   normalizeHeader,
@@ -21,6 +22,7 @@ const HEADERS_BY_FIELD = {
   postcode: ['postcode', 'zipcode', 'zip'],
 };
 const REQUIRED_FIELDS = ['lng', 'lat', 'houseNumber', 'street'];
+const TEXT_FIELDS = ['houseNumber', 'street', 'city', 'region', 'postcode'];
 const PLACEHOLDER = /^(?:not stated|unincorporated|unknown|null|n\/a)$/i;
 
 const findColumnIndexes = headers => {
@@ -30,15 +32,28 @@ const findColumnIndexes = headers => {
   );
 };
 
+const countRecognizedColumns = cells => {
+  const fields = Object.keys(
+    pickBy(findColumnIndexes(cells), indexes => indexes.length > 0),
+  );
+  return isSubset(fields, REQUIRED_FIELDS) ? fields.length : 0;
+};
+
 const CSV_FORMAT = {
-  isHeader: cells =>
-    REQUIRED_FIELDS.every(field => findColumnIndexes(cells)[field].length > 0),
+  countRecognizedColumns,
   missingHeaderMessage:
     'no header row names the columns LON, LAT, NUMBER and STREET (or Longitude, Latitude, AddNo_Full and StNam_Full)',
 };
 
 /** @returns {import('./importEntries.js').Entry} */
 const buildEntry = (position, fields) => {
+  if (TEXT_FIELDS.some(field => hasUnreadableCharacter(fields[field]))) {
+    return {
+      position,
+      skipReason:
+        'a character cannot be read; save the file as UTF-8 ("CSV UTF-8" in a spreadsheet)',
+    };
+  }
   const houseNumber = collapseSpaces(
     removeNumberFormatting(fields.houseNumber),
   ).toUpperCase();
@@ -78,10 +93,7 @@ async function* readGeoJsonEntries(text) {
     const properties = mapKeys(feature?.properties ?? {}, (value, key) =>
       key.toLowerCase(),
     );
-    const readText = name =>
-      String(properties[name] ?? '')
-        .replaceAll('\0', '')
-        .trim();
+    const readText = name => String(properties[name] ?? '').trim();
     const [lng, lat] = feature?.geometry?.coordinates ?? [];
     yield buildEntry(position, {
       lng,

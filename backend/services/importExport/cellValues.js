@@ -1,5 +1,5 @@
 import { getUnitName, UNITS } from '../../domain/units.js';
-import { parseCellNumber } from '../csv/cellNumbers.js';
+import { parseCellAmount, parseCellNumber } from '../csv/cellNumbers.js';
 import { normalizeHeader } from '../csv/readCsvTable.js';
 import { createCellError } from './rowErrors.js';
 
@@ -63,7 +63,7 @@ export const parseNumberCell = (field, text, decimalSeparator) => {
       'This could be thousands or decimals. Write it with two or four decimal places.',
     );
   }
-  const value = parseCellNumber(text, decimalSeparator ?? '.');
+  const value = parseCellAmount(text, decimalSeparator ?? '.');
   if (!Number.isFinite(value)) {
     throw createCellError(field, text, 'Enter a number.');
   }

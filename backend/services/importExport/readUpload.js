@@ -1,13 +1,18 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { isEqual, sortBy, uniqBy } from 'es-toolkit';
+import { compact, isEqual, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { formatNumber } from '../../domain/formatting.js';
 import { LIMITS } from '../../domain/limits.js';
-import { parseCellNumber } from '../csv/cellNumbers.js';
+import { parseCellAmount } from '../csv/cellNumbers.js';
 import { unescapeFormula } from '../csv/formulaEscapes.js';
-import { CHUNK_BYTE_COUNT, openTextStream } from '../csv/openTextStream.js';
+import {
+  CHUNK_BYTE_COUNT,
+  hasUnreadableCharacter,
+  openTextStream,
+} from '../csv/openTextStream.js';
 import {
   createFileError,
+  createRowError,
   findRowDefect,
   normalizeHeader,
   readCsvTable,
@@ -58,13 +63,15 @@ const matchColumns = (headers, columnRules) =>
   });
 
 /** Reports end with a rule, totals or the time at which they were run. */
-const isReportFooter = cells => {
-  const [label, ...amounts] = cells.filter(Boolean);
-  return (
-    HORIZONTAL_RULE.test(cells.join('')) ||
-    ((TOTAL_LABEL.test(label) || REPORT_TIMESTAMP.test(label)) &&
-      amounts.every(text => Number.isFinite(parseCellNumber(text))))
-  );
+const isReportFooter = (cells, values) => {
+  const [label, ...otherCells] = cells.filter(Boolean);
+  if (TOTAL_LABEL.test(label) || REPORT_TIMESTAMP.test(label)) {
+    return (
+      !Object.values(values).some(Boolean) ||
+      otherCells.every(text => Number.isFinite(parseCellAmount(text)))
+    );
+  }
+  return HORIZONTAL_RULE.test(cells.join(''));
 };
 
 const readValues = (mappedColumns, cells) => {
@@ -79,7 +86,8 @@ const readValues = (mappedColumns, cells) => {
 };
 
 /**
- * Reads a whole upload, so that a file over a limit changes nothing.
+ * Reads a whole upload, so that a file over a limit or in an unsupported
+ * encoding changes nothing.
  * @param {Buffer} bytes
  * @param {import('./importCsv.js').Importer} importer
  * @returns {Promise<{ columns: object[], rows: UploadRow[], delimiter: string }>}
@@ -92,10 +100,12 @@ export const readUpload = async (
     Readable.from(splitIntoChunks(bytes)),
   );
   const table = await readCsvTable(text, {
-    isHeader: cells =>
-      hasRequiredColumns(
-        matchColumns(cells, columnRules).map(({ rule }) => rule?.key),
-      ),
+    countRecognizedColumns: cells => {
+      const keys = uniq(
+        compact(matchColumns(cells, columnRules).map(({ rule }) => rule?.key)),
+      );
+      return hasRequiredColumns(keys) ? keys.length : 0;
+    },
     missingHeaderMessage,
   });
   const columns = matchColumns(table.headers, columnRules).filter(
@@ -111,7 +121,14 @@ export const readUpload = async (
 
   const rows = [];
   for await (const { rowNumber, cells } of table.rows) {
-    if (isReportFooter(cells) || isEqual(cells, table.headers)) {
+    if (cells.some(hasUnreadableCharacter)) {
+      throw createRowError(
+        rowNumber,
+        'has a character that cannot be read. Save the file as “CSV UTF-8” and try again. If the row shows \uFFFD, retype that character',
+      );
+    }
+    const values = readValues(mappedColumns, cells);
+    if (isReportFooter(cells, values) || isEqual(cells, table.headers)) {
       continue;
     }
     if (rows.length === LIMITS.csvRows) {
@@ -121,7 +138,7 @@ export const readUpload = async (
     }
     rows.push({
       rowNumber,
-      values: readValues(mappedColumns, cells),
+      values,
       defect: findRowDefect(table.headers, cells),
     });
     for (const column of columns) {

@@ -82,6 +82,21 @@ test('counts skipped rows by reason', async () => {
   });
 });
 
+test.each([
+  ['csv', 'LON,LAT,NUMBER,STREET\n-71.43,42.48,2,Peña St'],
+  ['geojson', JSON.stringify(FEATURE).replace('ELM', 'Peña')],
+])('skips a Windows-1252 address in a %s file', async (extension, text) => {
+  const summary = await importAddressFile(
+    server,
+    extension,
+    Buffer.from(text, 'latin1'),
+  );
+
+  expect([...summary.skipsByReason.keys()]).toEqual([
+    expect.stringContaining('save the file as UTF-8'),
+  ]);
+});
+
 test('names the columns that a file lacks', async () => {
   await expect(importAddressFile(server, 'csv', 'Name\nSam')).rejects.toThrow(
     'LON, LAT, NUMBER and STREET',

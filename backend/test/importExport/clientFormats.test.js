@@ -54,6 +54,28 @@ test('reads a QuickBooks report between its title and its footer', async () => {
   ]);
 });
 
+test('reads the Bill to lines of QuickBooks Desktop without the name', async () => {
+  await importClients(owner, [
+    'Customer,Bill to 1,Bill to 2,Bill to 3,Bill to 4,Bill to 5',
+    'Birch Hollow,Birch Hollow,Attn: Sam Lee,PO Box 4,"Akron, OH 44301",',
+  ]);
+
+  expect(await listValues(owner, 'clients', 'billingAddress')).toEqual([
+    'Attn: Sam Lee\nPO Box 4\nAkron, OH 44301',
+  ]);
+});
+
+test('reads the Ship to lines of QuickBooks Desktop from the street on', async () => {
+  await importClients(owner, [
+    'Customer,Ship to 1,Ship to 2,Ship to 3,Ship to 4,Ship to 5',
+    '3 Oaks HOA,3 Oaks HOA,Sam Lee,1 Birch Ln,"Akron, OH 44301",',
+  ]);
+
+  expect(await listValues(owner, 'properties', 'address')).toEqual([
+    '1 Birch Ln, Akron, OH 44301',
+  ]);
+});
+
 test('makes no property of a post office box', async () => {
   await importClients(owner, ['Name,Address', 'Birch Hollow,P.O. Box 4']);
 
@@ -70,6 +92,30 @@ test('takes the coordinates of a Yardbook customer', async () => {
     { address: '1 Birch Ln, Akron, OH 44301', lat: 41.05, lng: -81.52 },
   ]);
 });
+
+test.each([
+  ['a longitude in accounting parentheses', '41.05,(81.52)', -81.52],
+  ['0, 0 as no position', '0,0', null],
+])('reads %s', async (description, cells, expectedLng) => {
+  await importClients(owner, [
+    'Name,Address,Latitude,Longitude',
+    `Sam Lee,1 Birch Ln,${cells}`,
+  ]);
+
+  expect(await listValues(owner, 'properties', 'lng')).toEqual([expectedLng]);
+});
+
+test.each(['41.05,81.52 W', '41.05,', '410.5,-81.52'])(
+  'reports the coordinates "%s"',
+  async cells => {
+    const result = await importClients(owner, [
+      'Name,Address,Latitude,Longitude',
+      `Sam Lee,1 Birch Ln,${cells}`,
+    ]);
+
+    expect(result.errors).toMatchObject([{ row: 2, field: 'lat' }]);
+  },
+);
 
 test('keeps the second email of a Google contact in the notes', async () => {
   await importClients(owner, [

@@ -19,6 +19,12 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
+const importPins = latitudes =>
+  importClients(owner, [
+    'Name,Property,Latitude,Longitude',
+    ...latitudes.map(lat => `Birch Hollow,Birch Ln,${lat},-81.5`),
+  ]);
+
 test('a dry run saves nothing', async () => {
   const response = await postCsv(owner, 'clients', SAMPLE_FILE).query({
     dryRun: true,
@@ -120,6 +126,34 @@ test('another spelling of an address adds no property', async () => {
   expect(await listValues(owner, 'properties', 'address')).toEqual([
     '1 Birch Ln.',
   ]);
+});
+
+test('adds only the new one of two pins at one address', async () => {
+  await importPins([41.2]);
+
+  await importPins([41.1, 41.2]);
+
+  expect((await listValues(owner, 'properties', 'lat')).sort()).toEqual([
+    41.1, 41.2,
+  ]);
+});
+
+test('a moved pin adds no property', async () => {
+  await importPins([41.1]);
+
+  await importPins([41.2]);
+
+  expect(await listValues(owner, 'properties', 'lat')).toEqual([41.1]);
+});
+
+test('a file with one Windows-1252 row saves nothing', async () => {
+  await postCsv(
+    owner,
+    'clients',
+    Buffer.from('Name\nSam Lee\nJosé Ruiz', 'latin1'),
+  ).expect(422);
+
+  expect(await listRecords(owner, 'clients')).toEqual([]);
 });
 
 test('search finds an existing client by an imported address', async () => {

@@ -16,6 +16,7 @@ import {
   importClients,
   importPriceItems,
   listRecords,
+  listValues,
   readExport,
 } from './support.js';
 
@@ -100,6 +101,19 @@ test.each(['clients', 'properties'])(
     );
   },
 );
+
+test('a client export keeps two pins that have the same address', async () => {
+  const { id: clientId } = await createClient(owner);
+  await createProperty(owner, { clientId, address: 'Dropped pin', lat: 40 });
+  await createProperty(owner, { clientId, address: 'Dropped pin', lat: 40.1 });
+  const otherOwner = await createOwner(server);
+
+  await importClients(otherOwner, await readExport(owner, 'clients'));
+
+  expect((await listValues(otherOwner, 'properties', 'lat')).sort()).toEqual([
+    40, 40.1,
+  ]);
+});
 
 test('a client export changes nothing in its own company', async () => {
   await createUnusualClients();

@@ -29,6 +29,9 @@ const ADDRESS_PART_PATTERNS = {
   formatted: 'address1formatted|fulladdress',
 };
 
+// QuickBooks Desktop has a column for each line of a mailing label.
+export const LABEL_LINE_NUMBERS = [1, 2, 3, 4, 5];
+
 export const CLIENT_COLUMNS = [
   defineColumn('recordId', 'Client ID', 'yardmarkid'),
   defineColumn('jobberId', 'Client ID', 'jid'),
@@ -73,5 +76,9 @@ export const CLIENT_COLUMNS = [
       defineColumn(`${kind}.${part}`, label, `${prefix}(?:${pattern})`),
     ),
   ),
+  ...LABEL_LINE_NUMBERS.flatMap(number => [
+    defineColumn(`billing.line${number}`, 'Billing address', `billto${number}`),
+    defineColumn(`shipping.line${number}`, 'Property', `shipto${number}`),
+  ]),
   defineColumn('service.street', 'Property', 'property|jobsite'),
 ];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readClientPages } from '../../../models/importExport.js';
 import { createCellError } from '../rowErrors.js';
+import { createPropertyPlan } from './createPropertyPlan.js';
 import {
   findMatchingEntry,
   getAddressKey,
@@ -13,9 +14,9 @@ import { readClientRow } from './readClientRow.js';
  * @typedef {object} ClientEntry
  * @property {object} client With the details that the file adds.
  * @property {object} addedDetails
- * @property {object[]} addedProperties
+ * @property {object[]} [addedProperties] Set once every row is added.
  * @property {string[]} contactKeys
- * @property {Set<string>} addressKeys Of its stored and added properties.
+ * @property {ReturnType<typeof createPropertyPlan>} propertyPlan
  * @property {'created' | 'updated' | 'unchanged'} outcome
  * @property {string} [sourceId]
  */
@@ -35,17 +36,21 @@ const mergeRow = (entry, { client, property, addressKey }) => {
     entry.addedDetails[field] = client[field];
     entry.contactKeys = getContactKeys(entry.client);
   }
-  const isNewProperty = property && !entry.addressKeys.has(addressKey);
-  if (isNewProperty) {
-    entry.addressKeys.add(addressKey);
-    entry.addedProperties.push(property);
+  if (property) {
+    entry.propertyPlan.addProperty(addressKey, property);
   }
-  if (
-    entry.outcome === 'unchanged' &&
-    (isNewProperty || blankFields.length > 0)
-  ) {
-    entry.outcome = 'updated';
-  }
+};
+
+const finalizeEntry = entry => {
+  const addedProperties = entry.propertyPlan.getNewProperties();
+  const hasAdditions =
+    addedProperties.length > 0 || Object.keys(entry.addedDetails).length > 0;
+  return {
+    ...entry,
+    addedProperties,
+    outcome:
+      entry.outcome === 'unchanged' && hasAdditions ? 'updated' : entry.outcome,
+  };
 };
 
 /** @returns {Promise<import('../importCsv.js').ImportPlan>} */
@@ -58,11 +63,8 @@ export const createClientPlan = async scope => {
     const entry = {
       client,
       addedDetails: {},
-      addedProperties: [],
       contactKeys: getContactKeys(client),
-      addressKeys: new Set(
-        properties.map(({ address }) => getAddressKey(address)),
-      ),
+      propertyPlan: createPropertyPlan(properties),
       outcome,
     };
     const nameKey = getNameKey(client.name);
@@ -115,6 +117,6 @@ export const createClientPlan = async scope => {
         entriesBySourceId.set(sourceId, entry);
       }
     },
-    getEntries: () => [...importedEntries],
+    getEntries: () => [...importedEntries].map(finalizeEntry),
   };
 };

@@ -25,7 +25,7 @@ const scoreMatch = (entry, { contactKeys, addressKey }) => {
   const equalPairs = pairs.filter(([first, second]) => first === second);
   const sharedCount =
     equalPairs.filter(([key]) => key).length +
-    Number(entry.addressKeys.has(addressKey));
+    Number(entry.propertyPlan.hasAddress(addressKey));
   const hasConflict = pairs.some(
     ([first, second]) => first && second && first !== second,
   );

@@ -3,7 +3,7 @@ import { isMatch, set } from 'es-toolkit/compat';
 import { priceItemSchema } from '../../../domain/pricingSchemas.js';
 import { findRecords } from '../../../models/records.js';
 import { findDecimalSeparator, parseNumberCell } from '../cellValues.js';
-import { validateRow } from '../rowErrors.js';
+import { createCellError, validateRow } from '../rowErrors.js';
 import { PRICE_ITEM_COLUMNS } from './priceItemColumns.js';
 
 const NEW_ITEM = {
@@ -36,27 +36,56 @@ const readFields = (values, decimalSeparator) => {
   return fields;
 };
 
-const buildItem = (base, fields) =>
-  validateRow(
-    priceItemSchema,
-    toMerged(pick(base, Object.keys(NEW_ITEM)), fields),
-  );
+/** As in the app, the price of a visit that is priced by area is its minimum. */
+const buildItem = (base, fields) => {
+  const item = toMerged(pick(base, Object.keys(NEW_ITEM)), fields);
+  if (item.visitPricing && 'unitPrice' in fields) {
+    item.visitPricing.minimumCharge =
+      fields.visitPricing?.minimumCharge ?? fields.unitPrice;
+  }
+  return validateRow(priceItemSchema, item);
+};
 
-/** A row updates the item with its name and unit. Each item takes one row. */
+const buildUpdatedItem = (current, fields) => {
+  const item = buildItem(current, fields);
+  if (
+    item.visitPricing &&
+    item.unitPrice !== current.unitPrice &&
+    item.unitPrice !== item.visitPricing.minimumCharge
+  ) {
+    throw createCellError(
+      'unitPrice',
+      item.unitPrice,
+      'This service is priced by area. Enter the same amount under Price and Minimum per visit.',
+    );
+  }
+  return { ...item, id: current.id };
+};
+
+/** A row without a unit matches by name alone. */
+const findItemToUpdate = (candidates, { name, unit }) => {
+  if (unit) {
+    return candidates.find(item => item.unit === unit);
+  }
+  if (candidates.some(item => item.unit !== candidates[0].unit)) {
+    throw createCellError(
+      'unit',
+      name,
+      'Your price list has this name with more than one unit. Enter the unit in a Unit column.',
+    );
+  }
+  return candidates[0];
+};
+
+/** `candidates` are the items with the row's name that no earlier row matched. */
 const planEntry = (candidates, fields) => {
   const identicalItem = candidates.find(item => isMatch(item, fields));
   if (identicalItem) {
     return { outcome: 'unchanged', current: identicalItem };
   }
-  const current = candidates.find(
-    item => item.unit === (fields.unit ?? NEW_ITEM.unit),
-  );
+  const current = findItemToUpdate(candidates, fields);
   return current
-    ? {
-        outcome: 'updated',
-        current,
-        item: { ...buildItem(current, fields), id: current.id },
-      }
+    ? { outcome: 'updated', current, item: buildUpdatedItem(current, fields) }
     : { outcome: 'created', item: buildItem(NEW_ITEM, fields) };
 };
 

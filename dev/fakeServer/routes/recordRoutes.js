@@ -6,6 +6,7 @@ import {
 } from '../../../backend/domain/clientSchemas.js';
 import { validateInput } from '../../../backend/domain/fieldSchemas.js';
 import {
+  capDiscount,
   findPricingErrors,
   priceDraft,
 } from '../../../backend/domain/pricing.js';
@@ -77,7 +78,7 @@ const findLiveRecord = (database, type, id) => {
   return record?.deletedAt ? undefined : record;
 };
 
-const readInput = (database, type, body) => {
+const readInput = (database, type, body, current) => {
   const input = validateInput(RESOURCES[type].schema, pickInput(type, body));
   const client = database.findRecord('clients', input.clientId);
   if (input.propertyId) {
@@ -90,9 +91,11 @@ const readInput = (database, type, body) => {
       client,
       measurements,
     });
-    assertNoFieldErrors(
-      findPricingErrors({ ...pricing, discount: input.discount }),
-    );
+    const discount =
+      input.discount === current?.discount
+        ? capDiscount(pricing)
+        : input.discount;
+    assertNoFieldErrors(findPricingErrors({ ...pricing, discount }));
   }
   return input.geometry
     ? { ...input, geometry: validateGeometry(input.geometry, 'geometry') }
@@ -142,7 +145,7 @@ const createResourceRoutes = ([type, { name }]) => ({
       throw createNotFoundError('client', 'parent_not_found');
     }
     const fields = {
-      ...readInput(database, type, body),
+      ...readInput(database, type, body, current),
       ...(type === 'clients' && { deletedAt: null }),
       id,
     };

@@ -86,10 +86,16 @@ export const createServerRecords = (storage, onChange) => {
     return references.length;
   };
 
-  /** As applyUpdates, but loads the stored copies first and waits for the disk. */
-  const saveUpdates = async ({ records = [], deletions = [] }) => {
+  /** As applyUpdates, but loads the stored copies first. */
+  const receiveUpdates = async ({ records = [], deletions = [] }) => {
     await reader.loadRecords([...records, ...deletions].map(getReference));
-    const changedCount = applyUpdates({ records, deletions });
+    return applyUpdates({ records, deletions });
+  };
+
+  const saveRecords = async (type, records) => {
+    const changedCount = await receiveUpdates({
+      records: records.map(record => ({ type, record })),
+    });
     await storage.flushWrites();
     return changedCount;
   };
@@ -128,15 +134,13 @@ export const createServerRecords = (storage, onChange) => {
       getRecord(type, id) ?? tombstonesById.get(id)?.record,
     getTombstone: id => tombstonesById.get(id),
     applyUpdates,
-    saveUpdates,
+    receiveUpdates,
+    saveRecords,
 
     /** Anticipates a change that the server made and the next sync delivers. */
     replaceRecord(type, record) {
       applyRecord({ type, record });
       onChange([{ type, id: record.id }]);
     },
-
-    saveRecords: (type, records) =>
-      saveUpdates({ records: records.map(record => ({ type, record })) }),
   };
 };

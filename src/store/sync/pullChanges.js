@@ -1,7 +1,7 @@
 import { applyCompany, applyUser } from '../accountState.js';
 
-const savePage = (replica, { records, deletions }) =>
-  replica.serverRecords.saveUpdates({
+const applyPage = (replica, { records, deletions }) =>
+  replica.serverRecords.receiveUpdates({
     records: Object.entries(records).flatMap(([type, recordsOfType]) =>
       recordsOfType.map(record => ({ type, record })),
     ),
@@ -28,13 +28,20 @@ const fetchNextPage = async ({ replica, api, store }) => {
   }
 };
 
-/** Reads `GET /sync` to its end. The cursor is saved after its page. */
+/**
+ * Reads `GET /sync` to its end. The first page is stored in one write with its
+ * cursor, because a sync without a cursor reports no earlier deletions.
+ */
 export const pullChanges = async context => {
   const { replica, store } = context;
   let hasMore = true;
   while (hasMore && replica.isOpen()) {
     const page = await fetchNextPage(context);
-    await savePage(replica, page);
+    await applyPage(replica, page);
+    if (page.deletions.length > 0) {
+      // One flush would store the cursor before it removes the deleted records.
+      await replica.storage.flushWrites();
+    }
     if (!replica.isOpen()) {
       return;
     }

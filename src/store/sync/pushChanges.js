@@ -58,7 +58,11 @@ const pushChange = async (context, pendingChange) => {
  * @returns {Promise<Error | null>} The last server error.
  */
 export const pushChanges = async context => {
-  const { replica } = context;
+  const { replica, store } = context;
+  // Without a cursor, sync would miss the deletion of a record pushed now.
+  if (!store.getState().cursor && replica.outbox.getChanges().length > 0) {
+    await replica.pullChanges();
+  }
   const skippedIds = new Set();
   let serverError = null;
   while (replica.isOpen()) {

@@ -175,6 +175,18 @@ test('the company keeps its identity when only its counters change', async () =>
   expect(phone.store.getState().company).toBe(company);
 });
 
+test('nothing is pushed until the first sync has given a cursor', async () => {
+  const { server, phone, credentials } = await setUpPhone();
+  await phone.signOut();
+  await phone.signIn(credentials);
+  await phone.saveRecord('clients', { name: 'Ana' });
+  server.overrideRoute('GET /sync', { status: 503 });
+
+  await phone.synchronize();
+
+  expect(server.getRecords('clients', { name: 'Ana' })).toEqual([]);
+});
+
 test('a late list page does not bring back a deleted record', async () => {
   const { server, phone, draft } = await setUpPhone();
   server.deleteRecord('proposals', draft.id);

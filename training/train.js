@@ -26,6 +26,7 @@ const options = parseOptions({
   checkpoint: REQUIRED,
   scenes: null,
   sceneFraction: 0.04,
+  cutMixFraction: 0.5,
   stepCount: 12000,
   decayStart: 6000,
   workerCount: 3,

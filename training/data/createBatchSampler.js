@@ -7,8 +7,6 @@ import { distortPixels } from './distortPixels.js';
 import { sampleUniform } from './random.js';
 import { sampleCrop } from './sampleCrop.js';
 
-const CUT_MIX_PROBABILITY = 0.5;
-
 /** Favors tiles with many classes, such as yards, over fields and parking lots. */
 const getSamplingWeight = ({ labels }) => {
   const counts = new Array(UNKNOWN + 1).fill(0);
@@ -79,6 +77,7 @@ export const createBatchSampler = ({
   tiles,
   scenes = [],
   sceneFraction = 0,
+  cutMixFraction = 0,
 }) => {
   const sampleTile = createTileSampler(tiles);
   const sampleScene = createTileSampler(scenes);
@@ -101,7 +100,7 @@ export const createBatchSampler = ({
     const targets = new Float32Array(batchSize * targetLength);
     for (let index = 0; index < batchSize; index += 1) {
       const crop = sampleDistortedCrop(cropSize, random);
-      if (random() < CUT_MIX_PROBABILITY) {
+      if (random() < cutMixFraction) {
         const patchSize =
           2 * Math.round((cropSize / 2) * sampleUniform(random, 0.4, 0.75));
         pasteCorner(crop, sampleDistortedCrop(patchSize, random), random);

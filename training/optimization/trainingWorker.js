@@ -29,6 +29,7 @@ const sampleBatch = createBatchSampler({
   tiles: await readTiles(options.data),
   scenes: options.scenes ? await readTiles(options.scenes) : [],
   sceneFraction: options.sceneFraction,
+  cutMixFraction: options.cutMixFraction,
 });
 
 const runStep = step => {

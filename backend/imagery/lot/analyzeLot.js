@@ -20,14 +20,15 @@ import {
  */
 export const analyzeLot = async (runModel, { image, frame, pin, boundary }) => {
   const segmentation = await segmentImage(runModel, image);
-  const rings = boundary
-    ? convertGeometryToRings(frame, boundary)
-    : estimateBoundary(
-        segmentation.classes,
-        convertPositionToPoint(frame, pin),
-      );
-  return {
-    features: buildFeatures(frame, buildShapes(segmentation, rings)),
-    boundary: boundary ?? convertRingsToGeometry(frame, rings),
-  };
+  const lotBoundary =
+    boundary ??
+    convertRingsToGeometry(
+      frame,
+      estimateBoundary(segmentation, convertPositionToPoint(frame, pin)),
+    );
+  const shapes = buildShapes(
+    segmentation,
+    convertGeometryToRings(frame, lotBoundary),
+  );
+  return { features: buildFeatures(frame, shapes), boundary: lotBoundary };
 };

@@ -47,13 +47,14 @@ const findHouseAtPin = (houses, size, [pinX, pinY]) => {
 };
 
 /** Uses the whole roof, because findBuildings rounds the corners of a house. */
-const findHouseAngle = (classes, house) => {
+const findHouseAngle = ({ classes, brightness }, house) => {
   const { regions, regionIds } = findRegions(
     mapRaster(classes, classId => classId === BUILDING),
     0,
   );
   const roof = regions[regionIds.values[house.pixelIndexes[0]]];
-  return findWallAngle(traceRegion(regionIds, roof)[0]);
+  const [outline] = traceRegion(regionIds, roof);
+  return findWallAngle({ ...roof, outline }, brightness);
 };
 
 /** Returns a polygon of everything on the house's side of a lot line. */
@@ -74,8 +75,9 @@ const createHalfPlane = ({ intercept, slope }, direction) => [
  *
  * @returns {import('../polygons/raster/raster.js').Point[][]} A single ring.
  */
-export const estimateBoundary = (classes, pin) => {
-  const { regions, regionIds } = findBuildings(classes);
+export const estimateBoundary = (segmentation, pin) => {
+  const { classes } = segmentation;
+  const { regions, regionIds } = findBuildings(segmentation);
   const houses = regions.filter(
     region => region.pixelIndexes.length >= MINIMUM_HOUSE_AREA,
   );
@@ -83,7 +85,7 @@ export const estimateBoundary = (classes, pin) => {
   const outline = house
     ? traceRegion(regionIds, house)[0]
     : createVacantOutline(pin);
-  const angle = house ? findHouseAngle(classes, house) : 0;
+  const angle = house ? findHouseAngle(segmentation, house) : 0;
   const surroundings = {
     classes,
     regionIds,

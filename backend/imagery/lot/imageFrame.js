@@ -17,6 +17,9 @@ import {
   MODEL_STRIDE,
 } from '../segmentation/landCover.js';
 
+/** Points are rounded to 0.3 mm, so that edges which nearly coincide do so exactly. */
+const STEPS_PER_PIXEL = 1024;
+
 /**
  * Returns the frame around `positions` with at least `marginMeters` on each side.
  *
@@ -46,7 +49,10 @@ export const createImageFrame = (positions, marginMeters) => {
 
 export const convertPositionToPoint = ({ left, top, pixelSize }, position) => {
   const [x, y] = projectToMercator(position);
-  return [(x - left) / pixelSize, (top - y) / pixelSize];
+  return [x - left, top - y].map(
+    offset =>
+      Math.round((offset / pixelSize) * STEPS_PER_PIXEL) / STEPS_PER_PIXEL,
+  );
 };
 
 export const convertPointToPosition = ({ left, top, pixelSize }, [x, y]) =>

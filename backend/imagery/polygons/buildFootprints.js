@@ -14,7 +14,7 @@ const MAXIMUM_VERTEX_RATIO = 1.7;
 const countVertices = polygons => polygons.flat(2).length;
 
 /** Returns the outline of each building that reaches into `lotMask`. */
-export const buildFootprints = (classes, lotMask) => {
+export const buildFootprints = ({ classes, brightness }, lotMask) => {
   const { regions, regionIds } = findRegions(
     mapRaster(classes, classId => classId === BUILDING),
     0,
@@ -24,8 +24,8 @@ export const buildFootprints = (classes, lotMask) => {
     .flatMap(region => {
       const rings = traceRegion(regionIds, region);
       const squared = squareBuilding(
-        { id: region.id, outline: rings[0] },
-        { classes, regionIds },
+        { ...region, outline: rings[0] },
+        { classes, brightness, regionIds },
       );
       const freeform = simplifyPolygons([rings], FREEFORM_TOLERANCE);
       const vertexRatio = countVertices(squared) / countVertices(freeform);

@@ -13,6 +13,7 @@ import { convertMetersToPixels } from './planarGeometry.js';
 import { mapRaster } from './raster/raster.js';
 import { rasterizePolygons } from './raster/rasterizePolygons.js';
 import { removeSmallRegions } from './removeSmallRegions.js';
+import { splitLargePolygon } from './splitLargePolygon.js';
 import { vectorizeClasses } from './vectorizeClasses.js';
 
 const GROUND_TOLERANCE = convertMetersToPixels(0.5);
@@ -28,10 +29,12 @@ const CANOPY_TOLERANCE = convertMetersToPixels(0.45);
  */
 
 const clipShape = ({ classId, rings }, boundary, obstacles) =>
-  clipPolygon(rings, boundary, obstacles).map(part => ({
-    classId,
-    rings: part,
-  }));
+  clipPolygon(rings, boundary, obstacles)
+    .flatMap(splitLargePolygon)
+    .map(part => ({
+      classId,
+      rings: part,
+    }));
 
 /**
  * Turns a segmentation into the editable shapes inside `boundary`. Ground and
@@ -48,7 +51,8 @@ export const buildShapes = (segmentation, boundary) => {
     ),
   );
   const lotMask = rasterizePolygons(classes, [boundary]);
-  const footprints = buildFootprints(classes, lotMask);
+  const cleanedSegmentation = { ...segmentation, classes };
+  const footprints = buildFootprints(cleanedSegmentation, lotMask);
   const groundMask = mapRaster(
     rasterizePolygons(classes, footprints),
     (isBuilding, index) => !isBuilding && lotMask.values[index],
@@ -75,6 +79,6 @@ export const buildShapes = (segmentation, boundary) => {
     ...canopy.flatMap(shape => clipShape(shape, boundary)),
   ].map(shape => ({
     ...shape,
-    ...assessShape(shape, { ...segmentation, classes }),
+    ...assessShape(shape, cleanedSegmentation),
   }));
 };

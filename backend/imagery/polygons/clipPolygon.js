@@ -4,6 +4,7 @@ import { isInsideRing } from '../../domain/intersections.js';
 import {
   calculatePlanarArea,
   calculatePlanarLength,
+  calculateSegmentDistance,
   convertMetersToPixels,
   convertSquareMetersToPixels,
   getExtent,
@@ -12,6 +13,38 @@ import {
 
 const MINIMUM_AREA = convertSquareMetersToPixels(1.5);
 const MINIMUM_MEAN_WIDTH = convertMetersToPixels(0.35);
+
+/** In pixels; about a millimeter. */
+const SPIKE_WIDTH = 0.003;
+
+/** Tests whether the path runs straight through `point`, or doubles back at it. */
+const isDegenerateVertex = (previous, point, next) =>
+  Math.min(
+    calculateSegmentDistance(point, previous, next),
+    calculateSegmentDistance(previous, point, next),
+    calculateSegmentDistance(next, previous, point),
+  ) < SPIKE_WIDTH;
+
+/** Clipping along a nearly coincident edge leaves a spike of no width. */
+const removeSpikes = ring => {
+  const points = ring.slice(0, -1);
+  const findDegenerateIndex = () =>
+    points.findIndex((point, index) =>
+      isDegenerateVertex(
+        points.at(index - 1),
+        point,
+        points[(index + 1) % points.length],
+      ),
+    );
+  for (
+    let index = findDegenerateIndex();
+    index !== -1;
+    index = findDegenerateIndex()
+  ) {
+    points.splice(index, 1);
+  }
+  return [...points, ...points.slice(0, 1)];
+};
 
 const isSliver = ring => {
   const area = calculatePlanarArea(ring);
@@ -44,5 +77,8 @@ export const clipPolygon = (rings, boundary, obstacles = []) => {
     nearObstacles.length > 0
       ? difference(insideParts, ...nearObstacles)
       : insideParts;
-  return parts.filter(([outline]) => !isSliver(outline));
+  return parts
+    .map(part => part.map(removeSpikes))
+    .filter(([outline]) => !isSliver(outline))
+    .map(part => part.filter(ring => ring.length > 0));
 };

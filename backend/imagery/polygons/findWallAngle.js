@@ -1,7 +1,7 @@
+import { maxBy } from 'es-toolkit';
 import { getSegments } from '../../domain/geometry.js';
+import { measureEdgeAngles } from './measureEdgeAngles.js';
 import { getExtent } from './planarGeometry.js';
-
-const ANGLE_COUNT = 90;
 
 const BINS_PER_PIXEL = 4;
 
@@ -41,19 +41,23 @@ const scoreAlignment = (points, angle, radius) => {
   return score;
 };
 
-/** Returns the direction of an outline's main walls, in radians from 0 to π/2. */
-export const findWallAngle = ring => {
-  const points = sampleRing(ring);
-  const { left, top, right, bottom } = getExtent(ring);
+/**
+ * Returns the direction of a roof's main walls, in radians from 0 to π/2. The
+ * outline alone is too rounded, and the image alone may follow diagonal hips,
+ * so the best angle suits both.
+ */
+export const findWallAngle = ({ outline, pixelIndexes }, brightness) => {
+  const points = sampleRing(outline);
+  const { left, top, right, bottom } = getExtent(outline);
   const radius = Math.hypot(right - left, bottom - top);
-  const angles = Array.from(
-    { length: ANGLE_COUNT },
-    (_, index) => ((index / ANGLE_COUNT) * Math.PI) / 2,
+  const candidates = measureEdgeAngles(brightness, pixelIndexes).map(
+    (edgeStrength, degrees) => {
+      const angle = (degrees * Math.PI) / 180;
+      const alignment =
+        scoreAlignment(points, angle, radius) +
+        scoreAlignment(points, angle + Math.PI / 2, radius);
+      return { angle, score: alignment * (1 + edgeStrength) };
+    },
   );
-  const scores = angles.map(
-    angle =>
-      scoreAlignment(points, angle, radius) +
-      scoreAlignment(points, angle + Math.PI / 2, radius),
-  );
-  return angles[scores.indexOf(Math.max(...scores))];
+  return maxBy(candidates, candidate => candidate.score).angle;
 };

@@ -16,8 +16,8 @@ import { mapRaster } from './raster/raster.js';
 /** Canopy this far from any opening is wider than one crown or a row of them. */
 const WOODLAND_DEPTH = convertMetersToPixels(11);
 
-/** Distance from that interior to the woodland's edge, corners included. */
-const WOODLAND_RADIUS = WOODLAND_DEPTH * Math.SQRT2;
+/** Distance from that interior to the woodland's uneven edge. */
+const WOODLAND_RADIUS = WOODLAND_DEPTH * 1.25;
 
 /** The edge of a crown often reads as shrubs, so a bed this near does not spread. */
 const CROWN_FRINGE_WIDTH = convertMetersToPixels(2);

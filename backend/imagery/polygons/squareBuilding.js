@@ -49,8 +49,7 @@ const createAreaSum = (columnCount, rowCount, getWeight) => {
     sums[top * stride + left];
 };
 
-const createWallFrame = outline => {
-  const angle = findWallAngle(outline);
+const createWallFrame = (outline, angle) => {
   const { left, top, right, bottom } = getExtent(
     outline.map(createRotation(-angle)),
   );
@@ -72,15 +71,18 @@ const createWallFrame = outline => {
 };
 
 /**
- * @param {object} roof `outline` is the traced outer ring of region `id`.
+ * @param {object} roof A region, with its traced outer ring as `outline`.
  * @returns {import('./raster/raster.js').Point[][][]} Polygons; usually one.
  */
-export const squareBuilding = ({ id, outline }, { classes, regionIds }) => {
-  const { step, columnCount, rowCount, getPoint } = createWallFrame(outline);
+export const squareBuilding = (roof, { classes, brightness, regionIds }) => {
+  const { step, columnCount, rowCount, getPoint } = createWallFrame(
+    roof.outline,
+    findWallAngle(roof, brightness),
+  );
   const readSample = (raster, column, row) =>
     readPixel(raster, ...getPoint(column + 0.5, row + 0.5));
   const sumRoof = createAreaSum(columnCount, rowCount, (column, row) =>
-    readSample(regionIds, column, row) === id ? 1 : 0,
+    readSample(regionIds, column, row) === roof.id ? 1 : 0,
   );
   const sumOther = createAreaSum(columnCount, rowCount, (column, row) =>
     (readSample(classes, column, row) ?? CANOPY) === CANOPY

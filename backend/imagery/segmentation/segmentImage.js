@@ -1,4 +1,4 @@
-import { createRaster } from '../polygons/raster/raster.js';
+import { createRaster, mapRaster } from '../polygons/raster/raster.js';
 import { CLASS_COUNT, HARDSCAPE, ROAD, UNKNOWN } from './landCover.js';
 import { planTiles } from './planTiles.js';
 
@@ -10,6 +10,8 @@ const MINIMUM_ALPHA = 128;
  *   where there is no imagery.
  * @property {import('../polygons/raster/raster.js').Raster} confidences The
  *   probability of that class, from 0 to 255.
+ * @property {import('../polygons/raster/raster.js').Raster} brightness The
+ *   image's green channel.
  */
 
 /** Returns a tile as the model's input, repeating the image's last pixels. */
@@ -68,5 +70,9 @@ export const segmentImage = async (runModel, image) => {
       }
     }
   }
-  return { classes, confidences };
+  const brightness = mapRaster(
+    classes,
+    (_, index) => image.pixels[index * 4 + 1],
+  );
+  return { classes, confidences, brightness };
 };

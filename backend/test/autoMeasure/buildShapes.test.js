@@ -243,3 +243,19 @@ test('marks only the shape that the model is unsure of', () => {
     'bed',
   ]);
 });
+
+test('splits a lawn that has more vertices than a shape can hold', () => {
+  const beds = Array.from({ length: 36 * 36 }, (_, index) => {
+    const [x, y] = [index % 36, Math.floor(index / 36)].map(
+      cell => 10 + cell * 14,
+    );
+    return [BED, createBox(x, y, x + 8, y + 8)];
+  });
+
+  const shapes = buildShapes(
+    createSegmentation(paintClasses(520, TURF, beds)),
+    [createBox(0, 0, 520, 520)],
+  );
+
+  expect(shapes.filter(shape => shape.classId === TURF)).toHaveLength(2);
+});

@@ -7,7 +7,12 @@ import {
   ROAD,
   TURF,
 } from '../../imagery/segmentation/landCover.js';
-import { createBox, paintClasses, rotateRing } from './support/scenes.js';
+import {
+  createBox,
+  createSegmentation,
+  paintClasses,
+  rotateRing,
+} from './support/scenes.js';
 
 const CENTER = [200, 200];
 const HOUSE = [BUILDING, createBox(175, 180, 225, 220)];
@@ -20,8 +25,11 @@ const BLOCK = [
 ];
 const BLOCK_LOT = { left: 160, top: 130, right: 235, bottom: 260 };
 
+const segmentLayers = layers =>
+  createSegmentation(paintClasses(400, TURF, layers));
+
 const estimateExtent = (layers, pin = CENTER) =>
-  getExtent(estimateBoundary(paintClasses(400, TURF, layers), pin)[0]);
+  getExtent(estimateBoundary(segmentLayers(layers), pin)[0]);
 
 /** Matches within 1.6 pixels. */
 const matchPosition = position => expect.closeTo(position, -0.5);
@@ -45,7 +53,7 @@ test('turns with a block that does not face north', () => {
     rotateRing(ring, 25, CENTER),
   ]);
 
-  const [ring] = estimateBoundary(paintClasses(400, TURF, layers), CENTER);
+  const [ring] = estimateBoundary(segmentLayers(layers), CENTER);
 
   expect(getExtent(rotateRing(ring, -25, CENTER))).toEqual(
     matchExtent(BLOCK_LOT),
@@ -64,10 +72,7 @@ test('follows a street that runs at an angle to the house', () => {
     ],
   ];
 
-  const [ring] = estimateBoundary(
-    paintClasses(400, TURF, [HOUSE, street]),
-    CENTER,
-  );
+  const [ring] = estimateBoundary(segmentLayers([HOUSE, street]), CENTER);
 
   expect(ring).toEqual(
     expect.arrayContaining([
@@ -96,6 +101,23 @@ test('separates a house from a neighbor that a narrow roof joins', () => {
   const breezeway = [BUILDING, createBox(225, 195, 245, 203)];
 
   expect(estimateExtent([...BLOCK, breezeway])).toEqual(matchExtent(BLOCK_LOT));
+});
+
+test('separates a row of roofs where the model is less sure', () => {
+  const segmentation = segmentLayers([
+    ...BLOCK,
+    [BUILDING, createBox(95, 180, 295, 220)],
+  ]);
+  const gaps = [createBox(169, 180, 175, 220), createBox(225, 180, 231, 220)];
+  const confidences = paintClasses(
+    400,
+    255,
+    gaps.map(gap => [150, gap]),
+  );
+
+  const [ring] = estimateBoundary({ ...segmentation, confidences }, CENTER);
+
+  expect(getExtent(ring)).toMatchObject(matchExtent({ left: 172, right: 228 }));
 });
 
 test('extends 15 m from a house with no street or neighbor', () => {

@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { difference, union } from 'polyclip-ts';
 import { beforeAll, expect, test } from 'vitest';
 import { findGeometryError } from '../../domain/shapeValidation.js';
-import { createImageFrame } from '../../imagery/lot/imageFrame.js';
+import {
+  convertGeometryToRings,
+  convertRingsToGeometry,
+  createImageFrame,
+} from '../../imagery/lot/imageFrame.js';
 import { buildFeatures } from '../../imagery/polygons/buildFeatures.js';
 import { buildShapes } from '../../imagery/polygons/buildShapes.js';
 import {
@@ -21,6 +25,15 @@ import {
 
 const SIZE = 96;
 const FRAME = createImageFrame([[-83, 40]], 14);
+
+/** Passes through GeoJSON as a request's boundary does, with its rounding errors. */
+const createBoundary = angle =>
+  convertGeometryToRings(
+    FRAME,
+    convertRingsToGeometry(FRAME, [
+      rotateRing(createBox(14, 18, 82, 78), angle, [48, 48]),
+    ]),
+  );
 
 const position = fc.integer({ min: 0, max: SIZE });
 const length = fc.integer({ min: 1, max: 40 });
@@ -41,9 +54,7 @@ const lot = fc.record({
     minLength: 30,
     maxLength: 60,
   }),
-  boundary: degrees.map(angle => [
-    rotateRing(createBox(14, 18, 82, 78), angle, [48, 48]),
-  ]),
+  boundary: degrees.map(createBoundary),
 });
 
 let results;

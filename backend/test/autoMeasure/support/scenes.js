@@ -40,6 +40,7 @@ export const paintClasses = (size, backgroundClass, layers = []) => {
 
 export const createSegmentation = (classes, getConfidence = () => 1) => ({
   classes,
+  brightness: mapRaster(classes, classId => classId * 30),
   confidences: mapRaster(classes, classId => getConfidence(classId) * 255),
 });
 

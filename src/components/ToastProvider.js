@@ -1,10 +1,7 @@
 import { createContext, useCallback, useEffect, useState } from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { durations } from '../constants/theme';
+import KeyboardSafeView from './screen/KeyboardSafeView';
 import Toast from './Toast';
 
 export const ToastContext = createContext(() => {});
@@ -32,12 +29,9 @@ const ToastProvider = ({ children }) => {
   return (
     <ToastContext value={showToast}>
       {children}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, styles.layer]}
-      >
+      <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.layer]}>
         {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </ToastContext>
   );
 };

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
-const subscribeToKeyboard = listener => {
+export const subscribeToKeyboard = listener => {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
     Keyboard.addListener(eventName, listener),
   );

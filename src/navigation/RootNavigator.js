@@ -71,6 +71,8 @@ const RootNavigator = () => {
       <SheetHost>
         <ConfirmationProvider resetKey={status}>
           <RootStack.Navigator
+            // On Android a map that is attached again redraws outdated outlines.
+            detachInactiveScreens={false}
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,

@@ -24,7 +24,12 @@ const FieldFrame = ({
     )}
     {children}
     {Boolean(error) && (
-      <AppText role="alert" aria-live="polite" variant="caption" color="error">
+      <AppText
+        role="alert"
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        color="error"
+      >
         {error}
       </AppText>
     )}

@@ -7,8 +7,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { getErrorMessage } from '../../utils/errors';
 import AppText from '../AppText';
 import ErrorNotice from '../ErrorNotice';
 import Stack from '../Stack';
@@ -17,7 +18,7 @@ import { RevealContext } from '../screen/ScrollArea';
 /** A Set of `{ name, frameRef, inputRef }`, one per mounted field, in tree order. */
 export const FieldRegistryContext = createContext(new Set());
 
-/** `form` comes from `useForm`. A failed submit scrolls to its first error. */
+/** `form` comes from `useForm`. A failed submit scrolls to its first error and announces it. */
 const Form = ({ form, title, gap = spacing.lg, children }) => {
   const [fields] = useState(() => new Set());
   const noticeRef = useRef(null);
@@ -33,6 +34,12 @@ const Form = ({ form, title, gap = spacing.lg, children }) => {
       getIn(form.errors, field.name),
     );
     revealView(invalidField?.frameRef ?? noticeRef);
+    const message = invalidField
+      ? getIn(form.errors, invalidField.name)
+      : error && getErrorMessage(error);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   });
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   clamp,
   useAnimatedStyle,
@@ -7,9 +7,11 @@ import {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../constants/theme';
+import useIsTypingInShortWindow from '../../hooks/useIsTypingInShortWindow';
 import BottomBar from './BottomBar';
 import ContentColumn from './ContentColumn';
 import GradientBackdrop from './GradientBackdrop';
+import KeyboardSafeView from './KeyboardSafeView';
 import { ScreenContext } from './ScreenContext';
 import ScreenHeader from './ScreenHeader';
 import ScrollArea from './ScrollArea';
@@ -30,6 +32,7 @@ const Screen = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
+  const isHeaderHidden = useIsTypingInShortWindow() && !headerContent;
   const scrollOffset = useSharedValue(0);
   const overlap = hasOverlap ? sizes.headerOverlap : 0;
   const bottomInset = footer || variant === 'tab' ? 0 : insets.bottom;
@@ -52,8 +55,8 @@ const Screen = ({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View>
+    <KeyboardSafeView style={styles.screen}>
+      <View style={isHeaderHidden && styles.hidden}>
         <GradientBackdrop style={[{ bottom: -overlap }, backdropStyle]} />
         <ScreenHeader
           title={title}
@@ -84,12 +87,13 @@ const Screen = ({
         )}
       </ContentColumn>
       {Boolean(footer) && <BottomBar>{footer}</BottomBar>}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 };
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
   body: { flex: 1 },
   banner: { marginHorizontal: spacing.lg, marginTop: spacing.md },
   overlappingBanner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },

@@ -43,7 +43,7 @@ const ScreenHeader = ({
                 role="heading"
                 variant={isTab ? 'title' : 'heading'}
                 color="onPrimary"
-                numberOfLines={1}
+                numberOfLines={isTab ? 1 : 2}
               >
                 {title}
               </AppText>

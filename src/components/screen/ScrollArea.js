@@ -1,5 +1,5 @@
-import { createContext, useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useCallback, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../constants/theme';
 import useRefreshControl from '../../hooks/useRefreshControl';
@@ -35,12 +35,27 @@ const ScrollArea = ({ contentStyle, style, onRefresh, onScroll, children }) => {
     [isMotionReduced],
   );
 
+  const revealLastView = useCallback(() => {
+    if (lastRevealed.current) {
+      revealView(lastRevealed.current);
+    }
+  }, [revealView]);
+
+  // iOS reports the layout before the native view has shrunk, and clamps that scroll.
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealLastView,
+    );
+    return () => subscription.remove();
+  }, [revealLastView]);
+
   // The keyboard shrinks the viewport after the focus event, so reveal again.
   const handleLayout = ({ nativeEvent: { layout } }) => {
     const hasShrunk = layout.height < viewport.current.height;
     viewport.current.height = layout.height;
-    if (hasShrunk && lastRevealed.current) {
-      revealView(lastRevealed.current);
+    if (hasShrunk) {
+      revealLastView();
     }
   };
 

@@ -1,11 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useContext, useEffect, useRef, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -21,6 +16,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import useBackHandler from '../../hooks/useBackHandler';
+import KeyboardSafeView from '../screen/KeyboardSafeView';
 import SheetContent from './SheetContent';
 import { SheetPresenceContext } from './SheetPortal';
 
@@ -53,11 +49,11 @@ const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
   }, [isVisible, onHidden, scrimOpacity]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardSafeView
       role="dialog"
       aria-label={contentProps.title ?? 'Options'}
       aria-modal={isTopmost}
+      accessibilityViewIsModal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={() => onClose()}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
@@ -91,11 +87,15 @@ const SheetFrame = ({ onClose, isDraggable = true, ...contentProps }) => {
           onClose={() => isVisible && onClose()}
         >
           <BottomSheetView>
-            <SheetContent maxHeight={availableHeight} {...contentProps} />
+            <SheetContent
+              maxHeight={availableHeight}
+              onClose={onClose}
+              {...contentProps}
+            />
           </BottomSheetView>
         </BottomSheet>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 };
 

@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 /** Gives `[openSheetIds, setOpenSheetIds]`, with the topmost sheet last. */
 export const OpenSheetsContext = createContext([[], () => {}]);
 
-/** Draws sheets above its children, which TalkBack skips while one is open. */
+/** Draws sheets above its children, which screen readers skip while one is open. */
 const SheetHost = ({ children }) => {
   const [openSheetIds, setOpenSheetIds] = useState([]);
+  const hasOpenSheet = openSheetIds.length > 0;
   return (
     <PortalProvider shouldAddRootHost={false}>
       <OpenSheetsContext value={[openSheetIds, setOpenSheetIds]}>
         <View collapsable={false} style={styles.fill}>
           <View
             collapsable={false}
+            accessibilityElementsHidden={hasOpenSheet}
             importantForAccessibility={
-              openSheetIds.length > 0 ? 'no-hide-descendants' : 'auto'
+              hasOpenSheet ? 'no-hide-descendants' : 'auto'
             }
             style={styles.fill}
           >

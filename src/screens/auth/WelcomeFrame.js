@@ -1,13 +1,9 @@
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Stack } from '../../components';
 import ContentColumn from '../../components/screen/ContentColumn';
 import GradientBackdrop from '../../components/screen/GradientBackdrop';
+import KeyboardSafeView from '../../components/screen/KeyboardSafeView';
 import ScrollArea from '../../components/screen/ScrollArea';
 import { colors, sizes, spacing } from '../../constants/theme';
 import AppMark from './AppMark';
@@ -22,7 +18,7 @@ const WelcomeFrame = ({ title, message, variant = 'tall', children }) => {
   const isCompact = variant === 'compact' || height < COMPACT_WINDOW_HEIGHT;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeView style={styles.screen}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollArea contentStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
         <View>
@@ -55,7 +51,7 @@ const WelcomeFrame = ({ title, message, variant = 'tall', children }) => {
           <Stack style={styles.content}>{children}</Stack>
         </ContentColumn>
       </ScrollArea>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 };
 

@@ -11,7 +11,11 @@ const ImportProgress = ({ uploadedFraction, processingLabel, hint }) => {
       <Stack gap={spacing.md}>
         <Row gap={spacing.md}>
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText variant="rowTitle" aria-live="polite" style={styles.label}>
+          <AppText
+            variant="rowTitle"
+            accessibilityLiveRegion="polite"
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Row>

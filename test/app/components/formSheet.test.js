@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import {
   DateField,
   FormSheet,
@@ -56,6 +56,16 @@ test('rejects a number with several decimal commas', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
+});
+
+test('announces the first error of a failed submit', async () => {
+  await fillField('Amount', '4,8,5');
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a number.',
+  );
 });
 
 test('labels the return key Next until the last text input', () => {

@@ -20,7 +20,11 @@ const CalculationNote = ({ line, currency }) => {
   const description = describeLine(line, currency);
   return (
     description && (
-      <AppText aria-live="polite" color="primaryText" style={styles.note}>
+      <AppText
+        accessibilityLiveRegion="polite"
+        color="primaryText"
+        style={styles.note}
+      >
         {description.calculation}{' '}
         <AppText isBold color="primaryText">
           {description.result}

@@ -85,8 +85,11 @@ const LineFields = ({ type, measurements, currency }) => {
         <NumberField
           name="qty"
           label={isVisit ? 'Visits' : 'Quantity'}
+          // Always an icon: when the input resizes, Android selects its text again.
           icon={
-            linkedShapes.length > 0 && !isVisit ? 'link-variant' : undefined
+            linkedShapes.length > 0 && !isVisit
+              ? 'link-variant'
+              : 'pencil-outline'
           }
           onChange={qty =>
             !isVisit && setValues({ ...values, qty, measurementIds: [] })

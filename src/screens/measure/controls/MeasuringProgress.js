@@ -14,7 +14,7 @@ const MeasuringProgress = ({ onCancel }) => (
     <ActivityIndicator aria-label="Measuring" color={colors.primary} />
     <AppText
       variant="rowTitle"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       numberOfLines={1}
       maxFontSizeMultiplier={fontScaleLimits.chrome}
       style={styles.message}

@@ -72,7 +72,6 @@ const MapCanvas = ({
         features={features}
         activeFeatures={buildActiveFeatures(state)}
         attributionInset={PANEL_OVERLAP}
-        isTapZoomEnabled={!sketch}
         onPress={pressMap}
         onCameraChange={(camera, { isMoving }) =>
           dispatch({ type: 'updateCamera', camera, isMoving })

@@ -126,7 +126,8 @@ export const buildActiveFeatures = state => {
     guideSegment && {
       id: 'guide',
       geometry: { type: 'LineString', coordinates: guideSegment },
-      style: GUIDE_STYLE,
+      // iOS measures dashes in meters, so a long guide would need thousands.
+      style: { ...GUIDE_STYLE, isDashed: false },
       zIndex: Z_INDEXES.preview,
     },
     vertices.length >= 2 && {

@@ -2,6 +2,7 @@ import {
   getBrandColorOnWhite,
   getTextColorOnBrand,
 } from '../domain/brandColors.js';
+import { getInitials } from '../domain/initials.js';
 
 /** Stands for the company on pages and emails that belong to none. */
 export const YARDMARK_BRAND = { name: 'Yardmark', brandColor: '#047857' };
@@ -13,7 +14,7 @@ export const buildBrandView = company => ({
   phoneUrl: company.phone && `tel:${company.phone.replace(/[^\d+]/g, '')}`,
   address: company.address,
   logoUrl: company.logoUrl,
-  monogram: company.name.match(/[\p{L}\p{N}]/u)?.[0].toUpperCase() ?? '',
+  monogram: getInitials(company.name),
   color: company.brandColor,
   textColor: getTextColorOnBrand(company.brandColor),
   accentColor: getBrandColorOnWhite(company.brandColor),

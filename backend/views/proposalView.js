@@ -1,4 +1,5 @@
 import { getDateInZone } from '../domain/dates.js';
+import { getDepositDue } from '../domain/deposits.js';
 import { formatDate, formatMoney, formatNumber } from '../domain/formatting.js';
 import { getCountedLines } from '../domain/pricing.js';
 import {
@@ -50,6 +51,11 @@ const buildProposalLines = ({ items, currency, status }) =>
         option: line.isOptional && { id: line.id, isSelected: line.isSelected },
       }));
 
+const buildInvoiceLink = invoice => ({
+  path: getPagePath(invoice),
+  label: getDepositDue(invoice) > 0 ? 'View and pay deposit' : 'View invoice',
+});
+
 /** @param {{ company: object, now: string, invoice?: object }} context */
 export const buildProposalView = (proposal, { company, now, invoice }) => {
   const today = getDateInZone(company.timeZone, now);
@@ -87,7 +93,7 @@ export const buildProposalView = (proposal, { company, now, invoice }) => {
       name: proposal.acceptedName,
       date: formatInstantDate(proposal.answeredAt, company),
     },
-    invoicePath: invoice?.issuedAt && getPagePath(invoice),
+    invoiceLink: invoice?.issuedAt && buildInvoiceLink(invoice),
     form: {},
   };
 };

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { getInitials } from '../../backend/domain/initials';
 import { radii, sizes, tones } from '../constants/theme';
-import { getInitials } from '../utils/text';
 import AppText from './AppText';
 import Icon from './Icon';
 

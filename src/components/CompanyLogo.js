@@ -4,9 +4,9 @@ import {
   getBrandColorOnWhite,
   getTextColorOnBrand,
 } from '../../backend/domain/brandColors';
+import { getInitials } from '../../backend/domain/initials';
 import { colors, radii, sizes } from '../constants/theme';
 import { useApi } from '../store';
-import { getInitials } from '../utils/text';
 import AppText from './AppText';
 
 /** Shows the company's initials without a logo. `onBrand` suits a brand-colored background. */

@@ -14,8 +14,8 @@ const buildAcceptanceSummary = proposal =>
     { label: 'Accepted by', value: proposal.acceptedName },
   ]);
 
-const formatAnswer = proposal =>
-  `${proposal.frozenDetails.client.name} ${proposal.status} ${formatDocumentNumber(proposal)}`;
+const formatAnswer = (proposal, proposalName) =>
+  `${proposal.frozenDetails.client.name} ${proposal.status} ${proposalName}`;
 
 /** For the client. `invoice` is the deposit invoice, or null. */
 export const buildAcceptanceConfirmation = (proposal, invoice) => {
@@ -38,8 +38,8 @@ export const buildAcceptanceConfirmation = (proposal, invoice) => {
 /** For the owners. `invoice` is the deposit invoice, or null. */
 export const buildAcceptanceNotice = (proposal, invoice) => ({
   ...buildAcceptanceSummary(proposal),
-  subject: formatAnswer(proposal),
-  heading: formatAnswer(proposal),
+  subject: formatAnswer(proposal, formatDocumentNumber(proposal)),
+  heading: formatAnswer(proposal, 'your proposal'),
   paragraphs: [
     invoice
       ? `Invoice ${invoice.number} is issued, and the client has the link to pay the deposit.`
@@ -49,8 +49,8 @@ export const buildAcceptanceNotice = (proposal, invoice) => ({
 
 export const buildDeclineNotice = proposal => ({
   ...buildProposalSummary(proposal),
-  subject: formatAnswer(proposal),
-  heading: formatAnswer(proposal),
+  subject: formatAnswer(proposal, formatDocumentNumber(proposal)),
+  heading: formatAnswer(proposal, 'your proposal'),
   paragraphs: [
     proposal.declineReason
       ? `Their reason: “${proposal.declineReason}”`

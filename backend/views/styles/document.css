@@ -21,7 +21,7 @@ html {
   border-radius: 12px;
   background: #fff;
   color: var(--accent);
-  font-size: 22px;
+  font-size: 18px;
   font-weight: 700;
   object-fit: contain;
 }

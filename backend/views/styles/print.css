@@ -7,6 +7,8 @@
     font-size: 12px;
   }
   body {
+    /* Chromium clips glyphs that touch the page margin. */
+    padding: 0 2px;
     background: none;
     font-variant-ligatures: no-common-ligatures;
   }

@@ -59,6 +59,12 @@ export const formatAcres = squareFeet => {
   return acres === '1' ? '1 acre' : `${acres} acres`;
 };
 
+/** Formats a shape or label total briefly: `640 sq ft`, `6.5 acres`, `118 ft`. */
+export const formatShapeSize = ({ kind, value }) =>
+  kind === 'area'
+    ? (formatAcres(value) ?? formatQuantity(Math.round(value), 'sqft'))
+    : formatQuantity(Math.round(value), 'ft');
+
 /** `1 area`, `2 areas` */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${formatNumber(count)} ${count === 1 ? singular : plural}`;

@@ -102,6 +102,10 @@ export const isInsideRing = ([lng, lat], ring) =>
   findRingCrossings(ring, lat).filter(crossing => crossing < lng).length % 2 ===
   1;
 
+export const isInsidePolygon = (position, [outerRing, ...holes]) =>
+  isInsideRing(position, outerRing) &&
+  !holes.some(hole => isInsideRing(position, hole));
+
 /** Returns a position inside a closed ring, concave or not. */
 export const findInteriorPosition = ring => {
   const { south, north } = getBounds(ring);

@@ -4,6 +4,10 @@ import Big from 'big.js';
 export const roundToCents = amount =>
   Big(amount).round(2, Big.roundHalfUp).toNumber();
 
+/** Returns `percent` of `amount`, rounded to cents. */
+export const calculatePercentage = (amount, percent) =>
+  roundToCents(Big(amount).times(percent).div(100));
+
 export const sumAmounts = amounts =>
   amounts.reduce((sum, amount) => sum.plus(amount), Big(0)).toNumber();
 

@@ -2,13 +2,19 @@ import Big from 'big.js';
 import { formatMoney } from './formatting.js';
 import { LIMITS } from './limits.js';
 import { findLineErrors, priceLine } from './lineItems.js';
-import { roundToCents, subtractAmount, sumAmounts } from './money.js';
+import {
+  calculatePercentage,
+  roundToCents,
+  subtractAmount,
+  sumAmounts,
+} from './money.js';
 
 const sumLineTotals = lines => sumAmounts(lines.map(line => line.lineTotal));
 
-/** Returns the required lines and the optional ones that are selected. */
-export const getCountedLines = items =>
-  items.filter(line => !line.isOptional || line.isSelected);
+/** An optional line counts toward the totals only once it is selected. */
+export const isLineCounted = line => !line.isOptional || line.isSelected;
+
+export const getCountedLines = items => items.filter(isLineCounted);
 
 export const getMaximumDiscount = items =>
   sumLineTotals(items.filter(line => !line.isOptional));
@@ -43,7 +49,7 @@ export const calculateTotals = ({
             .div(Big(itemsTotal).times(100)),
         );
   const total = sumAmounts([subtotal, tax]);
-  const depositAmount = roundToCents(Big(total).times(depositPct).div(100));
+  const depositAmount = calculatePercentage(total, depositPct);
   return { itemsTotal, subtotal, tax, total, depositAmount };
 };
 

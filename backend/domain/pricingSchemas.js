@@ -37,6 +37,19 @@ const PRICING_FIELDS = {
 
 const nameSchema = createTextSchema(200).required('Enter a name.');
 
+export const NEW_PRICE_ITEM = {
+  name: '',
+  unit: 'each',
+  unitPrice: null,
+  unitCost: null,
+  label: null,
+  quantityRule: null,
+  visitPricing: null,
+  defaultQty: 1,
+  isTaxable: true,
+  active: true,
+};
+
 export const priceItemSchema = object({
   ...PRICING_FIELDS,
   name: nameSchema,

@@ -1,16 +1,13 @@
+import { NEW_PRICE_ITEM } from './pricingSchemas.js';
 import { SQUARE_FEET_PER_ACRE } from './units.js';
 
 const defineItem = (label, name, unit, unitPrice, quantityRule = null) => ({
+  ...NEW_PRICE_ITEM,
   label,
   name,
   unit,
   unitPrice,
   quantityRule,
-  visitPricing: null,
-  defaultQty: 1,
-  unitCost: null,
-  isTaxable: true,
-  active: true,
 });
 
 const defineTurfVisit = (

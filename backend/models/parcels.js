@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 import { calculatePolygonArea, getBounds } from '../domain/geometry.js';
-import { isInsideRing } from '../domain/intersections.js';
+import { isInsidePolygon } from '../domain/intersections.js';
 import { hashText } from '../utils/tokens.js';
 import { formatBox } from './boxes.js';
 
@@ -19,10 +19,6 @@ export const insertParcels = async (database, polygons) => {
   );
   return rowCount;
 };
-
-const isInsidePolygon = (position, [outerRing, ...holes]) =>
-  isInsideRing(position, outerRing) &&
-  !holes.some(hole => isInsideRing(position, hole));
 
 /** Returns the smallest parcel around a point as a GeoJSON Polygon, or null. */
 export const findParcelAt = async (database, { lat, lng }) => {

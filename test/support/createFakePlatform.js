@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 import NativeMap from '../../src/platform/map/NativeMap';
+import { createHeadlessPlatform } from './createHeadlessPlatform';
 import { createMemoryStorage } from './createMemoryStorage';
 
 /** Returns a LocalFile whose URI contains `content`, a string or a Buffer. */
@@ -31,15 +31,6 @@ const createFakeFiles = () => ({
     file: createFakeFile({ name, type }),
   })),
 });
-
-const createFakeKeychain = () => {
-  const storage = createMemoryStorage();
-  return {
-    readToken: jest.fn(() => storage.getItem('token')),
-    saveToken: jest.fn(token => storage.setItem('token', token)),
-    clearToken: jest.fn(() => storage.removeItem('token')),
-  };
-};
 
 const createFakeNetwork = () => {
   const listeners = new Set();
@@ -82,10 +73,8 @@ const FakeDatePicker = props => <View testID="date-picker" {...props} />;
  * fireEvent(screen.getByTestId('date-picker'), 'select', '2027-03-15');
  */
 export const createFakePlatform = (overrides = {}) => ({
+  ...createHeadlessPlatform(),
   apiUrl: 'http://api.invalid',
-  createId: () => randomUUID(),
-  storage: createMemoryStorage(),
-  keychain: createFakeKeychain(),
   network: createFakeNetwork(),
   location: {
     getCurrentPosition: jest.fn(async () => ({ status: 'unavailable' })),

@@ -1,12 +1,12 @@
 import { beforeAll, expect, test } from 'vitest';
 import { insertRecords } from '../../models/records.js';
-import { runCompanyWrite } from '../../services/companyWrite.js';
 import { createOwner } from '../support/accounts.js';
 import {
   createProperty,
   putNewRecord,
   SAMPLE_ITEMS,
 } from '../support/records.js';
+import { runDirectWrite } from '../support/runDirectWrite.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createRectangle, getPosition } from '../support/shapes.js';
 
@@ -75,9 +75,8 @@ test("refuses a property's 2,001st shape", async () => {
     value: 100,
     geometry: createRectangle({ width: 10, height: 10 }),
   };
-  await runCompanyWrite(
-    { ...server.dependencies, company: owner.company },
-    write => insertRecords(write, 'measurements', Array(2_000).fill(shape)),
+  await runDirectWrite(owner, write =>
+    insertRecords(write, 'measurements', Array(2_000).fill(shape)),
   );
 
   const response = await putNewRecord(owner, 'measurements', shape);

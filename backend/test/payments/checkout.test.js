@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../dev/cardProcessor/testCards.js';
 import { createOwner } from '../support/accounts.js';
-import { createSentInvoice } from '../support/documents.js';
+import { createSentInvoice, postVoid } from '../support/documents.js';
 import {
   createConnectedOwner,
   postPayment,
@@ -67,7 +67,7 @@ describe('starting a checkout', () => {
   });
 
   test('opens no session for a void invoice', async () => {
-    await fixture.owner.post(`/invoices/${fixture.invoice.id}/void`);
+    await postVoid(fixture.owner, fixture.invoice);
 
     const { url } = await fixture.startCheckout();
 
@@ -140,10 +140,7 @@ describe('an open session', () => {
       async ({ owner, listPayments }) =>
         postReversal(owner, (await listPayments())[0]),
     ],
-    [
-      'a void',
-      ({ owner, invoice }) => owner.post(`/invoices/${invoice.id}/void`),
-    ],
+    ['a void', ({ owner, invoice }) => postVoid(owner, invoice)],
   ])('is expired by %s', async (_name, changeBalance) => {
     await postPayment(fixture.owner, fixture.invoice);
     await fixture.startCheckout();

@@ -2,6 +2,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createEstimator, createOwner } from '../support/accounts.js';
 import {
   createSentInvoice,
+  postVoid,
   readTimeline,
   reloadDocument,
 } from '../support/documents.js';
@@ -96,7 +97,7 @@ describe('recording a payment', () => {
   });
 
   test('refuses a void invoice', async () => {
-    await owner.post(`/invoices/${invoice.id}/void`);
+    await postVoid(owner, invoice);
 
     const response = await postPayment(owner, invoice);
 

@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
-import { runCompanyWrite } from '../../services/companyWrite.js';
 import { createOwner } from '../support/accounts.js';
 import { createSentInvoice } from '../support/documents.js';
 import { postPayment, startCheckout } from '../support/payments.js';
+import { runDirectWrite } from '../support/runDirectWrite.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer({
@@ -13,10 +13,7 @@ let owner;
 // The company was connected before the operator removed the key.
 beforeAll(async () => {
   owner = await createOwner(server);
-  await runCompanyWrite(
-    { database: server.dependencies.database, company: owner.company },
-    server.standIns.cardProcessor.connectCompany,
-  );
+  await runDirectWrite(owner, server.standIns.cardProcessor.connectCompany);
 });
 
 test('reports that no processor is configured', async () => {

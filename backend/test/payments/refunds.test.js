@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { postVoid } from '../support/documents.js';
 import { readSubjects } from '../support/inbox.js';
 import { postPayment } from '../support/payments.js';
 import { setUpCardPayments } from './support/setUpCardPayments.js';
@@ -15,9 +16,6 @@ const listRefunds = () =>
   fixture.processor.charges.listRefunds(session.payment_intent);
 
 const readOwnerSubjects = () => readSubjects(server, fixture.owner.user.email);
-
-const postVoid = () =>
-  fixture.owner.post(`/invoices/${fixture.invoice.id}/void`);
 
 describe("a refund from the processor's dashboard", () => {
   test('reopens the refunded part of the balance', async () => {
@@ -62,7 +60,9 @@ describe("a refund from the processor's dashboard", () => {
     fixture.refundInDashboard(session, amount);
     await fixture.deliverEvents();
 
-    expect((await postVoid()).status).toBe(expectedStatus);
+    expect((await postVoid(fixture.owner, fixture.invoice)).status).toBe(
+      expectedStatus,
+    );
   });
 });
 
@@ -117,7 +117,7 @@ describe('a charge reported after $300.00 in cash', () => {
 });
 
 test('refunds in full a charge reported after the invoice was voided', async () => {
-  await postVoid().expect(200);
+  await postVoid(fixture.owner, fixture.invoice).expect(200);
 
   await server.runJobs();
 

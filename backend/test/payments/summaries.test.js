@@ -7,7 +7,9 @@ import {
   createSentInvoice,
   createSentProposal,
   postDecline,
+  postRevision,
   postSend,
+  postVoid,
 } from '../support/documents.js';
 import {
   listPayments,
@@ -46,10 +48,8 @@ describe('jobs summary', () => {
   });
 
   test('leaves out a replaced revision', async () => {
-    const { id } = await createSentProposal(owner);
-    const revision = await getSuccessBody(
-      owner.post(`/proposals/${id}/revisions`),
-    );
+    const proposal = await createSentProposal(owner);
+    const revision = await getSuccessBody(postRevision(owner, proposal));
     await postSend(owner, revision).expect(200);
 
     expect((await getSummary('jobs')).awaitingReplyCount).toBe(1);
@@ -88,7 +88,7 @@ describe('invoices summary', () => {
     await createSentInvoice(owner);
     await postPayment(owner, await createSentInvoice(owner));
     await postPayment(owner, await createSentInvoice(owner), { amount: 777.6 });
-    await owner.post(`/invoices/${(await createSentInvoice(owner)).id}/void`);
+    await postVoid(owner, await createSentInvoice(owner));
 
     expect(await getSummary('invoices')).toMatchObject({
       outstandingTotal: 1255.2,

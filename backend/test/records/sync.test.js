@@ -1,12 +1,12 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { insertRecords } from '../../models/records.js';
-import { runCompanyWrite } from '../../services/companyWrite.js';
 import { createOwner, getSuccessBody } from '../support/accounts.js';
 import {
   createClient,
   createProperty,
   putNewRecord,
 } from '../support/records.js';
+import { runDirectWrite } from '../support/runDirectWrite.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -54,9 +54,8 @@ test('pages through records that share one change sequence', async () => {
   const clients = Array.from({ length: 700 }, (_, index) => ({
     name: `Client ${index}`,
   }));
-  await runCompanyWrite(
-    { ...server.dependencies, company: owner.company },
-    write => insertRecords(write, 'clients', clients),
+  await runDirectWrite(owner, write =>
+    insertRecords(write, 'clients', clients),
   );
 
   const firstPage = await readPage(owner);
@@ -115,9 +114,8 @@ describe('with 12 shapes of 5,000 vertices', () => {
       value: 1,
       geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]]] },
     });
-    await runCompanyWrite(
-      { database: server.dependencies.database, company: owner.company },
-      write => insertRecords(write, 'measurements', shapes),
+    await runDirectWrite(owner, write =>
+      insertRecords(write, 'measurements', shapes),
     );
   });
 

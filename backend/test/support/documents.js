@@ -24,6 +24,12 @@ export const createSentProposal = async (api, fields, sendFields) =>
 export const createSentInvoice = async (api, fields, sendFields) =>
   getSuccessBody(postSend(api, await createInvoice(api, fields), sendFields));
 
+export const postRevision = (api, proposal) =>
+  api.post(`/proposals/${proposal.id}/revisions`);
+
+export const postVoid = (api, invoice) =>
+  api.post(`/invoices/${invoice.id}/void`);
+
 const postForm = (server, path, entries) =>
   supertest(server.url)
     .post(path)

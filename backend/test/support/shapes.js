@@ -14,13 +14,7 @@ export const getPosition = ([east, north], origin = ORIGIN) => {
 };
 
 /** Returns a closed ring. All four values are in feet. */
-export const createRectangleRing = ({
-  width,
-  height,
-  east = 0,
-  north = 0,
-  origin,
-}) =>
+const createRectangleRing = ({ width, height, east = 0, north = 0, origin }) =>
   [
     [east, north],
     [east + width, north],

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { postVoid } from '../../support/documents.js';
 import { postPayment, postReversal } from '../../support/payments.js';
 
 const selectItem = (items, index) => items[index % items.length];
@@ -31,7 +32,7 @@ const OPERATIONS = {
   },
 
   voidInvoice: ({ owner, invoice }) =>
-    expectNoServerError(owner.post(`/invoices/${invoice.id}/void`)),
+    expectNoServerError(postVoid(owner, invoice)),
 
   startCheckout: ({ startCheckout }, { portion }) => startCheckout(portion),
 

@@ -17,7 +17,6 @@ const CLIENT_FILE = {
       'José Muñoz;jose@example.com;18 Cedar Court;Dublin;Ohio',
       'Lee Park;lee at example;77 Maple St;Dublin;OH',
     ].join('\r\n'),
-    'latin1',
   ),
 };
 

@@ -1,11 +1,9 @@
-import { capitalize } from 'es-toolkit';
 import { get } from 'es-toolkit/compat';
 import { getDateInZone } from '../../domain/dates.js';
-import { getNetAmount } from '../../domain/payments.js';
+import { getNetAmount, PAYMENT_METHOD_NAMES } from '../../domain/payments.js';
 import {
-  getInvoiceBalance,
+  calculateOutstandingBalance,
   getInvoiceStatus,
-  isInvoiceOutstanding,
   STATUS_NAMES,
 } from '../../domain/statuses.js';
 import {
@@ -76,8 +74,7 @@ export const EXPORT_TABLES = {
       Tax: invoice => invoice.tax,
       Total: invoice => invoice.total,
       Paid: invoice => invoice.amountPaid,
-      Outstanding: invoice =>
-        isInvoiceOutstanding(invoice) ? getInvoiceBalance(invoice) : 0,
+      Outstanding: invoice => calculateOutstandingBalance([invoice]),
     },
   },
 
@@ -87,7 +84,7 @@ export const EXPORT_TABLES = {
       Date: (payment, scope) => formatLocalDate(scope, payment.paidAt),
       Invoice: payment => payment.invoiceNumber,
       Client: payment => payment.clientName,
-      Method: payment => capitalize(payment.method),
+      Method: payment => PAYMENT_METHOD_NAMES[payment.method],
       Reference: payment => payment.reference ?? payment.externalId,
       Currency: payment => payment.currency,
       Amount: payment => payment.amount,

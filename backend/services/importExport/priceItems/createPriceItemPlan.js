@@ -1,23 +1,13 @@
 import { pick, toMerged } from 'es-toolkit';
 import { isMatch, set } from 'es-toolkit/compat';
-import { priceItemSchema } from '../../../domain/pricingSchemas.js';
+import {
+  NEW_PRICE_ITEM,
+  priceItemSchema,
+} from '../../../domain/pricingSchemas.js';
 import { findRecords } from '../../../models/records.js';
 import { findDecimalSeparator, parseNumberCell } from '../cellValues.js';
 import { createCellError, validateRow } from '../rowErrors.js';
 import { PRICE_ITEM_COLUMNS } from './priceItemColumns.js';
-
-const NEW_ITEM = {
-  name: '',
-  unit: 'each',
-  unitPrice: null,
-  unitCost: null,
-  isTaxable: true,
-  active: true,
-  label: null,
-  defaultQty: 1,
-  quantityRule: null,
-  visitPricing: null,
-};
 
 const NUMBER_COLUMNS = PRICE_ITEM_COLUMNS.filter(
   column => column.parseCell === parseNumberCell,
@@ -38,7 +28,7 @@ const readFields = (values, decimalSeparator) => {
 
 /** As in the app, the price of a visit that is priced by area is its minimum. */
 const buildItem = (base, fields) => {
-  const item = toMerged(pick(base, Object.keys(NEW_ITEM)), fields);
+  const item = toMerged(pick(base, Object.keys(NEW_PRICE_ITEM)), fields);
   if (item.visitPricing && 'unitPrice' in fields) {
     item.visitPricing.minimumCharge =
       fields.visitPricing?.minimumCharge ?? fields.unitPrice;
@@ -86,7 +76,7 @@ const planEntry = (candidates, fields) => {
   const current = findItemToUpdate(candidates, fields);
   return current
     ? { outcome: 'updated', current, item: buildUpdatedItem(current, fields) }
-    : { outcome: 'created', item: buildItem(NEW_ITEM, fields) };
+    : { outcome: 'created', item: buildItem(NEW_PRICE_ITEM, fields) };
 };
 
 /** @returns {Promise<import('../importCsv.js').ImportPlan>} */

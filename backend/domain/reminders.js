@@ -8,9 +8,9 @@ export const INVOICE_REMINDER_DAYS = [0, 7, 14];
 export const MAXIMUM_REMINDER_DELAY_DAYS = 6;
 
 const listProposalReminders = (proposal, sentOn) => {
-  const usualDate = addDays(sentOn, PROPOSAL_REMINDER_DAYS);
+  const scheduledDate = addDays(sentOn, PROPOSAL_REMINDER_DAYS);
   const date =
-    usualDate < proposal.validUntil ? usualDate : proposal.validUntil;
+    scheduledDate < proposal.validUntil ? scheduledDate : proposal.validUntil;
   return [{ stage: 'unanswered', date }];
 };
 

@@ -32,8 +32,8 @@ export const comparePriceListEntries = (first, second) =>
   STARTER_NAMES.indexOf(first.name) - STARTER_NAMES.indexOf(second.name) ||
   first.name.localeCompare(second.name);
 
-/** Whether a price list entry is meant for shapes with `label`. */
-const isMeantForLabel = (entry, label) =>
+/** An edging line matches every service that is priced by the foot. */
+const matchesLabel = (entry, label) =>
   entry.label === label || (label === 'edging' && entry.unit === 'ft');
 
 /** @returns {Offer} */
@@ -67,8 +67,8 @@ const canMeasureEntry = (entry, shapes) => {
 };
 
 /**
- * Prices the entries meant for `label` on `shapes`. The other entries that these
- * shapes can measure follow with `includesOthers`, or if none is meant for it.
+ * Prices the entries that match `label` on `shapes`. The other entries that these
+ * shapes can measure follow with `includesOthers`, or if none matches.
  * @returns {{ offers: Offer[], includesOthers: boolean }}
  */
 export const listOffers = (
@@ -76,20 +76,20 @@ export const listOffers = (
   { label, shapes, includesOthers = false },
 ) => {
   // A service whose rule is incomplete is offered, to be completed by hand.
-  const meantEntries = entries.filter(
+  const matchingEntries = entries.filter(
     entry =>
-      isMeantForLabel(entry, label) &&
+      matchesLabel(entry, label) &&
       (!isPackage(entry) || canMeasureEntry(entry, shapes)),
   );
-  const hasOthers = includesOthers || meantEntries.length === 0;
+  const hasOthers = includesOthers || matchingEntries.length === 0;
   const otherEntries = entries.filter(
     entry =>
       hasOthers &&
-      !isMeantForLabel(entry, label) &&
+      !matchesLabel(entry, label) &&
       canMeasureEntry(entry, shapes),
   );
   return {
-    offers: [...meantEntries, ...otherEntries]
+    offers: [...matchingEntries, ...otherEntries]
       .slice(0, MAX_OFFER_COUNT)
       .map(entry => createOffer(entry, shapes)),
     includesOthers: hasOthers,

@@ -16,7 +16,7 @@ import { addDocumentEntry } from './documentTimeline.js';
 import { formatDocumentTitle } from './documentTypes.js';
 import { issueInvoice } from './issueInvoice.js';
 
-const CARRIED_FIELDS = [
+const COPIED_FIELDS = [
   'clientId',
   'propertyId',
   'currency',
@@ -34,7 +34,7 @@ const CARRIED_FIELDS = [
 /** Returns a new draft invoice with the accepted lines and totals. */
 export const insertProposalInvoice = async (write, proposal, { dueDate }) => {
   const invoice = await insertRecord(write, 'invoices', {
-    ...pick(proposal, CARRIED_FIELDS),
+    ...pick(proposal, COPIED_FIELDS),
     ...(await createDocumentIdentity(write, 'invoices')),
     proposalId: proposal.id,
     dueDate,
@@ -67,7 +67,7 @@ const moveManualPayments = async (write, voidInvoice, invoiceId) => {
   await updateAmountPaid(write, voidInvoice.id);
 };
 
-const adoptVoidedPayments = async (write, invoice) => {
+const transferVoidInvoicePayments = async (write, invoice) => {
   const voidInvoices = await findRecords(write, 'invoices', {
     proposalId: invoice.proposalId,
     status: 'void',
@@ -98,5 +98,5 @@ export const convertProposalToInvoice = async (write, proposalId) => {
   const invoice = await insertProposalInvoice(write, proposal, {
     dueDate: getDefaultTermDate(getToday(write)),
   });
-  return adoptVoidedPayments(write, invoice);
+  return transferVoidInvoicePayments(write, invoice);
 };

@@ -13,7 +13,7 @@ const SQUARE_POSITIONS = [
   [-83, 40.0002745],
 ];
 
-const panTo = (editor, offset) =>
+const panCamera = (editor, offset) =>
   editor.dispatch('updateCamera', {
     camera: { center: convertOffset(offset) },
     isMoving: false,
@@ -158,7 +158,7 @@ test('gives the next area the label that was chosen last', () => {
 test('places a vertex under the crosshair', () => {
   const editor = createTestEditor();
   editor.dispatch('startSketch', { tool: 'area' });
-  panTo(editor, [30, 40]);
+  panCamera(editor, [30, 40]);
 
   editor.dispatch('placeVertexAtCrosshair');
 
@@ -184,7 +184,7 @@ test('reads out the edge to the crosshair after the map moves', () => {
   const editor = createTestEditor();
   editor.sketchOutline('line', [[0, 0]]);
 
-  panTo(editor, [30, 40]);
+  panCamera(editor, [30, 40]);
 
   expect(getReadout(editor.state).details).toBe('Next edge 50.0 ft');
 });

@@ -30,7 +30,7 @@ const LINE_DEFAULTS = {
 const applyMarkup = ({ unitPrice, markupPct = 0 }) =>
   Big(unitPrice).times(Big(markupPct).plus(100)).div(100);
 
-export const calculateLineTotal = line =>
+const calculateLineTotal = line =>
   roundToCents(applyMarkup(line).times(line.qty));
 
 /**

@@ -11,6 +11,9 @@ export const insertCompany = async (database, fields) => {
 export const findCompany = (database, id) =>
   database('companies').where({ id }).first();
 
+export const findCompanyByPaymentAccount = (database, paymentAccountId) =>
+  database('companies').where({ paymentAccountId }).first();
+
 /** Locks the row until commit and returns it with its next `changeSequence`. */
 export const lockCompany = async (transaction, id) => {
   const [company] = await transaction('companies')

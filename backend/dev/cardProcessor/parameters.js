@@ -9,7 +9,7 @@ const createRequiredSchema = fields => createSchema(fields).required();
 
 const collectorSchema = string().oneOf(['application', 'stripe']).required();
 
-export const PARAMETER_SCHEMAS = {
+const PARAMETER_SCHEMAS = {
   AccountCreateParams: createRequiredSchema({
     contact_email: string().email().required(),
     display_name: string(),

@@ -1,5 +1,5 @@
 import { findCheckout, findUnclosedCheckouts } from '../../models/checkouts.js';
-import { findCompanyByPaymentAccount } from '../../models/paymentAccounts.js';
+import { findCompanyByPaymentAccount } from '../../models/companies.js';
 import { applySession, synchronizeCheckout } from './cardPayments.js';
 import { synchronizeDispute } from './disputes.js';
 import { disconnectAccount, refreshAccountStatus } from './paymentAccounts.js';

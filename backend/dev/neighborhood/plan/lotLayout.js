@@ -25,7 +25,7 @@ import {
  * @property {import('../rings.js').Ring} ring
  */
 
-export const LOT_WIDTH = 26;
+const LOT_WIDTH = 26;
 
 const [EAST, SOUTH, WEST, NORTH] = [0, 0.5, 1, 1.5].map(
   turns => turns * Math.PI,

@@ -1,2 +1,0 @@
-export const findCompanyByPaymentAccount = (database, paymentAccountId) =>
-  database('companies').where({ paymentAccountId }).first();

@@ -29,13 +29,13 @@ export const startBuiltPreview = async apiUrl => {
   };
 };
 
-/** With the three E2E_ variables set, tests use servers that already run. */
-const startServers = async () => {
+/** Returns the teardown. With the three E2E_ variables set, tests use servers that already run. */
+export const startSeededServers = async seedServer => {
   if (process.env.E2E_APP_URL) {
     return undefined;
   }
   const server = await startTemporaryServer();
-  await loadDemoNeighborhood(server.dependencies);
+  await seedServer(server);
   const app = await startBuiltPreview(server.url);
   Object.assign(process.env, {
     E2E_APP_URL: app.url,
@@ -48,4 +48,5 @@ const startServers = async () => {
   };
 };
 
-export default startServers;
+export default () =>
+  startSeededServers(server => loadDemoNeighborhood(server.dependencies));

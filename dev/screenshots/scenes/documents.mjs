@@ -1,0 +1,110 @@
+import { getDateInZone } from '../../../backend/domain/dates.js';
+import {
+  createAcceptedProposal,
+  createSentInvoice,
+  createSentProposal,
+  postSend,
+} from '../../../backend/test/support/documents.js';
+import {
+  connectPaymentAccount,
+  postPayment,
+} from '../../../backend/test/support/payments.js';
+import {
+  pressButton,
+  signIn,
+  test,
+} from '../../../test/e2e/support/fixtures.mjs';
+import { waitForEmail } from '../../../test/e2e/support/inbox.mjs';
+import { openJob } from '../../../test/e2e/support/proposals.mjs';
+import {
+  captureScreen,
+  captureWebPage,
+  waitForText,
+} from '../support/capture.mjs';
+import {
+  captureClientPage,
+  captureEmail,
+  capturePdf,
+} from '../support/captureDocuments.mjs';
+import { findDemoDocument } from '../support/scenes.mjs';
+
+// These zones are 26 hours apart, so a date in the first has passed in the second.
+const WESTERN_TIME_ZONE = 'Etc/GMT+12';
+const EASTERN_TIME_ZONE = 'Etc/GMT-14';
+
+const DEMO_PAGES = [
+  ['proposals', 'June Nakamura', 'proposal-accepted'],
+  ['proposals', 'Walter Brandt', 'proposal-declined'],
+  ['invoices', 'Grace Parsonage', 'invoice-partially-paid'],
+  ['invoices', 'Willow Bend', 'invoice-overdue'],
+  ['invoices', 'Nadia Haddad', 'invoice-paid'],
+  ['proposals', 'Cedar Court', 'proposal-open'],
+];
+
+test('client pages and PDFs', async ({ page, server }) => {
+  for (const [resource, clientName, name] of DEMO_PAGES) {
+    const document = await findDemoDocument(server, resource, clientName);
+    await captureClientPage(page, server, document, name);
+    await capturePdf(server, document, name);
+  }
+  await pressButton(page, 'Accept');
+  await captureWebPage(page, 'proposal-open-accept');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Decline');
+  await captureWebPage(page, 'proposal-open-decline');
+});
+
+test('closed documents', async ({ page, server, owner }) => {
+  await owner.patch('/company', { timeZone: WESTERN_TIME_ZONE });
+  const proposal = await createSentProposal(owner, {
+    validUntil: getDateInZone(WESTERN_TIME_ZONE),
+  });
+  await owner.patch('/company', { timeZone: EASTERN_TIME_ZONE });
+  await captureClientPage(page, server, proposal, 'proposal-expired');
+  await signIn(page, owner);
+  await openJob(page, proposal);
+  await captureScreen(page, 'jobs-expired');
+
+  const revision = await owner.post(`/proposals/${proposal.id}/revisions`);
+  await postSend(owner, revision.body).expect(200);
+  await waitForText(page, 'Open the newer revision');
+  await captureScreen(page, 'jobs-replaced');
+  await captureClientPage(page, server, proposal, 'proposal-replaced');
+
+  const invoice = await createSentInvoice(owner);
+  await owner.post(`/invoices/${invoice.id}/void`);
+  await captureClientPage(page, server, invoice, 'invoice-void');
+
+  await page.goto(`${server.url}/p/unknown`);
+  await captureWebPage(page, 'unknown-link');
+});
+
+test('emails', async ({ page, server, owner }) => {
+  await connectPaymentAccount(owner);
+  const proposal = await createAcceptedProposal(owner, { depositPct: 25 });
+  await captureClientPage(page, server, proposal, 'proposal-deposit-due');
+  const { recipientEmail, clientId } = proposal;
+  const invoice = await createSentInvoice(owner, { clientId });
+  await postPayment(owner, invoice, { shouldEmailReceipt: true });
+  await owner.post('/invites', { email: recipientEmail });
+  await owner.post('/auth/password-resets', { email: owner.user.email });
+
+  for (const [name, address, subjectPattern] of [
+    ['proposal', recipientEmail, /^Proposal/],
+    ['acceptance', recipientEmail, /^You accepted/],
+    ['invoice', recipientEmail, /^Invoice/],
+    ['receipt', recipientEmail, /^Receipt/],
+    ['invite', recipientEmail, /^Join/],
+    ['owner-notice', owner.user.email, /accepted/],
+    ['password-reset', owner.user.email, /^Reset/],
+  ]) {
+    await captureEmail(
+      page,
+      await waitForEmail(server, address, subjectPattern),
+      name,
+    );
+  }
+  await page.getByRole('link', { name: 'Choose a new password' }).click();
+  await waitForText(page, 'Save password');
+  await captureWebPage(page, 'password-reset');
+});

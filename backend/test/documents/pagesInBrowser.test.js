@@ -2,12 +2,15 @@ import axe from 'axe-core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createPasswordReset } from '../../models/passwordResets.js';
 import { getPagePath } from '../../services/documents/documentTypes.js';
+import { getInstantAfter } from '../../utils/instants.js';
 import { createOwner } from '../support/accounts.js';
+import { setCurrentTime } from '../support/clock.js';
 import {
   createSentInvoice,
   createSentProposal,
   postAcceptance,
   postDecline,
+  postSend,
   reloadDocument,
 } from '../support/documents.js';
 import { uploadImage } from '../support/media.js';
@@ -150,6 +153,31 @@ describe.each([
     await postAnswer(server, proposal);
 
     expect(await findViolations(getPagePath(proposal))).toEqual([]);
+  });
+
+  test.each([
+    ['an expired proposal', createSentProposal],
+    ['an overdue invoice', createSentInvoice],
+  ])('%s', async (description, createSentDocument) => {
+    const document = await createSentDocument(owner);
+    setCurrentTime(getInstantAfter({ days: 45 }));
+
+    expect(await findViolations(getPagePath(document))).toEqual([]);
+  });
+
+  test('a replaced proposal', async () => {
+    const proposal = await createProposalWithOptions();
+    const revision = await owner.post(`/proposals/${proposal.id}/revisions`);
+    await postSend(owner, revision.body).expect(200);
+
+    expect(await findViolations(getPagePath(proposal))).toEqual([]);
+  });
+
+  test('a void invoice', async () => {
+    const invoice = await createSentInvoice(owner);
+    await owner.post(`/invoices/${invoice.id}/void`).expect(200);
+
+    expect(await findViolations(getPagePath(invoice))).toEqual([]);
   });
 
   test.each([300, 777.6])('an invoice with %d paid', async amount => {

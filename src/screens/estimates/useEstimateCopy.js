@@ -1,5 +1,5 @@
 import { copyLine } from '../../../backend/domain/lineBuilding';
-import { priceDraft } from '../../../backend/domain/pricing';
+import { capDiscount, priceDraft } from '../../../backend/domain/pricing';
 import useToast from '../../hooks/useToast';
 import { useActions, useCompany } from '../../store';
 
@@ -12,14 +12,14 @@ const useEstimateCopy = () => {
   return async proposal => {
     const { clientId, propertyId, notes, depositPct } = proposal;
     const measurements = await loadMeasurements(propertyId);
-    const { items, discount } = priceDraft(proposal, { company, measurements });
+    const pricing = priceDraft(proposal, { company, measurements });
     const copy = await saveRecord('proposals', {
       clientId,
       propertyId,
       notes,
       depositPct,
-      discount,
-      items: items.map(copyLine),
+      discount: capDiscount(pricing),
+      items: pricing.items.map(copyLine),
     });
     showToast('Copied to a new estimate');
     return copy;

@@ -75,6 +75,12 @@ describe('lines', () => {
     await expectDescriptions(server, ['Spring cleanup', 'Overseeding']);
   });
 
+  test('warns about a discount that exceeds the lines', async () => {
+    await renderBuilder({ fields: { discount: 800 } });
+
+    await expectText('The discount can be at most $720.00.');
+  });
+
   test('lowers the discount to what the remaining lines allow', async () => {
     const { server } = await renderBuilder({ fields: { discount: 300 } });
 

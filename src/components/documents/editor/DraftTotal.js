@@ -26,6 +26,7 @@ const DraftTotal = ({ draft }) => {
         variant="caption"
         color={margin?.profit < 0 ? 'error' : 'textSecondary'}
         numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {label}
       </AppText>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../../backend/domain/formatting';
+import { findPricingErrors } from '../../../../backend/domain/pricing';
 import { spacing } from '../../../constants/theme';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useDisclosure from '../../../hooks/useDisclosure';
 import { useToday } from '../../../store';
 import Card from '../../Card';
+import Notice from '../../Notice';
 import AmountRow from '../AmountRow';
 import DateRow from '../DateRow';
 import { DOCUMENT_TYPES } from '../documentTypes';
@@ -23,9 +25,20 @@ const DraftTotalsCard = ({ editor: { type, draft, client, saveDraft } }) => {
   const depositSheet = useDisclosure();
   const dateSave = useAsyncAction(date => saveDraft({ [dateField]: date }));
   const formatAmount = field => formatMoney(draft[field], draft.currency);
+  const discountError = findPricingErrors(draft).find(
+    ({ field }) => field === 'discount',
+  );
 
   return (
     <>
+      {discountError && (
+        <Notice
+          variant="warning"
+          message={discountError.message}
+          actionLabel="Change"
+          onAction={discountSheet.open}
+        />
+      )}
       <Card variant="rows">
         <View style={styles.totals}>
           <AmountRow label="Items" value={formatAmount('itemsTotal')} />

@@ -2,6 +2,7 @@ import { validateInput } from '../../../../backend/domain/fieldSchemas';
 import { formatCount } from '../../../../backend/domain/formatting';
 import { copyLine, moveLine } from '../../../../backend/domain/lineBuilding';
 import {
+  capDiscount,
   findPricingErrors,
   priceDraft,
 } from '../../../../backend/domain/pricing';
@@ -28,7 +29,7 @@ const useLineActions = ({ type, draft, client, measurements, saveDraft }) => {
     assertNoFieldErrors(
       findPricingErrors(pricing).filter(({ field }) => field === 'items'),
     );
-    return saveDraft({ items, discount: pricing.discount }, { base });
+    return saveDraft({ items, discount: capDiscount(pricing) }, { base });
   };
 
   const showError = error =>

@@ -21,7 +21,12 @@ const SAVE_LABELS = {
 };
 
 const ClientFormScreen = ({ navigation, route }) => {
-  const { clientId, nextAction, isAddingProperty = false } = route.params ?? {};
+  const {
+    clientId,
+    nextAction,
+    initialName,
+    isAddingProperty = false,
+  } = route.params ?? {};
   const showToast = useToast();
 
   const leaveForm = saved => {
@@ -40,6 +45,7 @@ const ClientFormScreen = ({ navigation, route }) => {
 
   const { form, newPropertyId, requiredPropertyId } = useClientForm({
     clientId,
+    initialName,
     isAddingProperty,
     isPropertyRequired: nextAction === 'estimate',
     onSaved: leaveForm,

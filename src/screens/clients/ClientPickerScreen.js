@@ -15,6 +15,11 @@ const ClientPickerScreen = ({ navigation, route }) => {
     entry => startNextAction(navigation, { nextAction, clientId: entry.id }),
     [navigation, nextAction],
   );
+  const addClient = () =>
+    navigation.navigate('ClientForm', {
+      nextAction,
+      initialName: search.unmatchedName,
+    });
 
   return (
     <Screen
@@ -23,17 +28,13 @@ const ClientPickerScreen = ({ navigation, route }) => {
       isScrollable={false}
       headerContent={<ClientSearchField search={search} />}
       footer={
-        <Button
-          isWide
-          label="New client"
-          icon="plus"
-          onPress={() => navigation.navigate('ClientForm', { nextAction })}
-        />
+        <Button isWide label="New client" icon="plus" onPress={addClient} />
       }
     >
       <ClientList
         search={search}
         onSelect={nextAction === 'estimate' ? startEstimate : startInvoice}
+        onAdd={addClient}
         emptyState={<FirstClientPrompt />}
       />
       <ActionSheet {...propertySheetProps} />

@@ -13,7 +13,8 @@ const ClientsScreen = ({ navigation }) => {
     entry => navigation.navigate('ClientDetail', { clientId: entry.id }),
     [navigation],
   );
-  const addClient = () => navigation.navigate('ClientForm');
+  const addClient = () =>
+    navigation.navigate('ClientForm', { initialName: search.unmatchedName });
 
   return (
     <Screen
@@ -34,6 +35,7 @@ const ClientsScreen = ({ navigation }) => {
       <ClientList
         search={search}
         onSelect={openClient}
+        onAdd={addClient}
         emptyState={
           <FirstClientPrompt>
             <Button label="Add client" onPress={addClient} />

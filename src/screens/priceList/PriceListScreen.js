@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { formatCount } from '../../../backend/domain/formatting';
 import { isPackage } from '../../../backend/domain/serviceOffers';
 import {
@@ -23,7 +23,7 @@ const PriceListScreen = ({ navigation }) => {
   const templates = useRecords('lineItemTemplates');
   const [editedItem, setEditedItem] = useState(null);
   const [query, setQuery] = useState('');
-  const searchText = useDeferredValue(query.trim());
+  const searchText = query.trim();
   const rows = useMemo(
     () =>
       buildPriceListRows(

@@ -75,6 +75,17 @@ test('leads from a search without a match back to all clients', async () => {
   expect(screen.getByText('Birchwood Plaza')).toBeOnTheScreen();
 });
 
+test('starts a new client with the name that had no match', async () => {
+  await renderApp({ seed: seedTwoClients });
+  await fillField(SEARCH_LABEL, 'Willow Bend');
+
+  await pressButton('Add as a new client');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(
+    'Willow Bend',
+  );
+});
+
 test('shows the balance of an issued invoice as due', async () => {
   await renderApp({
     company: { taxRatePct: 8 },

@@ -55,7 +55,7 @@ const NoteSheet = ({ note, onClose }) => {
       onClose={onClose}
     >
       <SelectField name="type" label="Type" options={NOTE_TYPES} />
-      <TextField name="text" label="What happened?" multiline />
+      <TextField name="text" label="What happened?" multiline autoFocus={!id} />
     </FormSheet>
   );
 };

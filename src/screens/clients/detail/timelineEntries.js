@@ -10,6 +10,19 @@ export const NOTE_TYPES = [
   { value: 'email', label: 'Email', icon: 'email' },
 ];
 
+// Events of one write share an instant, and happen in this order.
+const EVENT_ORDER = [
+  'proposal_viewed',
+  'proposal_accepted',
+  'invoice_created',
+  'invoice_sent',
+  'payment_recorded',
+];
+
+const compareNewestFirst = (first, second) =>
+  Date.parse(second.at) - Date.parse(first.at) ||
+  EVENT_ORDER.indexOf(second.event) - EVENT_ORDER.indexOf(first.event);
+
 const isDraft = document => document.status === 'draft';
 
 const createDraftEntry = ({ draft, documentName, currency }) => ({
@@ -30,12 +43,10 @@ export const buildTimeline = ({
   const mentionedInvoiceIds = new Set(
     activities.map(activity => activity.invoiceId),
   );
-  const proposalEntries = proposals
-    .filter(isDraft)
-    .map(draft => ({
-      ...createDraftEntry({ draft, documentName: 'estimate', currency }),
-      proposalId: draft.id,
-    }));
+  const proposalEntries = proposals.filter(isDraft).map(draft => ({
+    ...createDraftEntry({ draft, documentName: 'estimate', currency }),
+    proposalId: draft.id,
+  }));
   const invoiceEntries = invoices
     .filter(invoice => isDraft(invoice) && !mentionedInvoiceIds.has(invoice.id))
     .map(draft => ({
@@ -44,7 +55,7 @@ export const buildTimeline = ({
     }));
 
   return [...activities, ...proposalEntries, ...invoiceEntries].sort(
-    (first, second) => Date.parse(second.at) - Date.parse(first.at),
+    compareNewestFirst,
   );
 };
 

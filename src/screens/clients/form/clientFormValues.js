@@ -25,8 +25,13 @@ const convertToPropertyRow = ({ id, address, lat, lng, placeId }) => ({
 export const isUnusedRow = row => !row.isSaved && row.address.trim() === '';
 
 /** `client` is undefined for a new one; `newPropertyId` adds a blank property row. */
-export const getInitialValues = ({ client, properties, newPropertyId }) => ({
-  name: client?.name ?? '',
+export const getInitialValues = ({
+  client,
+  properties,
+  newPropertyId,
+  initialName = '',
+}) => ({
+  name: client?.name ?? initialName,
   email: client?.email ?? '',
   phone: client?.phone ?? '',
   billingAddress: client?.billingAddress ?? '',

@@ -12,6 +12,7 @@ import {
 /** Calls `onSaved({ clientId, propertyId })`, where `propertyId` is the blank row that the form opened with. */
 const useClientForm = ({
   clientId: existingClientId,
+  initialName,
   isAddingProperty,
   isPropertyRequired,
   onSaved,
@@ -66,7 +67,7 @@ const useClientForm = ({
   };
 
   const form = useForm({
-    initialValues: getInitialValues(base),
+    initialValues: getInitialValues({ ...base, initialName }),
     schema: createFormSchema(requiredPropertyId),
     onSubmit: saveClient,
   });

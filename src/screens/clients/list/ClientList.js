@@ -4,7 +4,7 @@ import { useActions } from '../../../store';
 import ClientRow from './ClientRow';
 
 /** `search` comes from `useClientSearch`; `emptyState` shows when the company has no clients. */
-const ClientList = ({ search, onSelect, emptyState }) => {
+const ClientList = ({ search, onSelect, onAdd, emptyState }) => {
   const { synchronize } = useActions();
   const listRef = useRef(null);
   const renderItem = useCallback(
@@ -22,9 +22,11 @@ const ClientList = ({ search, onSelect, emptyState }) => {
       title="No matching clients"
       message={`Nothing matches “${search.query.trim()}”.`}
     >
+      <Button label="Add as a new client" onPress={onAdd} />
       <Button
         label="Show all clients"
-        variant="surface"
+        variant="text"
+        size="small"
         onPress={() => search.setQuery('')}
       />
     </EmptyState>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useRecords } from '../../../store';
 import { buildClientDirectory, searchClientDirectory } from './clientDirectory';
 
@@ -6,18 +6,27 @@ const useClientSearch = () => {
   const clients = useRecords('clients');
   const properties = useRecords('properties');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   const directory = useMemo(
     () => buildClientDirectory(clients, properties),
     [clients, properties],
   );
   const entries = useMemo(
-    () => searchClientDirectory(directory, deferredQuery),
-    [directory, deferredQuery],
+    () => searchClientDirectory(directory, query),
+    [directory, query],
   );
 
-  return { query, setQuery, entries, hasClients: directory.length > 0 };
+  // A query with a digit is an address or a phone number.
+  const unmatchedName =
+    entries.length === 0 && !/\d/.test(query) ? query.trim() : '';
+
+  return {
+    query,
+    setQuery,
+    entries,
+    unmatchedName,
+    hasClients: directory.length > 0,
+  };
 };
 
 export default useClientSearch;

@@ -1,10 +1,12 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { useIsOnline } from '../store';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const OFFLINE_TEXT = 'Needs connection';
 
 const PALETTES = {
   primary: { background: colors.primary, foreground: colors.onPrimary },
@@ -46,10 +48,13 @@ const Button = ({
   const isBusy = isWorking || action.isWorking;
   const { background, foreground } = getPalette(variant, isUnavailable);
   const iconName = isBlockedOffline ? 'cloud-off-outline' : icon;
+  const fullLabel = isBlockedOffline ? `${label} · ${OFFLINE_TEXT}` : label;
+  // Small buttons share a row, so their offline text takes a second line.
+  const hasOfflineCaption = isBlockedOffline && size === 'small';
 
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={accessibilityLabel ?? (hasOfflineCaption ? fullLabel : undefined)}
       aria-busy={isBusy}
       isDisabled={isUnavailable || isBusy}
       onPress={() => action.runAction()}
@@ -62,17 +67,23 @@ const Button = ({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isBusy && Boolean(iconName) && (
+      {!isBusy && !hasOfflineCaption && Boolean(iconName) && (
         <Icon name={iconName} size={sizes.iconSmall} color={foreground} />
       )}
-      <AppText
-        variant={size === 'small' ? 'label' : 'rowTitle'}
-        color={foreground}
-        align="center"
-        style={styles.label}
-      >
-        {isBlockedOffline ? `${label} · Needs connection` : label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText
+          variant={size === 'small' ? 'label' : 'rowTitle'}
+          color={foreground}
+          align="center"
+        >
+          {hasOfflineCaption ? label : fullLabel}
+        </AppText>
+        {hasOfflineCaption && (
+          <AppText variant="caption" color={foreground} align="center">
+            {OFFLINE_TEXT}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 };

@@ -6,16 +6,19 @@ import Row from './Row';
 import Swatch from './Swatch';
 import Touchable from './Touchable';
 
-/** A chip without `isSelected` is a plain button. */
+const SELECTED_TEXT_COLORS = { solid: 'onPrimary', tonal: 'primaryText' };
+
+/** A chip without `isSelected` is a plain button. `variant` is its look while selected. */
 const Chip = ({
   label,
   isSelected,
   icon,
   swatchColor,
+  variant = 'solid',
   role = isSelected === undefined ? 'button' : 'checkbox',
   ...touchableProps
 }) => {
-  const color = isSelected ? 'onPrimary' : 'textLabel';
+  const color = isSelected ? SELECTED_TEXT_COLORS[variant] : 'textLabel';
   return (
     <Touchable
       role={role}
@@ -26,7 +29,7 @@ const Chip = ({
       <Row
         gap={spacing.sm}
         justify="center"
-        style={[styles.chip, isSelected && styles.selected]}
+        style={[styles.chip, isSelected && styles[variant]]}
       >
         {Boolean(swatchColor) && <Swatch color={swatchColor} />}
         {Boolean(icon) && (
@@ -60,7 +63,8 @@ const styles = StyleSheet.create({
     borderColor: colors.disabled,
     backgroundColor: colors.card,
   },
-  selected: {
+  tonal: { borderColor: colors.tintStrong, backgroundColor: colors.tintStrong },
+  solid: {
     borderColor: colors.primaryDark,
     backgroundColor: colors.primaryDark,
   },

@@ -1,11 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Avatar from './Avatar';
 
+// On a small phone the illustration shrinks, so that the action stays in view.
+const MAX_ILLUSTRATION_HEIGHT_FRACTION = 0.13;
+
+const Illustration = ({ icon }) => {
+  const { height } = useWindowDimensions();
+  const size = Math.min(
+    sizes.illustration,
+    height * MAX_ILLUSTRATION_HEIGHT_FRACTION,
+  );
+  return <Avatar icon={icon} size={Math.round(size)} />;
+};
+
 const EmptyState = ({ icon, title, message, children = null }) => (
   <View style={styles.container}>
-    <Avatar icon={icon} size={sizes.illustration} />
+    <Illustration icon={icon} />
     {Boolean(title) && (
       <AppText
         role="heading"

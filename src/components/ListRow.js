@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { fontScaleLimits, sizes, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -18,6 +18,7 @@ const ListRow = ({
   ...containerProps
 }) => {
   const Container = containerProps.onPress ? Touchable : View;
+  const isTextLarge = useWindowDimensions().fontScale > fontScaleLimits.chrome;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {icon ? (
@@ -26,7 +27,7 @@ const ListRow = ({
         leading
       )}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isTextLarge && styles.wideTitles]}>
           <AppText
             variant={icon ? 'bodyLarge' : 'rowTitle'}
             color={isDestructive ? 'error' : 'text'}
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   titles: { flexGrow: 1, flexBasis: '42%', gap: spacing.xxs },
+  wideTitles: { flexBasis: '65%' },
 });
 
 export default ListRow;

@@ -26,7 +26,9 @@ const Notice = ({
     <Row
       role={variant === 'error' ? 'alert' : undefined}
       aria-live="polite"
-      gap={spacing.sm}
+      gap={0}
+      justify="flex-end"
+      isWrapping
       style={[styles.notice, { backgroundColor: tone.background }, style]}
     >
       <Icon
@@ -55,11 +57,18 @@ const Notice = ({
 
 const styles = StyleSheet.create({
   notice: {
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
+    alignContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
-  message: { flex: 1, paddingVertical: spacing.sm + spacing.xxs },
+  // A wide action wraps under the message instead of squeezing it.
+  message: {
+    flexGrow: 1,
+    flexBasis: '60%',
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -1,30 +1,37 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../constants/theme';
+import { fontScaleLimits, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
-
-const MAX_LARGE_VALUE_LENGTH = 8;
 
 const SummaryCard = ({
   label,
   value,
   caption,
   valueColor = 'text',
+  isCompact = false,
   onPress,
 }) => (
   <Card onPress={onPress} style={styles.card}>
-    <AppText variant="overline" color="textSecondary">
+    <AppText
+      variant="overline"
+      color="textSecondary"
+      maxFontSizeMultiplier={fontScaleLimits.largeText}
+    >
       {label}
     </AppText>
     <AppText
-      variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'amount'}
+      variant={isCompact ? 'heading' : 'amount'}
       color={valueColor}
       numberOfLines={1}
       adjustsFontSizeToFit
     >
       {value}
     </AppText>
-    <AppText variant="caption" color="textSecondary">
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={fontScaleLimits.largeText}
+    >
       {caption}
     </AppText>
   </Card>

@@ -1,35 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
 import { formatTimeAgo } from '../../utils/relativeTime';
+import AppText from '../AppText';
+import Icon from '../Icon';
 import Notice from '../Notice';
-
-const getNoticeProps = ({ deliveryStatus, recipientEmail, sentAt }) => {
-  switch (deliveryStatus) {
-    case 'queued':
-      return {
-        icon: 'email-fast-outline',
-        message: `Sending to ${recipientEmail}…`,
-      };
-    case 'failed':
-      return {
-        variant: 'error',
-        title: 'Email not delivered.',
-        message: `Check that ${recipientEmail} is right.`,
-      };
-    default:
-      return {
-        icon: 'email-check-outline',
-        message: `Emailed to ${recipientEmail}, ${formatTimeAgo(sentAt)}`,
-      };
-  }
-};
+import Row from '../Row';
 
 /** The state of the document's last email. A failed one offers `onResend`. */
-const DeliveryNotice = ({ document, onResend }) =>
-  document.deliveryStatus ? (
-    <Notice
-      {...getNoticeProps(document)}
-      actionLabel="Resend"
-      onAction={document.deliveryStatus === 'failed' ? onResend : undefined}
-    />
-  ) : null;
+const DeliveryNotice = ({ document, onResend }) => {
+  const { deliveryStatus, recipientEmail, sentAt } = document;
+  if (!deliveryStatus) {
+    return null;
+  }
+  if (deliveryStatus === 'failed') {
+    return (
+      <Notice
+        variant="error"
+        title="Email not delivered."
+        message={`Check that ${recipientEmail} is right.`}
+        actionLabel="Resend"
+        onAction={onResend}
+      />
+    );
+  }
+  const isQueued = deliveryStatus === 'queued';
+  return (
+    <Row aria-live="polite" gap={spacing.sm} style={styles.row}>
+      <Icon
+        name={isQueued ? 'email-fast-outline' : 'email-check-outline'}
+        size={sizes.iconSmall}
+        color="primary"
+      />
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {isQueued
+          ? `Sending to ${recipientEmail}…`
+          : `Emailed to ${recipientEmail}, ${formatTimeAgo(sentAt)}`}
+      </AppText>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.xs },
+  text: { flex: 1 },
+});
 
 export default DeliveryNotice;

@@ -1,12 +1,38 @@
 import { G, Path, Rect, Text } from 'react-native-svg';
 import { formatQuantity } from '../../../backend/domain/formatting';
-import { colors, opacities, spacing, typography } from '../../constants/theme';
+import { colors, spacing, typography } from '../../constants/theme';
 
 const MARGIN = spacing.md;
 const PILL_HEIGHT = spacing.xxl;
 const LABEL_WIDTH = 62;
 const BASELINE = spacing.lg;
 const FONT = { fontFamily: 'Helvetica', fontSize: typography.caption.fontSize };
+
+// SVG text cannot be measured, so the pill is sized by an average character.
+const CHARACTER_WIDTH = FONT.fontSize * 0.52;
+
+const CreditPill = ({ text, right }) => {
+  const width = text.length * CHARACTER_WIDTH + MARGIN;
+  return (
+    <G transform={`translate(${right - width} 0)`}>
+      <Rect
+        width={width}
+        height={PILL_HEIGHT}
+        rx={PILL_HEIGHT / 2}
+        fill={colors.card}
+      />
+      <Text
+        {...FONT}
+        x={width / 2}
+        y={BASELINE}
+        textAnchor="middle"
+        fill={colors.text}
+      >
+        {text}
+      </Text>
+    </G>
+  );
+};
 
 /** The scale bar at the top left and the imagery credit at the top right. Pages draw the legend at the bottom. */
 const SnapshotAnnotations = ({ width, scaleBar, credit }) => (
@@ -32,23 +58,7 @@ const SnapshotAnnotations = ({ width, scaleBar, credit }) => (
     >
       {formatQuantity(scaleBar.feet, 'ft')}
     </Text>
-    {Boolean(credit) && (
-      <G transform={`translate(${width - 2 * MARGIN} ${BASELINE})`}>
-        <Text
-          {...FONT}
-          textAnchor="end"
-          stroke={colors.scrim}
-          strokeOpacity={opacities.scrim}
-          strokeWidth={3}
-          strokeLinejoin="round"
-        >
-          {credit}
-        </Text>
-        <Text {...FONT} textAnchor="end" fill={colors.onPrimary}>
-          {credit}
-        </Text>
-      </G>
-    )}
+    {Boolean(credit) && <CreditPill text={credit} right={width - 2 * MARGIN} />}
   </G>
 );
 

@@ -3,5 +3,6 @@ import { formatDate } from '../../../backend/domain/formatting';
 /** `Imagery: NAIP · 2020`; `capturedOn` is `YYYY`, `YYYY-MM-DD` or null. */
 export const formatImageryCredit = ({ source, capturedOn }) => {
   const date = capturedOn?.includes('-') ? formatDate(capturedOn) : capturedOn;
-  return date ? `Imagery: ${source} · ${date}` : `Imagery: ${source}`;
+  const credit = /imagery/i.test(source) ? source : `Imagery: ${source}`;
+  return date ? `${credit} · ${date}` : credit;
 };

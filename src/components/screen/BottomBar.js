@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../constants/theme';
+import {
+  colors,
+  fontScaleLimits,
+  radii,
+  shadows,
+  spacing,
+} from '../../constants/theme';
 import useBottomPadding from '../../hooks/useBottomPadding';
 import Row from '../Row';
+import { FontScaleLimitContext } from '../AppText';
 import ContentColumn from './ContentColumn';
 
 const BottomBar = ({
@@ -15,7 +22,9 @@ const BottomBar = ({
     <View style={[styles.bar, { paddingBottom }]}>
       <ContentColumn>
         <Row style={[styles.content, style]} {...rowProps}>
-          {children}
+          <FontScaleLimitContext value={fontScaleLimits.largeText}>
+            {children}
+          </FontScaleLimitContext>
         </Row>
       </ContentColumn>
     </View>

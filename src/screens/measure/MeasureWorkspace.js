@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components';
 import { getPropertyPosition } from '../../components/imagery/propertyPosition';
 import { colors } from '../../constants/theme';
 import useDisclosure from '../../hooks/useDisclosure';
@@ -69,11 +70,13 @@ const MeasureWorkspace = ({ property, estimateAction }) => {
           }
           toolbar={
             locator.isLocating ? (
-              <MainToolButton
-                icon="magnify"
-                label="Search by address"
-                onPress={locator.openSearch}
-              />
+              <Row justify="center" style={styles.searchBar}>
+                <MainToolButton
+                  icon="magnify"
+                  label="Search by address"
+                  onPress={locator.openSearch}
+                />
+              </Row>
             ) : (
               <Toolbar autoMeasure={autoMeasure} onStartSketch={startSketch} />
             )
@@ -108,6 +111,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textSecondary,
   },
   map: { flex: 1 },
+  searchBar: { flex: 1, pointerEvents: 'box-none' },
 });
 
 export default MeasureWorkspace;

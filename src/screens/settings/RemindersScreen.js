@@ -26,6 +26,11 @@ const ReminderSchedule = () => (
       <ListRow
         icon="weather-sunny"
         title="Daytime only"
+        subtitle="In your company’s time zone."
+      />
+      <ListRow
+        icon="bell-check-outline"
+        title="Only while you’re waiting"
         subtitle="They stop once a proposal is answered or replaced, or an invoice is paid or void."
       />
     </Card>

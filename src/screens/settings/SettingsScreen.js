@@ -51,7 +51,7 @@ const SettingsScreen = ({ navigation }) => {
         <ListRow
           icon="tag-outline"
           title="Price list"
-          value={formatCount(priceItemCount, 'item')}
+          value={formatCount(priceItemCount, 'service')}
           {...getLinkProps('PriceList')}
         />
         <ListRow
@@ -79,11 +79,13 @@ const SettingsScreen = ({ navigation }) => {
           value={members && formatCount(members.length, 'person', 'people')}
           {...getLinkProps('Team')}
         />
-        <ListRow
-          icon="swap-vertical"
-          title="Import and export"
-          {...getLinkProps('ImportExport')}
-        />
+        {user.role === 'owner' && (
+          <ListRow
+            icon="swap-vertical"
+            title="Import and export"
+            {...getLinkProps('ImportExport')}
+          />
+        )}
       </Card>
       <SectionHeading title="You" />
       <Card variant="rows">

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, setConnected } from '../../support/interactions';
-import { expectStoredRecords, expectText } from '../estimates/estimateFixtures';
+import {
+  expectStoredRecords,
+  expectLabel,
+  expectText,
+} from '../estimates/estimateFixtures';
 import { renderInvoice } from './invoiceFixtures';
 
 test('shows the balance and what is paid', async () => {
@@ -80,7 +84,7 @@ test('says which actions need a connection', async () => {
 
   await setConnected(platform, false);
 
-  await expectText('Send · Needs connection');
-  await expectText('Record payment · Needs connection');
-  await expectText('Copy pay link · Needs connection');
+  await expectLabel('Send · Needs connection');
+  await expectLabel('Record payment · Needs connection');
+  await expectLabel('Copy pay link · Needs connection');
 });

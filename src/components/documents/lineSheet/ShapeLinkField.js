@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import ChipGroup from '../../ChipGroup';
 import FieldFrame from '../../forms/FieldFrame';
 import useFormField from '../../forms/useFormField';
@@ -12,6 +12,13 @@ const ShapeLinkField = ({ measurements, onChange }) => {
   const isLinked = shape => linkedIds.includes(shape.id);
   const linkedGroups = groups.filter(group => group.shapes.some(isLinked));
   const shapes = linkedGroups.flatMap(group => group.shapes);
+
+  // The labels linked at opening come first, so they show without scrolling.
+  const [initialKeys] = useState(linkedGroups.map(group => group.key));
+  const orderedGroups = [
+    ...groups.filter(({ key }) => initialKeys.includes(key)),
+    ...groups.filter(({ key }) => !initialKeys.includes(key)),
+  ];
 
   const selectGroups = keys =>
     onChange(
@@ -28,9 +35,9 @@ const ShapeLinkField = ({ measurements, onChange }) => {
     <FieldFrame ref={frameRef} label="Measured from" error={error}>
       <ChipGroup
         isMultiple
-
+        isScrollable
         label="Measured from"
-        options={groups.map(({ key, name, color }) => ({
+        options={orderedGroups.map(({ key, name, color }) => ({
           value: key,
           label: name,
           swatchColor: color,

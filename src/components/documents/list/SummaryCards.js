@@ -7,6 +7,8 @@ import Row from '../../Row';
 import Skeleton from '../../Skeleton';
 import SummaryCard from '../../SummaryCard';
 
+const MAX_LARGE_VALUE_LENGTH = 8;
+
 const SkeletonCard = () => (
   <Card style={styles.skeleton}>
     <Skeleton width="70%" height={spacing.md} />
@@ -32,10 +34,14 @@ const SummaryCards = ({ query, getCards }) => {
       isOnline && <ErrorNotice error={query.error} onRetry={query.refresh} />
     );
   }
+  const cards = getCards(query.data);
+  const isCompact = cards.some(
+    ({ value }) => value.length > MAX_LARGE_VALUE_LENGTH,
+  );
   return (
     <Row align="stretch">
-      {getCards(query.data).map(card => (
-        <SummaryCard key={card.label} {...card} />
+      {cards.map(card => (
+        <SummaryCard key={card.label} isCompact={isCompact} {...card} />
       ))}
     </Row>
   );

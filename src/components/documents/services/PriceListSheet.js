@@ -4,12 +4,11 @@ import { isPackage } from '../../../../backend/domain/serviceOffers';
 import { useCompany } from '../../../store';
 import AppText from '../../AppText';
 import Button from '../../Button';
-import Icon from '../../Icon';
-import ListRow from '../../ListRow';
 import SearchField from '../../SearchField';
 import Stack from '../../Stack';
 import Sheet from '../../sheets/Sheet';
 import { describeEntry, searchEntries } from './priceListText';
+import ServiceRow from './ServiceRow';
 import usePriceListEntries from './usePriceListEntries';
 
 const MAX_RESULT_COUNT = 60;
@@ -70,11 +69,10 @@ const PriceListSheet = ({
       <Stack style={{ minHeight: height }}>
         <View>
           {matches.slice(0, MAX_RESULT_COUNT).map(entry => (
-            <ListRow
+            <ServiceRow
               key={entry.id}
               title={entry.name}
               subtitle={describeEntry(entry, currency)}
-              trailing={<Icon name="plus-circle-outline" color="primary" />}
               onPress={() => closeAndSelect(onSelect, entry)}
             />
           ))}

@@ -12,6 +12,7 @@ const ShapeChips = ({ shapes, selectedIds, onChange }) => {
       label="Shapes"
       options={shapes.map(shape => ({
         value: shape.id,
+        variant: 'tonal',
         label: `${names.get(shape.id)} · ${formatShapeSize(shape)}`,
         icon: selectedIds.includes(shape.id) ? 'check' : 'plus',
       }))}

@@ -25,7 +25,7 @@ const BalanceCard = ({ invoice, status }) => {
       {!isVoid && total > 0 && (
         <ProgressBar label="Amount paid" fraction={amountPaid / total} />
       )}
-      <Row justify="space-between" gap={spacing.xs} isWrapping>
+      <Row justify="space-between" gap={spacing.sm} isWrapping>
         <AppText color="textSecondary">
           {isVoid
             ? `Voided ${formatShortDate(invoice.voidedAt)}`

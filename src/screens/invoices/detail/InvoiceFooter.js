@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components';
 import { spacing } from '../../../constants/theme';
+import useIsNarrowWindow from '../../../hooks/useIsNarrowWindow';
 import { useIsOnline } from '../../../store';
 
 /** The main action is Send for a draft, and Record payment afterwards. */
 const InvoiceFooter = ({ isDraft, onSend, onRecordPayment }) => {
-  // The offline labels are twice as long, so the buttons wrap.
+  const isNarrow = useIsNarrowWindow();
+  // Offline, only small buttons fit side by side.
   const isOnline = useIsOnline();
   const size = isOnline ? 'regular' : 'small';
   const sendAction = { label: 'Send', icon: 'send', onPress: onSend };
@@ -18,7 +20,7 @@ const InvoiceFooter = ({ isDraft, onSend, onRecordPayment }) => {
     <Row gap={spacing.sm} isWrapping style={styles.buttons}>
       <Button
         variant="tonal"
-        isWide={!isOnline}
+        isWide={isNarrow || !isOnline}
         size={size}
         needsConnection
         {...secondaryAction}

@@ -7,9 +7,9 @@ const TALL_PANEL_MIN_HEIGHT = 600;
 const COMPACT_PANEL_MAX_HEIGHT = 250;
 const SIDE_PANEL = { widthFraction: 0.42, maximumWidth: 360 };
 const BOTTOM_PANEL = {
-  heightFraction: 0.33,
+  heightFraction: 0.315,
   minimumHeight: 208,
-  maximumHeight: 290,
+  maximumHeight: 272,
 };
 
 /** The bottom panel's rounded corners overlap the map by this much. */

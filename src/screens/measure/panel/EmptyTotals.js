@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AppText, Avatar, Row, Skeleton, Stack } from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
+import { useIsOnline } from '../../../store';
 import useMeasureLayout from '../hooks/useMeasureLayout';
 
 const SKELETON_WIDTHS = ['30%', '34%', '46%', '38%'];
@@ -18,6 +19,7 @@ export const TotalsSkeleton = () => (
 
 const EmptyTotals = () => {
   const { isPanelCompact } = useMeasureLayout();
+  const isOnline = useIsOnline();
   return (
     <Stack gap={spacing.xs} align="center" style={styles.empty}>
       {!isPanelCompact && <Avatar icon="ruler-square" size={sizes.thumbnail} />}
@@ -25,8 +27,9 @@ const EmptyTotals = () => {
         Nothing measured yet
       </AppText>
       <AppText color="textSecondary" align="center">
-        Tap Auto-measure to find the turf, beds and hardscape, or draw them
-        yourself.
+        {isOnline
+          ? 'Tap Auto-measure to find the turf, beds and hardscape, or draw them yourself.'
+          : 'Tap Area or Line, then tap the corners on the map.'}
       </AppText>
     </Stack>
   );

@@ -20,19 +20,26 @@ import ShapeRow from './ShapeRow';
 import TotalRow from './TotalRow';
 import { buildTotalRows } from './totalRows';
 
-/** The live totals by label. Expanded, and at the side, it also lists every shape. */
+// The rows that fit in the collapsed panel with a notice or a hint below them.
+const MAX_SHORT_LIST_ROW_COUNT = 3;
+
+/** The live totals by label. Expanded, or where they fit, it also lists every shape. */
 const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
   const dispatch = useEditorDispatch();
   const isFocused = useIsFocused();
   const [shapes, lot] = useEditorState(state => [state.shapes, state.lot]);
   const { hasSidePanel, isPanelTall } = useMeasureLayout();
-  const [isExpansionRequested, setIsExpansionRequested] = useState(isPanelTall);
+  const [isExpansionRequested, setIsExpansionRequested] = useState(null);
   const hasShapes = shapes.length > 0;
-  const isExpanded = isExpansionRequested && hasShapes;
-  const rows = useMemo(
-    () => buildTotalRows(shapes, { hasShapeRows: isExpanded }),
-    [shapes, isExpanded],
-  );
+  const isExpanded = (isExpansionRequested ?? isPanelTall) && hasShapes;
+  const rows = useMemo(() => {
+    const allRows = buildTotalRows(shapes, { hasShapeRows: true });
+    return isExpanded || allRows.length <= MAX_SHORT_LIST_ROW_COUNT
+      ? allRows
+      : buildTotalRows(shapes, { hasShapeRows: false });
+  }, [shapes, isExpanded]);
+  const hasListFooter =
+    isExpanded || hasSidePanel || rows.length <= MAX_SHORT_LIST_ROW_COUNT;
 
   useBackHandler(isFocused && isExpanded && !hasSidePanel, () =>
     setIsExpansionRequested(false),
@@ -98,14 +105,16 @@ const TotalsPanel = ({ isMeasuring, estimateAction, onAdjustLot }) => {
           </>
         }
         ListFooterComponent={
-          <Stack gap={spacing.xs} style={styles.listFooter}>
-            {!isLotEstimated && lotNotice}
-            {hasShapes && !isExpanded && (
-              <AppText variant="caption" color="textSecondary">
-                Tap a shape on the map to reshape, split or relabel it.
-              </AppText>
-            )}
-          </Stack>
+          hasListFooter && (
+            <Stack gap={spacing.xs} style={styles.listFooter}>
+              {!isLotEstimated && lotNotice}
+              {hasShapes && !isExpanded && (
+                <AppText variant="caption" color="textSecondary">
+                  Tap a shape on the map to reshape, split or relabel it.
+                </AppText>
+              )}
+            </Stack>
+          )
         }
         ListEmptyComponent={isMeasuring ? <TotalsSkeleton /> : <EmptyTotals />}
         contentContainerStyle={styles.list}

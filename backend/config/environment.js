@@ -11,7 +11,10 @@ const URL_SCHEMES = {
 /** The message leaves out `text`, which can hold a password. */
 const assertUrl = (name, text, schemes) => {
   const prefixes = schemes.map(scheme => `${scheme}://`);
-  if (!URL.canParse(text) || !prefixes.some(prefix => text.startsWith(prefix))) {
+  if (
+    !URL.canParse(text) ||
+    !prefixes.some(prefix => text.startsWith(prefix))
+  ) {
     throw new ConfigurationError(
       `${name} must be a valid URL that starts with ${prefixes.join(' or ')}.`,
     );

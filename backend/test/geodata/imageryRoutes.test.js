@@ -33,15 +33,13 @@ const getTile = (tile, token = access.token) =>
   server.request.get(`/imagery/tiles/${tile}`).query({ token });
 
 const getImage = query =>
-  server.request
-    .get('/imagery/image')
-    .query({
-      ...getBoundsAround([0, 0], 0.0002),
-      width: 120,
-      height: 80,
-      token: access.token,
-      ...query,
-    });
+  server.request.get('/imagery/image').query({
+    ...getBoundsAround([0, 0], 0.0002),
+    width: 120,
+    height: 80,
+    token: access.token,
+    ...query,
+  });
 
 test('the token stays the same for a week', () => {
   setCurrentTime('2027-03-01T08:00:00Z');

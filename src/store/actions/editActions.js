@@ -55,6 +55,10 @@ export const createEditActions = ({ store, platform }) => {
     const displayed = view.getRecord(type, id);
     const original = base ?? displayed ?? findDeletedElsewhere(id);
     const value = buildInput(type, original, fields);
+    if (!displayed && view.getPendingChange(id)) {
+      // Any save undoes the pending deletion, also one that has a base.
+      return { base: null, value };
+    }
     if (!displayed || !isSameInput(type, original, displayed)) {
       return { base: pickInput(type, original), value };
     }

@@ -125,6 +125,18 @@ test('Undo cancels a deletion that has not synced', async () => {
   expect(phone.getPendingChanges()).toEqual([]);
 });
 
+test('saving a form replaces the pending deletion of its record', async () => {
+  const { server, phone, draft } = await setUpPhone();
+  await phone.deleteRecord('proposals', draft.id);
+
+  await phone.saveRecord('proposals', { notes: 'Mine' }, { base: draft });
+  await phone.synchronize();
+
+  expect(server.getRecords('proposals')).toMatchObject([
+    { number: 'P-0001', notes: 'Mine' },
+  ]);
+});
+
 test('Undo creates the record again after its deletion has synced', async () => {
   const { server, phone, draft } = await setUpPhone();
   await phone.deleteRecord('proposals', draft.id);

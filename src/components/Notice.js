@@ -26,7 +26,7 @@ const Notice = ({
     <Row
       role={variant === 'error' ? 'alert' : undefined}
       aria-live="polite"
-      gap={0}
+      gap={spacing.sm}
       justify="flex-end"
       isWrapping
       style={[styles.notice, { backgroundColor: tone.background }, style]}
@@ -57,7 +57,6 @@ const Notice = ({
 
 const styles = StyleSheet.create({
   notice: {
-    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
     alignContent: 'center',
     paddingHorizontal: spacing.md,

@@ -9,17 +9,14 @@ import {
  * record, and lists are ordered by `orderColumn`, which defaults to createdAt.
  */
 export const RECORD_TYPES = {
-  clients: {
-    recordName: 'client',
-    presentRow: ({ searchText, ...client }) => client,
-  },
+  clients: { recordName: 'client' },
   properties: { recordName: 'property' },
   measurements: { recordName: 'shape' },
   priceItems: { recordName: 'price item' },
   lineItemTemplates: { recordName: 'package' },
   proposals: {
     recordName: 'proposal',
-    presentRow: ({ searchText, ...row }, today) => ({
+    presentRow: (row, today) => ({
       ...row,
       status: getProposalStatus(row, today),
       pdfUrl: `/proposals/${row.id}/pdf`,
@@ -27,7 +24,7 @@ export const RECORD_TYPES = {
   },
   invoices: {
     recordName: 'invoice',
-    presentRow: ({ searchText, ...row }, today) => ({
+    presentRow: (row, today) => ({
       ...row,
       status: getInvoiceStatus(row, today),
       balance: getInvoiceBalance(row),

@@ -23,11 +23,8 @@ export const selectRows = (scope, recordType) =>
 
 export const presentRows = (scope, recordType, rows) => {
   const { presentRow } = RECORD_TYPES[recordType];
-  if (!presentRow) {
-    return rows;
-  }
-  const today = getToday(scope);
-  return rows.map(row => presentRow(row, today));
+  const today = presentRow && getToday(scope);
+  return rows.map(({ searchText, ...row }) => presentRow?.(row, today) ?? row);
 };
 
 /** @param {object | Function} conditions An argument of knex's `where`. */

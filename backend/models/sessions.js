@@ -28,7 +28,9 @@ export const findSession = async (database, token) => {
       'expiresAt',
       'timeZone',
       ...USER_COLUMNS.map(name => `users.${name}`),
-    );
+    )
+    // A prepared statement: planning the joins takes longer than running them.
+    .options({ name: 'find_session' });
   if (!row) {
     return null;
   }

@@ -2,6 +2,7 @@ import {
   buildClientSearchText,
   buildSearchText,
   getSearchTerms,
+  matchesSearchTerms,
 } from '../../../../backend/domain/search';
 
 // Records are immutable, and normalizing their text is most of a search's cost.
@@ -14,28 +15,36 @@ const getSearchText = (record, buildText) => {
   return searchTextByRecord.get(record);
 };
 
-const findMatchingIds = (records, term, buildText) =>
-  records
-    .filter(record => getSearchText(record, buildText).includes(term))
-    .map(record => record.id);
+const buildNumberText = ({ number }) => buildSearchText([number]);
 
-/** Returns the documents whose number, client or property holds each word of `query`. */
-export const searchDocuments = (documents, query, { clients, properties }) =>
-  getSearchTerms(query).reduce((matches, term) => {
-    const ids = new Set([
-      ...findMatchingIds(matches, term, ({ number }) =>
-        buildSearchText([number]),
-      ),
-      ...findMatchingIds(clients, term, buildClientSearchText),
-      ...findMatchingIds(properties, term, ({ address }) =>
-        buildSearchText([address]),
-      ),
-    ]);
-    return matches.filter(
-      ({ id, clientId, propertyId }) =>
-        ids.has(id) || ids.has(clientId) || ids.has(propertyId),
-    );
-  }, documents);
+const buildAddressText = ({ address }) => buildSearchText([address]);
+
+const createTextLookup = (records, buildText) => {
+  const recordsById = new Map(records.map(record => [record.id, record]));
+  return id =>
+    recordsById.has(id) ? getSearchText(recordsById.get(id), buildText) : '';
+};
+
+/** Returns the text of each document's number, client and property, in order. */
+export const buildSearchTexts = (documents, { clients, properties }) => {
+  const getClientText = createTextLookup(clients, buildClientSearchText);
+  const getPropertyText = createTextLookup(properties, buildAddressText);
+  return documents.map(document =>
+    [
+      getSearchText(document, buildNumberText),
+      getClientText(document.clientId),
+      getPropertyText(document.propertyId),
+    ].join(' '),
+  );
+};
+
+/** Returns the documents whose entry in `searchTexts` holds each word of `query`. */
+export const searchDocuments = (documents, searchTexts, query) => {
+  const terms = getSearchTerms(query);
+  return documents.filter((document, index) =>
+    matchesSearchTerms(searchTexts[index], terms),
+  );
+};
 
 export const sortNewestFirst = documents =>
   [...documents].sort(

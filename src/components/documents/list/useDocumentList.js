@@ -1,6 +1,10 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { usePaging, useRecords, useToday } from '../../../store';
-import { searchDocuments, sortNewestFirst } from './documentSearch';
+import {
+  buildSearchTexts,
+  searchDocuments,
+  sortNewestFirst,
+} from './documentSearch';
 
 /** Returns the documents that match, newest first, and pages older ones in from the server. */
 const useDocumentList = (type, { statuses, query, getStatus }) => {
@@ -8,28 +12,30 @@ const useDocumentList = (type, { statuses, query, getStatus }) => {
   const clients = useRecords('clients');
   const properties = useRecords('properties');
   const today = useToday();
-  const deferredQuery = useDeferredValue(query);
-  const paging = usePaging(type, { status: statuses, q: deferredQuery });
+  const paging = usePaging(type, { status: statuses, q: query });
 
   const sortedRecords = useMemo(() => sortNewestFirst(records), [records]);
+  const candidates = useMemo(
+    () =>
+      sortedRecords.filter(
+        record => statuses?.includes(getStatus(record, today)) ?? true,
+      ),
+    [sortedRecords, statuses, getStatus, today],
+  );
+  const isSearching = query !== '';
+  const searchTexts = useMemo(
+    () =>
+      isSearching
+        ? buildSearchTexts(candidates, { clients, properties })
+        : null,
+    [isSearching, candidates, clients, properties],
+  );
   const documents = useMemo(
     () =>
-      searchDocuments(
-        sortedRecords.filter(
-          record => statuses?.includes(getStatus(record, today)) ?? true,
-        ),
-        deferredQuery,
-        { clients, properties },
-      ),
-    [
-      sortedRecords,
-      statuses,
-      getStatus,
-      today,
-      deferredQuery,
-      clients,
-      properties,
-    ],
+      searchTexts
+        ? searchDocuments(candidates, searchTexts, query)
+        : candidates,
+    [candidates, searchTexts, query],
   );
 
   return { documents, hasDocuments: records.length > 0, paging };

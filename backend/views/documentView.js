@@ -1,11 +1,11 @@
 import { getDateInZone } from '../domain/dates.js';
 import {
-  formatAcres,
   formatDate,
   formatDocumentNumber,
   formatMoney,
   formatNumber,
   formatQuantity,
+  formatShapeSize,
   formatUnitPrice,
 } from '../domain/formatting.js';
 import { getLabelColor, getLabelName } from '../domain/labels.js';
@@ -31,10 +31,7 @@ export const buildLineView = (line, currency) => ({
 const buildLegendEntry = ({ label, kind, value }) => ({
   color: getLabelColor({ label, kind }),
   name: getLabelName(label),
-  size:
-    kind === 'area'
-      ? (formatAcres(value) ?? formatQuantity(Math.round(value), 'sqft'))
-      : formatQuantity(Math.round(value), 'ft'),
+  size: formatShapeSize({ kind, value }),
 });
 
 const buildSubtotalRows = document => {

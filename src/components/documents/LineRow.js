@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../backend/domain/formatting';
 import { formatLinePricing } from '../../../backend/domain/lineItems';
+import { isLineCounted } from '../../../backend/domain/pricing';
 import { spacing } from '../../constants/theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -10,7 +11,7 @@ import Touchable from '../Touchable';
 /** A line as the client reads it. `children` go underneath. */
 const LineRow = ({ line, currency, onPress, children = null }) => {
   const Container = onPress ? Touchable : View;
-  const isCounted = !line.isOptional || line.isSelected;
+  const isCounted = isLineCounted(line);
 
   return (
     <Container accessible onPress={onPress} style={styles.row}>

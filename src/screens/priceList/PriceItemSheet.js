@@ -1,22 +1,12 @@
-import { priceItemSchema } from '../../../backend/domain/pricingSchemas';
+import {
+  NEW_PRICE_ITEM,
+  priceItemSchema,
+} from '../../../backend/domain/pricingSchemas';
 import { FormSheet, IconButton } from '../../components';
 import useToast from '../../hooks/useToast';
 import { useActions } from '../../store';
 import PriceItemFields from './PriceItemFields';
 import useEntryDeletion from './useEntryDeletion';
-
-const NEW_PRICE_ITEM = {
-  name: '',
-  unit: 'each',
-  unitPrice: null,
-  unitCost: null,
-  label: null,
-  quantityRule: null,
-  visitPricing: null,
-  defaultQty: 1,
-  isTaxable: true,
-  active: true,
-};
 
 /** Edits `priceItem`, and is closed while that is null. One without an id is new. */
 const PriceItemSheet = ({ priceItem, onClose }) => {

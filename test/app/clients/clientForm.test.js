@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -38,9 +39,6 @@ const selectMapleAddress = async () => {
   await fillField('Property address', '1420 map');
   await pressButton(MAPLE_ADDRESS);
 };
-
-const expectServerRecords = (server, type, expectedRecords) =>
-  waitFor(() => expect(server.getRecords(type)).toMatchObject(expectedRecords));
 
 test('saves the contact and billing details', async () => {
   const { server } = await openNewClientForm();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -9,7 +10,6 @@ import { renderApp } from '../../support/renderApp';
 import {
   expectLabel,
   expectStoredLines,
-  expectStoredRecords,
   expectText,
   renderProposal,
   SAMPLE_ITEMS,
@@ -86,7 +86,7 @@ describe('lines', () => {
 
     await deleteOverseeding();
 
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       { discount: 220, total: 0 },
     ]);
   });
@@ -98,7 +98,7 @@ describe('lines', () => {
 
     await pressButton('Undo');
 
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       { discount: 300, items: [{ id: 'seed' }, { id: 'cleanup' }] },
     ]);
   });
@@ -160,7 +160,7 @@ describe('totals', () => {
       fireEvent(screen.getByTestId('date-picker'), 'select', '2099-03-15'),
     );
 
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       { validUntil: '2099-03-15' },
     ]);
   });
@@ -172,7 +172,7 @@ describe('totals', () => {
     await fillField('Notes', 'Work starts in May.');
     await pressButton('Done');
 
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       { notes: 'Work starts in May.' },
     ]);
   });
@@ -196,7 +196,7 @@ describe('menu', () => {
     await pressButton('Delete estimate');
     await pressButton('Delete');
 
-    await expectStoredRecords(server, 'proposals', []);
+    await expectServerRecords(server, 'proposals', []);
   });
 
   test('saves linked lines as a package for their label', async () => {
@@ -207,7 +207,7 @@ describe('menu', () => {
     await fillField('Package name', 'Bed refresh');
     await pressButton('Save package');
 
-    await expectStoredRecords(server, 'lineItemTemplates', [
+    await expectServerRecords(server, 'lineItemTemplates', [
       {
         name: 'Bed refresh',
         label: 'bed',

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { STARTER_PRICE_ITEMS } from '../../../backend/domain/starterPriceList';
 import { createOffer } from '../../../backend/domain/serviceOffers';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import { renderApp } from '../../support/renderApp';
 
 const ORIGIN = { lat: 40, lng: -83 };
@@ -143,12 +144,8 @@ export const renderProposal = (
     ...options,
   });
 
-/** Waits until the server's records of `type` match `expected`, in order. */
-export const expectStoredRecords = (server, type, expected) =>
-  waitFor(() => expect(server.getRecords(type)).toMatchObject(expected));
-
 export const expectStoredLines = (server, items) =>
-  expectStoredRecords(server, 'proposals', [{ items }]);
+  expectServerRecords(server, 'proposals', [{ items }]);
 
 export const expectText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPackageLine } from '../../../backend/domain/packages';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -10,7 +11,6 @@ import { navigateTo } from '../../support/renderApp';
 import {
   expectLabel,
   expectStoredLines,
-  expectStoredRecords,
   expectText,
   renderNewEstimate,
   seedProperty,
@@ -122,7 +122,7 @@ test('deletes a new draft that is left without lines', async () => {
   await toggleOffer(/^Mowing/);
   await pressButton('Back');
 
-  await expectStoredRecords(server, 'proposals', []);
+  await expectServerRecords(server, 'proposals', []);
 });
 
 test('builds and previews an estimate offline', async () => {

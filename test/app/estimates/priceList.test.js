@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -6,11 +7,7 @@ import {
   setConnected,
 } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import {
-  expectStoredRecords,
-  expectText,
-  seedPriceList,
-} from './estimateFixtures';
+import { expectText, seedPriceList } from './estimateFixtures';
 
 const renderPriceList = options =>
   renderApp({ route: 'PriceList', seed: seedPriceList, ...options });
@@ -115,7 +112,7 @@ test('builds a package from services', async () => {
   await pressButton(/^Sod/);
   await pressButton('Save package');
 
-  await expectStoredRecords(server, 'lineItemTemplates', [
+  await expectServerRecords(server, 'lineItemTemplates', [
     {
       name: 'New lawn',
       label: 'turf',

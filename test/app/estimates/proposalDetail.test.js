@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -6,7 +7,6 @@ import {
 } from '../../support/interactions';
 import { navigateTo, renderApp } from '../../support/renderApp';
 import {
-  expectStoredRecords,
   expectText,
   renderProposal,
   seedProperty,
@@ -120,7 +120,7 @@ test('resends to a corrected address', async () => {
   await fillField('Client’s email', 'morgan@example.com');
   await pressButton('Send · $777.60');
 
-  await expectStoredRecords(server, 'proposals', [
+  await expectServerRecords(server, 'proposals', [
     { recipientEmail: 'morgan@example.com' },
   ]);
 });

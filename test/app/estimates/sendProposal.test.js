@@ -1,15 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import Svg from 'react-native-svg';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import {
-  expectStoredRecords,
-  expectText,
-  renderProposal,
-} from './estimateFixtures';
+import { expectText, renderProposal } from './estimateFixtures';
 
 const SEND_ROUTE = 'POST /proposals/:id/send';
 
@@ -80,7 +77,7 @@ describe('send', () => {
     await submitSheet();
 
     await expectSent();
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       {
         status: 'sent',
         recipientEmail: 'pat@example.com',
@@ -95,7 +92,7 @@ describe('send', () => {
     await pressControl('switch', 'Send reminders');
     await submitSheet();
 
-    await expectStoredRecords(server, 'proposals', [
+    await expectServerRecords(server, 'proposals', [
       { status: 'sent', remindersEnabled: false },
     ]);
   });
@@ -116,7 +113,7 @@ describe('send', () => {
     await expectText(/^The earlier date has passed/);
     await submitSheet();
 
-    await expectStoredRecords(server, 'proposals', [{ status: 'sent' }]);
+    await expectServerRecords(server, 'proposals', [{ status: 'sent' }]);
   });
 
   test('sends a proposal that changed since the preview only on a second press', async () => {

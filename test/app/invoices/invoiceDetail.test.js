@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import { pressButton, setConnected } from '../../support/interactions';
-import {
-  expectStoredRecords,
-  expectLabel,
-  expectText,
-} from '../estimates/estimateFixtures';
+import { expectLabel, expectText } from '../estimates/estimateFixtures';
 import { renderInvoice } from './invoiceFixtures';
 
 test('shows the balance and what is paid', async () => {
@@ -20,7 +17,7 @@ test('sends a draft', async () => {
   await pressButton('Send');
   await pressButton('Send · $777.60');
 
-  await expectStoredRecords(server, 'invoices', [{ status: 'sent' }]);
+  await expectServerRecords(server, 'invoices', [{ status: 'sent' }]);
 });
 
 test('copies the pay link', async () => {

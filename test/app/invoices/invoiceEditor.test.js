@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
   setConnected,
 } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { expectStoredRecords, expectText } from '../estimates/estimateFixtures';
+import { expectText } from '../estimates/estimateFixtures';
 import { renderInvoice } from './invoiceFixtures';
 
 const renderNewInvoice = () =>
@@ -28,7 +29,7 @@ test('saves an invoice without a proposal', async () => {
 
   await addCustomItem();
 
-  await expectStoredRecords(server, 'invoices', [
+  await expectServerRecords(server, 'invoices', [
     { status: 'draft', proposalId: null, total: 216 },
   ]);
 });
@@ -58,7 +59,7 @@ test('deletes a draft', async () => {
   await pressButton('Delete draft');
   await pressButton('Delete');
 
-  await expectStoredRecords(server, 'invoices', []);
+  await expectServerRecords(server, 'invoices', []);
 });
 
 test('shows an issued invoice read-only', async () => {

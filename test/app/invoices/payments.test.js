@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import { expectStoredRecords, expectText } from '../estimates/estimateFixtures';
+import { expectText } from '../estimates/estimateFixtures';
 import { renderInvoice } from './invoiceFixtures';
 
 const recordAmount = async amount => {
@@ -30,7 +31,7 @@ test('records a check for the whole balance, with its number', async () => {
   await fillField('Check number (optional)', '1042');
   await pressButton('Save payment');
 
-  await expectStoredRecords(server, 'payments', [
+  await expectServerRecords(server, 'payments', [
     { amount: 777.6, method: 'check', reference: '1042' },
   ]);
 });
@@ -43,7 +44,7 @@ test('suggests the deposit while only that is due', async () => {
   await pressButton('Record payment');
   await pressButton('Save payment');
 
-  await expectStoredRecords(server, 'payments', [{ amount: 194.4 }]);
+  await expectServerRecords(server, 'payments', [{ amount: 194.4 }]);
 });
 
 test('rejects more than the balance', async () => {

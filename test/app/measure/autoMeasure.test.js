@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   pressButton,
   pressControl,
@@ -7,7 +8,7 @@ import {
 import { getCorners } from '../../support/measureGeometry';
 import { createMeasureResult } from '../../support/measureResult';
 import { queryMapElements } from './mapEvents';
-import { applyTool, expectServerRecords, openMeasure } from './openMeasure';
+import { applyTool, openMeasure } from './openMeasure';
 
 const RESULT = createMeasureResult({ lat: 40, lng: -83 });
 const ESTIMATED_LOT = {

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -10,7 +11,6 @@ import { recordFeatureRender } from '../../support/reactNativeMapsMock';
 import { queryMapElements } from './mapEvents';
 import {
   applyTool,
-  expectServerRecords,
   LAWN,
   openMeasure,
   tapMap,

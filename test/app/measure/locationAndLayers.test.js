@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import NativeMap from '../../../src/platform/map/NativeMap';
+import { expectServerRecords } from '../../support/expectServerRecords';
 import {
   fillField,
   pressButton,
@@ -10,7 +11,7 @@ import { createBox } from '../../support/measureGeometry';
 import { animateCamera } from '../../support/reactNativeMapsMock';
 import { launchApp, navigateTo } from '../../support/renderApp';
 import { fireMapEvent, getMapView, queryMapElements } from './mapEvents';
-import { expectServerRecords, openMeasure } from './openMeasure';
+import { openMeasure } from './openMeasure';
 
 const UNLOCATED_PROPERTY = { address: '88 Birch', lat: null, lng: null };
 const NO_COVERAGE = {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { pressButton } from '../../support/interactions';
 import { convertOffset, createBox } from '../../support/measureGeometry';
@@ -103,6 +103,3 @@ export const touchHandle = async name => {
     releaseTouch: () => fireTouch('responderRelease', [0, 0]),
   };
 };
-
-export const expectServerRecords = (server, type, expectedRecords) =>
-  waitFor(() => expect(server.getRecords(type)).toMatchObject(expectedRecords));

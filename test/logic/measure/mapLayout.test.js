@@ -1,6 +1,6 @@
+import { isInsidePolygon } from '../../../backend/domain/intersections';
 import { getScaleBar } from '../../../src/components/imagery/snapshotLayout';
 import { convertToOutline } from '../../../src/screens/measure/geometry/outlines';
-import { isInsidePolygon } from '../../../src/screens/measure/geometry/proximity';
 import { getTagAnchor } from '../../../src/screens/measure/geometry/tagAnchor';
 import { getRevealingCamera } from '../../../src/screens/measure/map/cameras';
 import { resolveLayer } from '../../../src/screens/measure/map/layers';

@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { roundToCents } from '../../../../backend/domain/money';
+import { calculatePercentage } from '../../../../backend/domain/money';
 import {
   findPricingErrors,
   getMaximumDiscount,
@@ -15,9 +14,7 @@ const discountSchema = invoiceSchema.pick(['discount']);
 
 const DiscountSheet = ({ draft, onSave, ...sheetProps }) => {
   const calculateDiscount = percentage =>
-    roundToCents(
-      Big(getMaximumDiscount(draft.items)).times(percentage).div(100),
-    );
+    calculatePercentage(getMaximumDiscount(draft.items), percentage);
 
   const validateDiscount = ({ discount }) => {
     const error = findPricingErrors({ ...draft, discount }).find(

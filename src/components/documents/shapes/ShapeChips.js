@@ -1,6 +1,6 @@
+import { formatShapeSize } from '../../../../backend/domain/formatting';
 import { getShapeNames } from '../../../../backend/domain/shapeNames';
 import ChipGroup from '../../ChipGroup';
-import { formatShapeSize } from './shapeGroups';
 
 /** One chip for each of `shapes`, which hold whole labels so that their numbering is right. */
 const ShapeChips = ({ shapes, selectedIds, onChange }) => {

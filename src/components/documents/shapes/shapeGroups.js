@@ -1,7 +1,4 @@
-import {
-  formatAcres,
-  formatQuantity,
-} from '../../../../backend/domain/formatting';
+import { formatShapeSize } from '../../../../backend/domain/formatting';
 import { getLabelColor, getLabelName } from '../../../../backend/domain/labels';
 import { calculateLabelTotals } from '../../../../backend/domain/shapeTotals';
 
@@ -19,12 +16,6 @@ export const groupShapes = measurements =>
       ({ label, kind }) => label === total.label && kind === total.kind,
     ),
   }));
-
-/** Formats a shape or label total briefly: `640 sq ft`, `6.5 acres`, `118 ft`. */
-export const formatShapeSize = ({ kind, value }) =>
-  kind === 'area'
-    ? (formatAcres(value) ?? formatQuantity(Math.round(value), 'sqft'))
-    : formatQuantity(Math.round(value), 'ft');
 
 /** `Turf 4,180 sq ft` */
 export const formatGroupTotal = total =>

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatAcres,
-  formatQuantity,
-} from '../../../../backend/domain/formatting';
+import { formatShapeSize } from '../../../../backend/domain/formatting';
 import { getLabelName } from '../../../../backend/domain/labels';
 import { calculateLabelTotals } from '../../../../backend/domain/shapeTotals';
 import { AppText, Button, Card } from '../../../components';
@@ -15,12 +12,8 @@ import { splitAddress } from '../../../utils/text';
 
 const MAX_TOTAL_COUNT = 3;
 
-const formatTotal = ({ label, kind, value }) => {
-  const acres = kind === 'area' ? formatAcres(value) : null;
-  const size =
-    acres ?? formatQuantity(Math.round(value), kind === 'area' ? 'sqft' : 'ft');
-  return `${size} ${getLabelName(label).toLowerCase()}`;
-};
+const formatTotal = total =>
+  `${formatShapeSize(total)} ${getLabelName(total.label).toLowerCase()}`;
 
 const PropertyCard = ({ property }) => {
   const navigation = useNavigation();

@@ -4,14 +4,10 @@ import {
   getSegments,
   measureGeometry,
 } from '../../../../backend/domain/geometry';
-import { isInsideRing } from '../../../../backend/domain/intersections';
+import { isInsidePolygon } from '../../../../backend/domain/intersections';
 import { doBoundsOverlap, getGeometryBounds } from './bounds';
 import { createLocalFrame } from './localFrame';
 import { findClosestPointOnSegment, findMinimum } from './vectors';
-
-export const isInsidePolygon = (position, [outerRing, ...holes]) =>
-  isInsideRing(position, outerRing) &&
-  !holes.some(hole => isInsideRing(position, hole));
 
 /**
  * Returns the nearest vertex of `geometries` within `radiusFeet`, else the

@@ -2,14 +2,16 @@ import {
   calculatePathLength,
   getSegments,
 } from '../../../../backend/domain/geometry';
-import { findInteriorPosition } from '../../../../backend/domain/intersections';
+import {
+  findInteriorPosition,
+  isInsidePolygon,
+} from '../../../../backend/domain/intersections';
 import {
   getBoundsCenter,
   getGeometryBounds,
   memoizeByGeometry,
 } from './bounds';
 import { createLocalFrame } from './localFrame';
-import { isInsidePolygon } from './proximity';
 import {
   findClosestPointOnSegment,
   findMinimum,

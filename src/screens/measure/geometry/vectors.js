@@ -19,7 +19,7 @@ export const interpolatePoints = (start, end, fraction) =>
   addVectors(start, scaleVector(subtractVectors(end, start), fraction));
 
 /** The zero vector stays zero. */
-export const normalizeVector = vector =>
+const normalizeVector = vector =>
   scaleVector(vector, 1 / (Math.hypot(...vector) || 1));
 
 export const getDirection = (start, end) =>

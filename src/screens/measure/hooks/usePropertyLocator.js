@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { isInsidePolygon } from '../../../../backend/domain/intersections';
 import { getPropertyPosition } from '../../../components/imagery/propertyPosition';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import { usePlatform } from '../../../platform/PlatformContext';
 import { useActions } from '../../../store';
-import { isInsidePolygon } from '../geometry/proximity';
 
 /** Finds places on the map ("Here", address search), and saves the property's pin while it is being placed. */
 const usePropertyLocator = (property, { showPosition }) => {

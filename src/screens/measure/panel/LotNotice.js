@@ -1,7 +1,4 @@
-import {
-  formatAcres,
-  formatQuantity,
-} from '../../../../backend/domain/formatting';
+import { formatShapeSize } from '../../../../backend/domain/formatting';
 import { measureGeometry } from '../../../../backend/domain/geometry';
 import { Notice } from '../../../components';
 
@@ -9,9 +6,10 @@ const describeLot = ({ boundary, boundarySource }) => {
   if (boundarySource === 'estimated') {
     return { variant: 'warning', message: 'Lot line is estimated' };
   }
-  const squareFeet = measureGeometry(boundary);
-  const size =
-    formatAcres(squareFeet) ?? formatQuantity(Math.round(squareFeet), 'sqft');
+  const size = formatShapeSize({
+    kind: 'area',
+    value: measureGeometry(boundary),
+  });
   return {
     message: `${boundarySource === 'parcel' ? 'Parcel' : 'Your'} lot line · ${size}`,
   };

@@ -15,7 +15,6 @@ const CONTENT_POSITION = { disabled: true };
 const List = ({
   data,
   renderItem,
-  keyExtractor = getRecordId,
   variant = 'cards',
   header = null,
   footer = null,
@@ -53,7 +52,7 @@ const List = ({
       tabIndex={0}
       data={data}
       renderItem={renderCell}
-      keyExtractor={keyExtractor}
+      keyExtractor={getRecordId}
       ListHeaderComponent={
         header ? <Stack style={styles.spaced}>{header}</Stack> : null
       }

@@ -13,7 +13,6 @@ const ListRow = ({
   trailing = null,
   hasChevron = false,
   isDestructive = false,
-  titleLineCount = 2,
   style,
   ...containerProps
 }) => {
@@ -31,7 +30,7 @@ const ListRow = ({
           <AppText
             variant={icon ? 'bodyLarge' : 'rowTitle'}
             color={isDestructive ? 'error' : 'text'}
-            numberOfLines={titleLineCount}
+            numberOfLines={2}
           >
             {title}
           </AppText>

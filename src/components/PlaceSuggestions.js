@@ -6,6 +6,8 @@ import Card from './Card';
 import ListRow from './ListRow';
 import Notice from './Notice';
 
+const MAX_PLACE_COUNT = 5;
+
 const STATUS_NOTICES = {
   loading: { icon: 'magnify', title: '', message: 'Searching addresses…' },
   done: { icon: 'map-marker-question-outline', title: 'No matching address.' },
@@ -21,13 +23,7 @@ const STATUS_NOTICES = {
  * Lists the addresses that complete `query`, for use under a text input.
  * `fallbackHint` tells the user what to do when there are none.
  */
-const PlaceSuggestions = ({
-  query,
-  near,
-  onSelect,
-  fallbackHint,
-  maximumCount = 5,
-}) => {
+const PlaceSuggestions = ({ query, near, onSelect, fallbackHint }) => {
   const { status, places, retrySearch } = usePlaceSearch(query, near);
 
   if (status === 'idle') {
@@ -45,7 +41,7 @@ const PlaceSuggestions = ({
   }
   return (
     <Card variant="rows" style={styles.places}>
-      {places.slice(0, maximumCount).map(place => {
+      {places.slice(0, MAX_PLACE_COUNT).map(place => {
         const { street, locality } = splitAddress(place.address);
         return (
           <ListRow

@@ -2,13 +2,8 @@ import ChipGroup from '../ChipGroup';
 import FieldFrame from './FieldFrame';
 import useFormField from './useFormField';
 
-const ChipField = ({ name, label, hint, onChange, style, ...groupProps }) => {
+const ChipField = ({ name, label, hint, style, ...groupProps }) => {
   const field = useFormField(name);
-
-  const changeValue = value => {
-    field.setValue(value);
-    onChange?.(value);
-  };
 
   return (
     <FieldFrame
@@ -21,7 +16,7 @@ const ChipField = ({ name, label, hint, onChange, style, ...groupProps }) => {
       <ChipGroup
         label={label}
         value={field.value}
-        onChange={changeValue}
+        onChange={field.setValue}
         {...groupProps}
       />
     </FieldFrame>

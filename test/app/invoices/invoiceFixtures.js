@@ -17,7 +17,7 @@ export const seedInvoice = (server, fields = {}, clientFields = {}) => {
 };
 
 /** Seeds $300.00 in cash. */
-export const seedPayment = (server, { id, clientId }, fields = {}) =>
+const seedPayment = (server, { id, clientId }, fields = {}) =>
   server.seedRecord('payments', {
     invoiceId: id,
     clientId,

@@ -44,7 +44,7 @@ export const tapMap = async (page, offsets) => {
   }
 };
 
-export const dragOnMap = async (page, startOffset, endOffset) => {
+const dragOnMap = async (page, startOffset, endOffset) => {
   const endPoint = await convertToPagePoint(page, endOffset);
   await page.mouse.move(...(await convertToPagePoint(page, startOffset)));
   await page.mouse.down();

@@ -4,6 +4,7 @@ import {
   createAcceptedProposal,
   createSentInvoice,
   createSentProposal,
+  postVoid,
 } from '../support/documents.js';
 import {
   createInvoice,
@@ -128,7 +129,7 @@ describe('paying on the invoice page', () => {
   test('offers nothing on a void invoice', async () => {
     await enableCardPayments(owner);
     const invoice = await createSentInvoice(owner);
-    await owner.post(`/invoices/${invoice.id}/void`);
+    await postVoid(owner, invoice);
 
     expect(await readPayButtons(invoice)).toEqual([]);
   });

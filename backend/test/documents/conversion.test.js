@@ -5,6 +5,7 @@ import {
   createSentInvoice,
   createSentProposal,
   postSend,
+  postVoid,
   readTimeline,
   reloadDocument,
 } from '../support/documents.js';
@@ -21,8 +22,6 @@ beforeEach(async () => {
 const postConversion = ({ id }) => owner.post(`/proposals/${id}/invoice`);
 
 const convertProposal = proposal => getSuccessBody(postConversion(proposal));
-
-const postVoid = ({ id }) => owner.post(`/invoices/${id}/void`);
 
 describe('converting', () => {
   test('keeps the accepted discount and tax rate', async () => {
@@ -80,7 +79,7 @@ describe('converting again after a void', () => {
       postSend(owner, await convertProposal(proposal)),
     );
     await insertPayment(owner, original, payment);
-    await postVoid(original).expect(200);
+    await postVoid(owner, original).expect(200);
     return { original, replacement: await convertProposal(proposal) };
   };
 
@@ -127,13 +126,13 @@ describe('voiding', () => {
         refundedAmount,
       });
 
-      expect((await postVoid(invoice)).status).toBe(status);
+      expect((await postVoid(owner, invoice)).status).toBe(status);
     },
   );
 
   test('closes the pay link', async () => {
     const invoice = await createSentInvoice(owner);
-    await postVoid(invoice);
+    await postVoid(owner, invoice);
 
     const response = await owner.post(`/invoices/${invoice.id}/pay-link`);
 
@@ -143,8 +142,8 @@ describe('voiding', () => {
   test('twice adds one timeline entry', async () => {
     const invoice = await createSentInvoice(owner);
 
-    await postVoid(invoice);
-    await postVoid(invoice);
+    await postVoid(owner, invoice);
+    await postVoid(owner, invoice);
 
     expect(await readTimeline(owner, invoice)).toEqual([
       'Invoice INV-0001 voided',

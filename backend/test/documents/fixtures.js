@@ -1,7 +1,7 @@
-import { runCompanyWrite } from '../../services/companyWrite.js';
 import { getPagePath } from '../../services/documents/documentTypes.js';
 import { addPayment } from '../../services/payments/ledger.js';
 import { SAMPLE_ITEMS } from '../support/records.js';
+import { runDirectWrite } from '../support/runDirectWrite.js';
 
 /** $777.60 with tax; $885.60 with aeration, and $993.60 with mowing. */
 export const ITEMS_WITH_OPTIONS = [
@@ -34,8 +34,8 @@ export const enableCardPayments = ({ server, company }) =>
     .update({ paymentAccountStatus: 'connected' });
 
 /** Stores a payment on an issued invoice, without the card processor. */
-export const insertPayment = ({ server, company }, invoice, fields) =>
-  runCompanyWrite({ database: server.dependencies.database, company }, write =>
+export const insertPayment = (api, invoice, fields) =>
+  runDirectWrite(api, write =>
     addPayment(write, invoice, {
       method: 'cash',
       paidAt: write.now,

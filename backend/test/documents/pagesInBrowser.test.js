@@ -10,7 +10,9 @@ import {
   createSentProposal,
   postAcceptance,
   postDecline,
+  postRevision,
   postSend,
+  postVoid,
   reloadDocument,
 } from '../support/documents.js';
 import { uploadImage } from '../support/media.js';
@@ -167,7 +169,7 @@ describe.each([
 
   test('a replaced proposal', async () => {
     const proposal = await createProposalWithOptions();
-    const revision = await owner.post(`/proposals/${proposal.id}/revisions`);
+    const revision = await postRevision(owner, proposal);
     await postSend(owner, revision.body).expect(200);
 
     expect(await findViolations(getPagePath(proposal))).toEqual([]);
@@ -175,7 +177,7 @@ describe.each([
 
   test('a void invoice', async () => {
     const invoice = await createSentInvoice(owner);
-    await owner.post(`/invoices/${invoice.id}/void`).expect(200);
+    await postVoid(owner, invoice).expect(200);
 
     expect(await findViolations(getPagePath(invoice))).toEqual([]);
   });

@@ -7,7 +7,9 @@ import {
   createSentProposal,
   postAcceptance,
   postDecline,
+  postRevision,
   postSend,
+  postVoid,
 } from '../support/documents.js';
 import { readSubjects } from '../support/inbox.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -71,9 +73,7 @@ describe('a proposal', () => {
 
   test('gets none once replaced', async () => {
     const proposal = await createSentProposal(owner);
-    const { body: draft } = await owner.post(
-      `/proposals/${proposal.id}/revisions`,
-    );
+    const { body: draft } = await postRevision(owner, proposal);
     await postSend(owner, draft, { remindersEnabled: false });
 
     expect(await findReminderDays(proposal)).toEqual([]);
@@ -111,7 +111,7 @@ describe('an invoice', () => {
   });
 
   test('gets none once void', async () => {
-    await owner.post(`/invoices/${invoice.id}/void`);
+    await postVoid(owner, invoice);
 
     expect(await findReminderDays(invoice)).toEqual([]);
   });

@@ -5,6 +5,7 @@ import {
   createAcceptedProposal,
   createSentProposal,
   postAcceptance,
+  postRevision,
   postSend,
   reloadDocument,
 } from '../support/documents.js';
@@ -17,9 +18,8 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-const postRevision = ({ id }) => owner.post(`/proposals/${id}/revisions`);
-
-const createRevision = proposal => getSuccessBody(postRevision(proposal));
+const createRevision = proposal =>
+  getSuccessBody(postRevision(owner, proposal));
 
 const sendRevision = async proposal =>
   getSuccessBody(postSend(owner, await createRevision(proposal)));
@@ -92,7 +92,10 @@ test('refuses to send a revision once the earlier one is accepted', async () => 
 });
 
 test('refuses to revise an accepted proposal', async () => {
-  const response = await postRevision(await createAcceptedProposal(owner));
+  const response = await postRevision(
+    owner,
+    await createAcceptedProposal(owner),
+  );
 
   expect(response.body.code).toBe('proposal_accepted');
 });

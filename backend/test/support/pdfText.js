@@ -1,18 +1,9 @@
-import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
-const mapPages = async (pdfBytes, readPage) => {
-  const pdf = await getDocument(new Uint8Array(pdfBytes)).promise;
-  const results = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
-    results.push(await readPage(await pdf.getPage(pageNumber)));
-  }
-  await pdf.destroy();
-  return results.flat();
-};
+import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { mapPdfPages } from '../../dev/mapPdfPages.js';
 
 /** Returns each run of text with its page and its box in points. */
 export const extractPdfTextBoxes = pdfBytes =>
-  mapPages(pdfBytes, async page => {
+  mapPdfPages(pdfBytes, async page => {
     const { items } = await page.getTextContent({ disableNormalization: true });
     return items.map(({ str, hasEOL, transform, width, height }) => ({
       text: hasEOL ? `${str}\n` : str,
@@ -32,7 +23,7 @@ export const extractPdfText = async pdfBytes =>
     .replace(/\s+/g, ' ');
 
 export const countPdfImages = async pdfBytes => {
-  const operators = await mapPages(
+  const operators = await mapPdfPages(
     pdfBytes,
     async page => (await page.getOperatorList()).fnArray,
   );

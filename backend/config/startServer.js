@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { withTimeout } from 'es-toolkit';
 import { createApp } from '../app.js';
 import { startWorker } from '../jobs/index.js';
 import { ConfigurationError } from './ConfigurationError.js';
+import { createHttpServer } from './createHttpServer.js';
 import { closeDependencies } from './dependencies.js';
 
 const DRAIN_TIMEOUT_MS = 20_000;
@@ -14,7 +14,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 const startHttpServer = async dependencies => {
   const { host, port } = dependencies.config;
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   try {
     await once(httpServer.listen(port, host), 'listening');

@@ -32,9 +32,9 @@ export const pickRecord = async (schedule, phone, type) => {
   return schedule.random.pickItem(records);
 };
 
-/** Editing a record whose deletion was blocked is a decision to keep it. */
+/** Editing a record whose deletion is pending is a decision to keep it. */
 const saveEdit = ({ ledger }, phone, type, fields, options) => {
-  if (phone.getView().getPendingChange(fields.id)?.problem) {
+  if (phone.getView().getPendingChange(fields.id)?.value === null) {
     ledger.keptIds.add(fields.id);
   }
   return phone.app.actions.saveRecord(type, fields, options);

@@ -1,4 +1,4 @@
-/** Scores the server's final polygons against labelled tiles. */
+/** Scores the server's final polygons against labeled tiles. */
 import { findGeometryError } from '../backend/domain/shapeValidation.js';
 import {
   CLASS_NAMES,

@@ -1,5 +1,6 @@
 /** Writes a checkpoint's averaged weights as an ONNX model. */
 import { writeFile } from 'node:fs/promises';
+import { BUILDING } from '../backend/imagery/segmentation/landCover.js';
 import { createBatchSampler } from './data/createBatchSampler.js';
 import { createRandom } from './data/random.js';
 import { readTiles } from './data/readTiles.js';
@@ -9,14 +10,17 @@ import { describeNetwork } from './network/architecture.js';
 import { readCheckpoint } from './optimization/checkpoint.js';
 import { parseOptions, REQUIRED } from './parseOptions.js';
 
+/** Tuned on the validation tiles, where the network takes too much paving for roofs. */
+const BUILDING_LOGIT_OFFSET = -0.45;
+
 const options = parseOptions({
   data: REQUIRED,
   checkpoint: REQUIRED,
   output: REQUIRED,
   viewCount: 4,
-  batchCount: 16,
-  batchSize: 32,
-  cropSize: 144,
+  batchCount: 12,
+  batchSize: 24,
+  cropSize: 176,
   seed: 1,
 });
 
@@ -30,6 +34,8 @@ const batches = Array.from({ length: options.batchCount }, () =>
   sampleBatch({ ...options, random }),
 );
 const statistics = measureBatchStatistics(layers, averageWeights, batches);
+averageWeights[`${layers.at(-1).name}.offset`][BUILDING] +=
+  BUILDING_LOGIT_OFFSET;
 const model = encodeOnnxModel(
   layers,
   { ...averageWeights, ...statistics },

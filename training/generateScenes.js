@@ -1,4 +1,4 @@
-/** Cuts rendered suburbs into labelled tiles for `train.js --scenes`. */
+/** Cuts rendered suburbs into labeled tiles for `train.js --scenes`. */
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';

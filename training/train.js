@@ -27,8 +27,8 @@ const options = parseOptions({
   scenes: null,
   sceneFraction: 0.04,
   cutMixFraction: 0.5,
-  stepCount: 12000,
-  decayStart: 6000,
+  stepCount: 6000,
+  decayStart: 3000,
   workerCount: 3,
   batchSize: 10,
   cropSize: 144,
@@ -113,4 +113,4 @@ while (checkpoint.step < options.stepCount) {
   writeCheckpoint(options.checkpoint, checkpoint);
   printProgress(losses, (performance.now() - startTime) / 1000);
 }
-workers.forEach(worker => worker.stop());
+workers.forEach(worker => worker.stopProcess());

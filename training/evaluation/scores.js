@@ -1,4 +1,4 @@
-/** Each function takes results of measureTile. Unlabelled pixels never count. */
+/** Each function takes results of measureTile. Unlabeled pixels never count. */
 import { sumNumbers } from '../../backend/domain/geometry.js';
 import {
   BUILDING,
@@ -70,8 +70,8 @@ export const listTurfAreaErrors = results =>
     );
 
 /**
- * Returns each shape that has labelled pixels, with `isCorrect` when at least
- * half of them have its class. Ground under labelled canopy cannot be judged.
+ * Returns each shape that has labeled pixels, with `isCorrect` when at least
+ * half of them have its class. Ground under labeled canopy cannot be judged.
  */
 export const judgeShapes = results =>
   results.flatMap(({ shapes, expected }) =>

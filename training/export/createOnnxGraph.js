@@ -47,16 +47,21 @@ export const createOnnxGraph = () => {
     return name;
   };
 
+  const addNode = (opType, input, attributes = {}) => {
+    const name = `${opType}${node.length}`;
+    node.push({
+      opType,
+      input,
+      output: [name],
+      attribute: Object.entries(attributes).map(encodeAttribute),
+    });
+    return name;
+  };
+
   return {
-    addNode: (opType, input, outputName, attributes = {}) => {
-      node.push({
-        opType,
-        input,
-        output: [outputName],
-        attribute: Object.entries(attributes).map(encodeAttribute),
-      });
-      return outputName;
-    },
+    addNode,
+    addCast: (input, typeName) =>
+      addNode('Cast', [input], { to: TensorProto.DataType[typeName] }),
     addConstant: (dims, values) =>
       addInitializer(dims, FLOAT, Float32Array.from(values)),
     addIntegers: values =>
@@ -65,13 +70,16 @@ export const createOnnxGraph = () => {
         INT64,
         BigInt64Array.from(values, BigInt),
       ),
-    encodeModel: ({ input, output }) =>
+    encodeModel: (resultName, { input, output }) =>
       ModelProto.encode({
         irVersion: 7,
         opsetImport: [{ domain: '', version: 13 }],
         graph: {
           name: 'landCover',
-          node,
+          node: [
+            ...node,
+            { opType: 'Identity', input: [resultName], output: [output.name] },
+          ],
           initializer,
           input: [describeImageTensor(input)],
           output: [describeImageTensor(output)],

@@ -29,7 +29,7 @@ const accumulateTotals = (probabilities, targets, coverage) => {
   return { intersections, sizes, crossEntropy, weightSum };
 };
 
-/** Returns the labelled fraction of each pixel. */
+/** Returns the labeled fraction of each pixel. */
 const sumTargets = targets => {
   const coverage = new Float32Array(targets.length / CLASS_COUNT);
   for (let index = 0; index < targets.length; index += 1) {
@@ -42,7 +42,7 @@ const sumTargets = targets => {
  * Class-weighted cross-entropy plus a soft Dice term pooled over the batch.
  *
  * @param {Float32Array} probabilities Softmax output, CLASS_COUNT values a pixel.
- * @param {Float32Array} targets Class fractions; all zero for an unlabelled pixel.
+ * @param {Float32Array} targets Class fractions; all zero for an unlabeled pixel.
  * @returns {{ loss: number, logitGradient: Float32Array }}
  */
 export const calculateLoss = (probabilities, targets) => {

@@ -44,6 +44,6 @@ export const startWorker = async options => {
       child.send(round);
       return readMessage();
     },
-    stop: () => child.disconnect(),
+    stopProcess: () => child.disconnect(),
   };
 };

@@ -6,7 +6,7 @@ import { calculateLoss } from '../optimization/loss.js';
 
 const STEP = 1e-4;
 
-/** A turf pixel, one that is half bed and half hardscape, and an unlabelled one. */
+/** A turf pixel, one that is half bed and half hardscape, and an unlabeled one. */
 const TARGETS = Float32Array.from(
   [
     [1, 0, 0, 0, 0, 0, 0, 0],
@@ -45,7 +45,7 @@ test('the gradient matches finite differences of the loss', () => {
   });
 });
 
-test('an unlabelled pixel has no gradient', () => {
+test('an unlabeled pixel has no gradient', () => {
   const { logitGradient } = calculateLogitLoss(LOGITS);
 
   assert.deepEqual(

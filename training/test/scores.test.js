@@ -19,7 +19,7 @@ test('IoU pools pixels across tiles', () => {
   assert.equal(byClass[TURF], 0.75);
 });
 
-test('IoU ignores unlabelled pixels', () => {
+test('IoU ignores unlabeled pixels', () => {
   assert.equal(
     calculateIou([{ expected: [TURF, UNKNOWN], predicted: [TURF, TURF] }])
       .byClass[TURF],

@@ -55,7 +55,7 @@ export const convertPositionToPoint = ({ left, top, pixelSize }, position) => {
   );
 };
 
-export const convertPointToPosition = ({ left, top, pixelSize }, [x, y]) =>
+const convertPointToPosition = ({ left, top, pixelSize }, [x, y]) =>
   unprojectFromMercator([left + x * pixelSize, top - y * pixelSize]);
 
 /** Converts rings of pixel coordinates to a GeoJSON Polygon. */

@@ -2,10 +2,10 @@ import { CANOPY } from '../segmentation/landCover.js';
 import { visitPolygonPixels } from './raster/rasterizePolygons.js';
 
 /** Confidence in ground that a tree hides. */
-const ASSUMED_CONFIDENCE = 0.5;
+const ASSUMED_CONFIDENCE = 0.45;
 
 /** A shape with a lower confidence is marked for a check. */
-const REVIEW_THRESHOLD = 0.55;
+const REVIEW_THRESHOLD = 0.5;
 
 /**
  * @param {import('../segmentation/segmentImage.js').Segmentation} segmentation

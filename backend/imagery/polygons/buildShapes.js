@@ -16,8 +16,7 @@ import { removeSmallRegions } from './removeSmallRegions.js';
 import { splitLargePolygon } from './splitLargePolygon.js';
 import { vectorizeClasses } from './vectorizeClasses.js';
 
-const GROUND_TOLERANCE = convertMetersToPixels(0.5);
-const CANOPY_TOLERANCE = convertMetersToPixels(0.45);
+const OUTLINE_TOLERANCE = convertMetersToPixels(0.38);
 
 /**
  * @typedef {object} Shape
@@ -60,12 +59,12 @@ export const buildShapes = (segmentation, boundary) => {
   const ground = vectorizeClasses(
     inferGround(classes),
     groundMask,
-    GROUND_TOLERANCE,
+    OUTLINE_TOLERANCE,
   );
   const canopy = vectorizeClasses(
     mapRaster(classes, classId => (classId === CANOPY ? CANOPY : SOIL)),
     lotMask,
-    CANOPY_TOLERANCE,
+    OUTLINE_TOLERANCE,
   );
   return [
     ...ground.flatMap(shape => clipShape(shape, boundary, footprints)),

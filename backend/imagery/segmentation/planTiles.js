@@ -10,8 +10,8 @@ const TILE_OVERLAP = 48;
  * @typedef {object} Span A tile's position along one axis, in pixels.
  * @property {number} start First pixel read.
  * @property {number} size Count of pixels read; may run past the image.
- * @property {number} outputStart First pixel labelled.
- * @property {number} outputEnd One past the last pixel labelled.
+ * @property {number} outputStart First pixel classified.
+ * @property {number} outputEnd One past the last pixel classified.
  */
 
 const planSpans = length => {

@@ -91,7 +91,7 @@ test('does not take a garage for a neighbor', () => {
 test.each([
   ['hardscape', HARDSCAPE],
   ['road', ROAD],
-])('does not stop at a driveway labelled %s', (_, classId) => {
+])('does not stop at a driveway labeled %s', (_, classId) => {
   const driveway = [classId, createBox(205, 220, 225, 260)];
 
   expect(estimateExtent([...BLOCK, driveway])).toEqual(matchExtent(BLOCK_LOT));

@@ -77,10 +77,13 @@ const findProblem = (
   if (isFrozenDocument(type, serverRecord)) {
     return createProblem('frozen');
   }
+  if (deletionProblem) {
+    return deletionProblem;
+  }
   if (conflicts.length > 0) {
     return createProblem('conflict', { conflicts });
   }
-  return deletionProblem ?? (refusal ? describeRefusal(refusal) : null);
+  return refusal ? describeRefusal(refusal) : null;
 };
 
 /**

@@ -160,6 +160,19 @@ test('a deletion does not remove an edit that the user has not seen', async () =
   expect(server.getRecords('proposals')).toHaveLength(1);
 });
 
+test('a record deleted during an open conflict is reported as deleted', async () => {
+  const { server, phone, client } = await editClientTwice(
+    { notes: 'Mine' },
+    { notes: 'Theirs', phone: '555-0100' },
+  );
+  await phone.saveRecord('clients', { id: client.id, phone: '555-0199' });
+  server.deleteRecord('clients', client.id);
+
+  await phone.synchronize();
+
+  expect(phone.getProblem(client.id).kind).toBe('deleted');
+});
+
 test('a deletion does not remove their side of an open conflict', async () => {
   const { server, phone, draft } = await editDraftBefore(setup =>
     setup.server.seedRecord('proposals', {

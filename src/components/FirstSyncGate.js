@@ -7,7 +7,7 @@ import SkeletonRows from './SkeletonRows';
 /** Holds back a list's empty state until the first sync shows that the list is empty. */
 const FirstSyncGate = ({ variant = 'cards', children }) => {
   const { isFirstSync, isOnline, syncError } = useSyncStatus();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
 
   if (!isFirstSync) {
     return children;
@@ -25,7 +25,7 @@ const FirstSyncGate = ({ variant = 'cards', children }) => {
           : 'They’ll appear as soon as this phone has a connection.'
       }
     >
-      <Button label="Retry" onPress={synchronize} />
+      <Button label="Retry" onPress={syncRecords} />
     </EmptyState>
   );
 };

@@ -51,7 +51,7 @@ export const createAppStore = (platform, axiosConfig) => {
   const { restoreSession, handleRejectedToken, ...sessionActions } =
     createSessionActions(context);
   const syncActions = createSyncActions(context);
-  const runCommand = createCommandRunner(context, syncActions.synchronize);
+  const runCommand = createCommandRunner(context, syncActions.syncRecords);
   const actions = {
     ...sessionActions,
     ...syncActions,

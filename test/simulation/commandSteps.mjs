@@ -23,7 +23,7 @@ const retryCommand = async (phone, runCommand, retryCount = 0) => {
 };
 
 export const synchronizePhone = (schedule, phone) =>
-  phone.app.actions.synchronize();
+  phone.app.actions.syncRecords();
 
 export const killApp = async (schedule, phone) => {
   phone.app.isKilled = true;

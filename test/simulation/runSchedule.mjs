@@ -94,10 +94,10 @@ const interleaveStep = async schedule => {
 const syncAllPhones = async ({ phones }) => {
   for (const phone of phones) {
     await phone.restartIfKilled();
-    await phone.app.actions.synchronize();
+    await phone.app.actions.syncRecords();
     if (!phone.isUsable()) {
       await phone.signIn();
-      await phone.app.actions.synchronize();
+      await phone.app.actions.syncRecords();
     }
   }
 };
@@ -113,7 +113,7 @@ const settlePhones = async schedule => {
   ) {
     const phone = schedule.phones.find(hasChanges);
     await resolveProblem(schedule, phone);
-    await phone.app.actions.synchronize();
+    await phone.app.actions.syncRecords();
   }
   await syncAllPhones(schedule);
 };

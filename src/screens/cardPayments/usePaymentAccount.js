@@ -4,14 +4,14 @@ import { useActions, useCachedQuery, useCompany } from '../../store';
 
 /** Has the server check with the processor now, and on return from the browser. */
 const usePaymentAccount = () => {
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const { paymentAccountStatus } = useCompany();
   const { data, error, refresh } = useCachedQuery(
     'paymentAccount',
     async api => {
       const account = await api.getPaymentAccount();
       // The server stored the status on the company, which Settings shows too.
-      await synchronize();
+      await syncRecords();
       return account;
     },
   );

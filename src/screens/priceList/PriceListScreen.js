@@ -18,7 +18,7 @@ import { buildPriceListRows } from './priceListRows';
 
 const PriceListScreen = ({ navigation }) => {
   const isOwner = useIsOwner();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const priceItems = useRecords('priceItems');
   const templates = useRecords('lineItemTemplates');
   const [editedItem, setEditedItem] = useState(null);
@@ -93,7 +93,7 @@ const PriceListScreen = ({ navigation }) => {
         )}
         header={!isOwner && <OwnerOnlyNotice subject="the price list" />}
         emptyState={emptyState}
-        onRefresh={synchronize}
+        onRefresh={syncRecords}
       />
       <PriceItemSheet
         priceItem={editedItem}

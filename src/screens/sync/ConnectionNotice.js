@@ -3,10 +3,10 @@ import { useActions, useSyncStatus } from '../../store';
 
 const ConnectionNotice = () => {
   const { isOnline, syncError } = useSyncStatus();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
 
   if (isOnline) {
-    return <ErrorNotice error={syncError} onRetry={synchronize} />;
+    return <ErrorNotice error={syncError} onRetry={syncRecords} />;
   }
   return (
     <Notice
@@ -15,7 +15,7 @@ const ConnectionNotice = () => {
       title="Offline."
       message="Changes sync when you’re back online."
       actionLabel="Retry"
-      onAction={syncError ? synchronize : undefined}
+      onAction={syncError ? syncRecords : undefined}
     />
   );
 };

@@ -15,7 +15,7 @@ const renderChange = ({ item }) => <ChangeRow change={item} />;
 
 const PendingChangesScreen = ({ navigation }) => {
   const changes = usePendingChanges();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const blockedChanges = changes.filter(change => change.problem);
   const waitingChanges = changes.filter(change => !change.problem);
   const hasWaitingChanges = waitingChanges.length > 0;
@@ -35,7 +35,7 @@ const PendingChangesScreen = ({ navigation }) => {
           <Button
             label="Sync now"
             icon="sync"
-            onPress={synchronize}
+            onPress={syncRecords}
             needsConnection
             isWide
           />
@@ -46,7 +46,7 @@ const PendingChangesScreen = ({ navigation }) => {
         variant="grouped"
         data={waitingChanges}
         renderItem={renderChange}
-        onRefresh={synchronize}
+        onRefresh={syncRecords}
         header={
           <>
             <ConnectionNotice />

@@ -25,7 +25,7 @@ const assertSynced = (replica, { id, isDraft }, serverError) => {
  * `{ type, id, isDraft? }` of a record that the server must have in full.
  */
 export const createCommandRunner =
-  ({ store }, synchronize) =>
+  ({ store }, syncRecords) =>
   async (sendCommand, subject) => {
     const { replica, hasNetwork } = store.getState();
     if (!hasNetwork) {
@@ -43,6 +43,6 @@ export const createCommandRunner =
       }
       throw error;
     } finally {
-      synchronize();
+      syncRecords();
     }
   };

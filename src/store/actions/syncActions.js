@@ -1,6 +1,6 @@
 export const createSyncActions = ({ store, api }) => {
   /** Sends the outbox, then reads the server's changes. Never rejects. */
-  const synchronize = async () => {
+  const syncRecords = async () => {
     const { replica, hasNetwork } = store.getState();
     if (!replica?.isOpen() || !hasNetwork) {
       return;
@@ -42,5 +42,5 @@ export const createSyncActions = ({ store, api }) => {
     }
   };
 
-  return { synchronize, loadPage, loadRecord, setNetworkState };
+  return { syncRecords, loadPage, loadRecord, setNetworkState };
 };

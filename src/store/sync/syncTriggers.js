@@ -16,7 +16,7 @@ export const startSyncTriggers = ({ store, actions }, appState) => {
   const runSync = async () => {
     clearTimeout(editTimer);
     editTimer = null;
-    await actions.synchronize();
+    await actions.syncRecords();
     clearTimeout(pollTimer);
     if (!isStopped && appState.currentState !== 'background') {
       const { isServerReachable } = store.getState();

@@ -91,7 +91,7 @@ test('send is refused while the draft has a conflict', async () => {
   const { server, phone, draft } = await setUpPhone();
   await phone.saveRecord('proposals', { id: draft.id, notes: 'Mine' });
   server.seedRecord('proposals', { id: draft.id, notes: 'Theirs' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   const sending = phone.sendDocument(
     'proposals',
@@ -124,7 +124,7 @@ test('retrying a new price item whose response was lost creates it once', async 
   await expect(
     phone.saveRecordOnline('priceItems', MULCH),
   ).rejects.toMatchObject({ isRetryable: true });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.saveRecordOnline('priceItems', MULCH);
 

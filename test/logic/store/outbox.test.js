@@ -29,8 +29,8 @@ test('a draft edited during its first upload, whose response is lost, is created
     times: 1,
   });
 
-  await phone.synchronize();
-  await phone.synchronize();
+  await phone.syncRecords();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals').slice(1)).toMatchObject([
     { number: 'P-0002', items: [{ qty: 150 }] },
@@ -46,7 +46,7 @@ test('a note saved before the stored outbox is read syncs after the stored note'
     clientId: client.id,
     text: 'B',
   });
-  await (await launchPhone(platform)).synchronize();
+  await (await launchPhone(platform)).syncRecords();
 
   expect(getTexts(server)).toEqual(['A', 'B']);
 });
@@ -55,9 +55,9 @@ test('an attempt keeps its Idempotency-Key across a restart', async () => {
   const { server, phone, platform, client } = await setUpPhone();
   await phone.saveRecord('clients', { id: client.id, phone: '555-0199' });
   server.overrideRoute('PUT /clients/:id', { dropsResponse: true, times: 1 });
-  await phone.synchronize();
+  await phone.syncRecords();
 
-  await (await launchPhone(platform)).synchronize();
+  await (await launchPhone(platform)).syncRecords();
 
   const [firstKey, secondKey] = getWrites(server).map(
     ({ headers }) => headers['idempotency-key'],
@@ -76,7 +76,7 @@ test('autosaves of one draft are sent as one request', async () => {
       }),
     ),
   );
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getWrites(server)).toMatchObject([
     { body: { items: [{ qty: 130 }] } },
@@ -96,7 +96,7 @@ test('a shape is created before an older queued draft that links to it', async (
     items: [{ ...SOD_LINE, measurementIds: [shape.id] }],
   });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')[0].items[0].measurementIds).toEqual([
     shape.id,
@@ -111,7 +111,7 @@ test('a record created and deleted offline is never sent', async () => {
   });
 
   await phone.deleteRecord('activities', note.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getWrites(server)).toEqual([]);
 });
@@ -130,7 +130,7 @@ test('saving a form replaces the pending deletion of its record', async () => {
   await phone.deleteRecord('proposals', draft.id);
 
   await phone.saveRecord('proposals', { notes: 'Mine' }, { base: draft });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toMatchObject([
     { number: 'P-0001', notes: 'Mine' },
@@ -140,10 +140,10 @@ test('saving a form replaces the pending deletion of its record', async () => {
 test('Undo creates the record again after its deletion has synced', async () => {
   const { server, phone, draft } = await setUpPhone();
   await phone.deleteRecord('proposals', draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.saveRecord('proposals', draft);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toMatchObject([
     { id: draft.id, total: 216 },
@@ -159,7 +159,7 @@ test('text that the server trimmed does not conflict with the next edit', async 
     times: 1,
   });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('clients')[0].notes).toBe('Gate code');
 });
@@ -173,7 +173,7 @@ test.each([
   await phone.saveRecord('activities', { clientId: client.id, text: 'A' });
   server.overrideRoute('PUT /clients/:id', override);
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getTexts(server)).toEqual(['A']);
 });
@@ -185,10 +185,10 @@ test('the note of a refused new client syncs once the client is fixed', async ()
     email: 'ana@',
   });
   await phone.saveRecord('activities', { clientId: id, text: 'A' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.saveRecord('clients', { id, email: 'ana@example.com' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getTexts(server)).toEqual(['A']);
 });
@@ -211,7 +211,7 @@ test('nothing is sent until it is on disk', async () => {
     .spyOn(platform.storage, 'setMany')
     .mockRejectedValue(new Error('SQLITE_FULL'));
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getWrites(server)).toEqual([]);
 });

@@ -11,7 +11,7 @@ const editClientTwice = async (myFields, theirFields) => {
   const { id } = setup.client;
   await setup.phone.saveRecord('clients', { id, ...myFields });
   setup.server.seedRecord('clients', { id, ...theirFields });
-  await setup.phone.synchronize();
+  await setup.phone.syncRecords();
   return setup;
 };
 
@@ -23,7 +23,7 @@ const editDraftBefore = async changeServer => {
     notes: 'Mine',
   });
   changeServer(setup);
-  await setup.phone.synchronize();
+  await setup.phone.syncRecords();
   return setup;
 };
 
@@ -64,7 +64,7 @@ test.each([
     );
 
     await phone.resolveConflict(client.id, side);
-    await phone.synchronize();
+    await phone.syncRecords();
 
     expect(server.getRecords('clients')).toMatchObject([
       { notes: expectedNotes, phone: '555-0199' },
@@ -75,7 +75,7 @@ test.each([
 test('a form does not overwrite a change that synced while it was open', async () => {
   const { server, phone, client } = await setUpPhone();
   server.seedRecord('clients', { id: client.id, notes: 'Dog' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   const saved = await phone.saveRecord(
     'clients',
@@ -100,7 +100,7 @@ test('edits to a draft sent meanwhile can be kept as a new draft', async () => {
   const { server, phone, draft } = await editDraftBefore(sendDraft);
 
   await phone.keepAsNewDraft(draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toMatchObject([
     { number: 'P-0001', status: 'sent', notes: '' },
@@ -124,7 +124,7 @@ test('restoring a draft after a restart also restores its deleted client and pro
   const phone = await launchPhone(platform);
 
   await phone.restoreChange(draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('clients')).toMatchObject([
     { name: 'Oak Ridge HOA' },
@@ -140,10 +140,10 @@ test('restoring a note brings back its soft-deleted client', async () => {
   });
   server.seedRecord('invoices', { clientId: client.id });
   server.deleteRecord('clients', client.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.restoreChange(note.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('clients')).toMatchObject([{ deletedAt: null }]);
   expect(server.getRecords('activities')).toMatchObject([{ text: 'Called' }]);
@@ -154,7 +154,7 @@ test('a deletion does not remove an edit that the user has not seen', async () =
   await phone.deleteRecord('proposals', draft.id);
   server.seedRecord('proposals', { id: draft.id, notes: 'Theirs' });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.getProblem(draft.id).kind).toBe('editedBeforeDeletion');
   expect(server.getRecords('proposals')).toHaveLength(1);
@@ -168,7 +168,7 @@ test('a record deleted during an open conflict is reported as deleted', async ()
   await phone.saveRecord('clients', { id: client.id, phone: '555-0199' });
   server.deleteRecord('clients', client.id);
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.getProblem(client.id).kind).toBe('deleted');
 });
@@ -183,7 +183,7 @@ test('a deletion does not remove their side of an open conflict', async () => {
   );
 
   await phone.deleteRecord('proposals', draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toMatchObject([{ notes: 'Theirs' }]);
 });
@@ -192,10 +192,10 @@ test('editing a record whose deletion was blocked cancels the deletion', async (
   const { server, phone, draft } = await setUpPhone();
   await phone.deleteRecord('proposals', draft.id);
   server.seedRecord('proposals', { id: draft.id, notes: 'Theirs' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.saveRecord('proposals', { id: draft.id, depositPct: 10 });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toMatchObject([
     { notes: 'Theirs', depositPct: 10 },
@@ -226,14 +226,14 @@ test('a link that the server dropped does not conflict with a typed quantity', a
     id: draft.id,
     items: [{ ...SOD_LINE, measurementIds: [shape.id] }],
   });
-  await phone.synchronize();
+  await phone.syncRecords();
   await phone.saveRecord('proposals', {
     id: draft.id,
     items: [{ ...SOD_LINE, qty: 75, measurementIds: [] }],
   });
   server.deleteRecord('measurements', shape.id);
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')[0].items[0].qty).toBe(75);
 });
@@ -241,7 +241,7 @@ test('a link that the server dropped does not conflict with a typed quantity', a
 test('a refusal keeps its reason across a restart', async () => {
   const { phone, platform, client } = await setUpPhone();
   await phone.saveRecord('clients', { id: client.id, name: '' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   const restartedPhone = await launchPhone(platform);
 
@@ -254,7 +254,7 @@ test('a refusal keeps its reason across a restart', async () => {
 test('discarding a refused edit shows the server’s record again', async () => {
   const { phone, client } = await setUpPhone();
   await phone.saveRecord('clients', { id: client.id, name: '' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.discardChange(client.id);
 

@@ -18,7 +18,7 @@ const setUpLinkedDraft = async () => {
     id: draft.id,
     items: [{ ...SOD_LINE, measurementIds: [shape.id] }],
   });
-  await phone.synchronize();
+  await phone.syncRecords();
   return { ...setup, shape };
 };
 
@@ -71,7 +71,7 @@ test('Undo during a shape’s deletion request restores its link', async () => {
     beforeHandling: () => phone.saveRecord('measurements', shape),
   });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')[0].items[0].measurementIds).toEqual([
     shape.id,
@@ -83,11 +83,11 @@ test('a deleted shape can be linked again before the unlinked draft has synced',
   const linkedLine = getFirstLine(phone, draft);
   await phone.deleteRecord('measurements', shape.id);
   server.overrideRoute('GET /sync', { status: 503, times: 1 });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.saveRecord('measurements', shape);
   await phone.saveRecord('proposals', { id: draft.id, items: [linkedLine] });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(getFirstLine(phone, draft).measurementIds).toEqual([shape.id]);
 });
@@ -96,10 +96,10 @@ test('restoring a draft whose client was deleted restores its linked shape', asy
   const { server, phone, client, draft, shape } = await setUpLinkedDraft();
   await phone.saveRecord('proposals', { id: draft.id, notes: 'Mine' });
   server.deleteRecord('clients', client.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   await phone.restoreChange(draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')[0].items[0].measurementIds).toEqual([
     shape.id,
@@ -127,7 +127,7 @@ test('a synced deletion removes a shape that was not read yet', async () => {
   const { server, platform, property, shape } = await setUpLinkedDraft();
   server.deleteRecord('measurements', shape.id);
 
-  await (await launchPhone(platform)).synchronize();
+  await (await launchPhone(platform)).syncRecords();
 
   expect(
     await (await launchPhone(platform)).loadMeasurements(property.id),
@@ -145,11 +145,11 @@ test('an edit keeps the identity of another client’s list of drafts', async ()
     clientId: otherClient.id,
     propertyId: otherProperty.id,
   });
-  await phone.synchronize();
+  await phone.syncRecords();
   const otherDrafts = phone.getChildren('proposals', otherClient.id);
 
   await phone.saveRecord('proposals', { id: draft.id, notes: 'Mine' });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.getChildren('proposals', otherClient.id)).toBe(otherDrafts);
 });
@@ -170,7 +170,7 @@ test('the company keeps its identity when only its counters change', async () =>
   const { company } = phone.store.getState();
   server.seedRecord('proposals', parentIds);
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.store.getState().company).toBe(company);
 });
@@ -182,7 +182,7 @@ test('nothing is pushed until the first sync has given a cursor', async () => {
   await phone.saveRecord('clients', { name: 'Ana' });
   server.overrideRoute('GET /sync', { status: 503 });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('clients', { name: 'Ana' })).toEqual([]);
 });
@@ -190,7 +190,7 @@ test('nothing is pushed until the first sync has given a cursor', async () => {
 test('a late list page does not bring back a deleted record', async () => {
   const { server, phone, draft } = await setUpPhone();
   server.deleteRecord('proposals', draft.id);
-  await phone.synchronize();
+  await phone.syncRecords();
   server.overrideRoute('GET /proposals', {
     body: { items: [draft], nextCursor: null },
   });
@@ -240,7 +240,7 @@ test('a server restored from a backup replaces the cache but not the outbox', as
     times: 1,
   });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.getRecord('proposals', draft.id).notes).toBe('');
   expect(phone.getRecord('clients', client.id).notes).toBe('Mine');

@@ -7,7 +7,7 @@ const expireWithQueuedWork = async () => {
   await phone.saveRecord('proposals', { ...parentIds, items: [SOD_LINE] });
   await phone.saveRecord('activities', { clientId: client.id, text: 'Called' });
   server.expireSessions();
-  await phone.synchronize();
+  await phone.syncRecords();
   return setup;
 };
 
@@ -35,7 +35,7 @@ test('work queued before a 401 syncs once after the same user signs in', async (
   const { server, phone, credentials } = await expireWithQueuedWork();
 
   await phone.signIn(credentials);
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(server.getRecords('proposals')).toHaveLength(2);
   expect(server.getRecords('activities')).toHaveLength(1);
@@ -46,7 +46,7 @@ test('another account neither sees nor sends that work', async () => {
   const { user, password } = server.seedAccount({ role: 'estimator' });
 
   await phone.signIn({ email: user.email, password });
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.getRecords('proposals')).toHaveLength(1);
   expect(server.getRecords('activities')).toEqual([]);
@@ -66,7 +66,7 @@ test('a removed member’s phone is cleared at its next contact', async () => {
   await phone.saveRecord('clients', { name: 'Ana' });
   server.overrideRoute('*', { status: 401, code: 'membership_ended' });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(await platform.storage.getAllKeys()).toEqual([]);
 });
@@ -95,7 +95,7 @@ test('a sync response that arrives after sign-out is not stored', async () => {
   server.seedRecord('clients', { name: 'Ana' });
   server.overrideRoute('GET /sync', { beforeHandling: phone.signOut });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(await platform.storage.getAllKeys()).toEqual([]);
 });
@@ -106,7 +106,7 @@ test('a push stops when the user signs out', async () => {
   await phone.saveRecord('clients', { name: 'Ben' });
   server.overrideRoute('PUT /clients/:id', { beforeHandling: phone.signOut });
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(
     getWrites(server).filter(({ method }) => method === 'PUT'),

@@ -82,7 +82,7 @@ export const setUpPhone = async ({
   const phone = await launchPhone(platform, axiosConfig);
   const credentials = { email: account.user.email, password: account.password };
   await phone.signIn(credentials);
-  await phone.synchronize();
+  await phone.syncRecords();
   server.requests.length = 0;
   return {
     server,

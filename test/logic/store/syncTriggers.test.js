@@ -11,74 +11,74 @@ const startTriggers = async () => {
     isServerReachable: true,
     editCount: 0,
   }));
-  const synchronize = jest.fn(async () => {});
+  const syncRecords = jest.fn(async () => {});
   const appState = {
     currentState: 'active',
     addEventListener: jest.fn(() => ({ remove: () => {} })),
   };
   const stopTriggers = startSyncTriggers(
-    { store, actions: { synchronize } },
+    { store, actions: { syncRecords } },
     appState,
   );
   await jest.advanceTimersByTimeAsync(0);
-  synchronize.mockClear();
+  syncRecords.mockClear();
 
   const setAppState = state => {
     appState.currentState = state;
     appState.addEventListener.mock.calls[0][1](state);
   };
-  return { store, synchronize, setAppState, stopTriggers };
+  return { store, syncRecords, setAppState, stopTriggers };
 };
 
 test('a burst of edits causes one sync', async () => {
-  const { store, synchronize } = await startTriggers();
+  const { store, syncRecords } = await startTriggers();
 
   [1, 2, 3].forEach(editCount => store.setState({ editCount }));
   await jest.advanceTimersByTimeAsync(1_000);
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test('reconnecting syncs at once', async () => {
-  const { store, synchronize } = await startTriggers();
+  const { store, syncRecords } = await startTriggers();
 
   store.setState({ hasNetwork: false });
   store.setState({ hasNetwork: true });
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test('returning to the foreground syncs at once', async () => {
-  const { synchronize, setAppState } = await startTriggers();
+  const { syncRecords, setAppState } = await startTriggers();
 
   setAppState('background');
   setAppState('active');
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test('a visible app polls every 15 seconds', async () => {
-  const { synchronize } = await startTriggers();
+  const { syncRecords } = await startTriggers();
 
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(synchronize).toHaveBeenCalledTimes(4);
+  expect(syncRecords).toHaveBeenCalledTimes(4);
 });
 
 test('polling ends in the background', async () => {
-  const { synchronize, setAppState } = await startTriggers();
+  const { syncRecords, setAppState } = await startTriggers();
 
   setAppState('background');
   await jest.advanceTimersByTimeAsync(600_000);
 
-  expect(synchronize).toHaveBeenCalledTimes(1);
+  expect(syncRecords).toHaveBeenCalledTimes(1);
 });
 
 test('stopped triggers sync no more', async () => {
-  const { synchronize, stopTriggers } = await startTriggers();
+  const { syncRecords, stopTriggers } = await startTriggers();
 
   stopTriggers();
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(synchronize).not.toHaveBeenCalled();
+  expect(syncRecords).not.toHaveBeenCalled();
 });

@@ -15,7 +15,7 @@ test.each([200, 401, 403, 404, 409, 422, 511])(
     await phone.saveRecord('clients', { name: 'Ana' });
     server.overrideRoute('*', { html: true, status });
 
-    await phone.synchronize();
+    await phone.syncRecords();
 
     expect(phone.store.getState()).toMatchObject({
       isServerReachable: false,
@@ -28,9 +28,9 @@ test.each([200, 401, 403, 404, 409, 422, 511])(
 test('the next successful sync ends the offline state', async () => {
   const { server, phone } = await setUpPhone();
   server.overrideRoute('*', { html: true, times: 1 });
-  await phone.synchronize();
+  await phone.syncRecords();
 
-  await phone.synchronize();
+  await phone.syncRecords();
 
   expect(phone.store.getState().isServerReachable).toBe(true);
 });

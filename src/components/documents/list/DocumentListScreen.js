@@ -31,7 +31,7 @@ const DocumentListScreen = ({
   RowComponent,
   emptyState,
 }) => {
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowWindow();
   const listRef = useRef(null);
@@ -149,7 +149,7 @@ const DocumentListScreen = ({
         }
         isLoadingMore={hasDocuments && paging.isLoadingMore}
         onEndReached={paging.loadMore}
-        onRefresh={() => Promise.all([synchronize(), onRefreshSummary()])}
+        onRefresh={() => Promise.all([syncRecords(), onRefreshSummary()])}
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ import useTimeline from './useTimeline';
 
 const ClientDetail = ({ client }) => {
   const { currency } = useCompany();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const { balance } = useClientBalance(client.id);
   const properties = useChildRecords('properties', { clientId: client.id });
   const timeline = useTimeline(client.id);
@@ -97,7 +97,7 @@ const ClientDetail = ({ client }) => {
         }
         isLoadingMore={timeline.isLoadingMore}
         onEndReached={timeline.loadMore}
-        onRefresh={synchronize}
+        onRefresh={syncRecords}
       />
       <NoteSheet note={editedNote} onClose={() => setEditedNote(null)} />
     </Screen>

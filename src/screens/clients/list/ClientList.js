@@ -5,7 +5,7 @@ import ClientRow from './ClientRow';
 
 /** `search` comes from `useClientSearch`; `emptyState` shows when the company has no clients. */
 const ClientList = ({ search, onSelect, onAdd, emptyState }) => {
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const listRef = useRef(null);
   const renderItem = useCallback(
     ({ item }) => <ClientRow entry={item} onSelect={onSelect} />,
@@ -38,7 +38,7 @@ const ClientList = ({ search, onSelect, onAdd, emptyState }) => {
       variant="grouped"
       data={search.entries}
       renderItem={renderItem}
-      onRefresh={synchronize}
+      onRefresh={syncRecords}
       emptyState={
         search.hasClients ? (
           noMatchState

@@ -15,7 +15,7 @@ import InvoiceNotice from './InvoiceNotice';
 import useInvoiceActions from './useInvoiceActions';
 
 const InvoiceDetail = ({ invoice }) => {
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const client = useInvoiceClient(invoice);
   const status = getInvoiceStatus(invoice, useToday());
   const actions = useInvoiceActions(invoice);
@@ -28,7 +28,7 @@ const InvoiceDetail = ({ invoice }) => {
       title={formatDocumentNumber(invoice)}
       subtitle={client?.name}
       hasOverlap
-      onRefresh={synchronize}
+      onRefresh={syncRecords}
       headerActions={<InvoiceMenu invoice={invoice} actions={actions} />}
       footer={
         isPayable ? (

@@ -29,7 +29,7 @@ import StatusHistory from './StatusHistory';
 import useProposalActions from './useProposalActions';
 
 const ProposalDetail = ({ proposal }) => {
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const client = useRecord('clients', proposal.clientId);
   const today = useToday();
   const actions = useProposalActions(proposal);
@@ -43,7 +43,7 @@ const ProposalDetail = ({ proposal }) => {
       title={formatDocumentNumber(proposal)}
       subtitle={client?.name}
       hasOverlap
-      onRefresh={synchronize}
+      onRefresh={syncRecords}
       headerActions={
         <OverflowMenu
           actions={[

@@ -6,7 +6,7 @@ import { ROLES } from './roles';
 
 const MemberRow = ({ member, ownerCount, onChanged }) => {
   const api = useApi();
-  const { synchronize } = useActions();
+  const { syncRecords } = useActions();
   const isOwner = useIsOwner();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -44,7 +44,7 @@ const MemberRow = ({ member, ownerCount, onChanged }) => {
     if (isConfirmed) {
       await api.updateMember(member.id, { role: 'estimator' });
       // The signed-in user's own role arrives with the sync.
-      await Promise.all([synchronize(), onChanged()]);
+      await Promise.all([syncRecords(), onChanged()]);
       showToast('You’re now an estimator');
     }
   };

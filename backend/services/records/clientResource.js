@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { clientSchema } from '../../domain/clientSchemas.js';
 import { validateInput } from '../../domain/fieldSchemas.js';
+import { INPUT_FIELDS } from '../../domain/inputFields.js';
 import { refreshClientSearchText } from '../../models/clientSearch.js';
 import {
   countRecords,
@@ -11,15 +12,6 @@ import {
 import { createNotFoundError } from '../../utils/HttpError.js';
 import { updateDraftTaxRates } from './draftPricing.js';
 import { deletePropertyWithShapes } from './propertyResource.js';
-
-const CLIENT_FIELDS = [
-  'name',
-  'email',
-  'phone',
-  'billingAddress',
-  'notes',
-  'isTaxExempt',
-];
 
 /** @type {import('./editRecords.js').Resource} */
 export const clientResource = {
@@ -32,7 +24,7 @@ export const clientResource = {
   },
 
   buildFields: (write, input) => ({
-    ...validateInput(clientSchema, pick(input, CLIENT_FIELDS)),
+    ...validateInput(clientSchema, pick(input, INPUT_FIELDS.clients)),
     deletedAt: null,
   }),
 

@@ -3,21 +3,13 @@ import { measurementSchema } from '../../domain/clientSchemas.js';
 import { validateInput } from '../../domain/fieldSchemas.js';
 import { formatNumber } from '../../domain/formatting.js';
 import { getGeometryKind, measureGeometry } from '../../domain/geometry.js';
+import { INPUT_FIELDS } from '../../domain/inputFields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 import { countRecords, deleteRecords } from '../../models/records.js';
 import { runGeometryTask } from '../geometry/geometryPool.js';
 import { updateLinkedDrafts } from './draftPricing.js';
 import { getParent, PROPERTY_PARENT } from './editRecords.js';
-
-const MEASUREMENT_FIELDS = [
-  'label',
-  'name',
-  'source',
-  'edited',
-  'needsReview',
-  'areaUnderCanopy',
-];
 
 const PRICED_FIELDS = ['label', 'geometry'];
 
@@ -50,7 +42,10 @@ export const measurementResource = {
       throw new ValidationError('kind', `A ${geometry.type} measures ${kind}.`);
     }
     return {
-      ...validateInput(measurementSchema, pick(input, MEASUREMENT_FIELDS)),
+      ...validateInput(
+        measurementSchema,
+        pick(input, INPUT_FIELDS.measurements),
+      ),
       propertyId: property.id,
       geometry,
       kind,

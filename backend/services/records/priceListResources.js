@@ -1,29 +1,17 @@
 import { pick } from 'es-toolkit';
 import { validateInput } from '../../domain/fieldSchemas.js';
+import { INPUT_FIELDS } from '../../domain/inputFields.js';
 import {
   lineItemTemplateSchema,
   priceItemSchema,
 } from '../../domain/pricingSchemas.js';
 import { readLineInput } from './draftPricing.js';
 
-const PRICE_ITEM_FIELDS = [
-  'name',
-  'label',
-  'unit',
-  'unitPrice',
-  'unitCost',
-  'defaultQty',
-  'isTaxable',
-  'active',
-  'quantityRule',
-  'visitPricing',
-];
-
 /** @type {import('./editRecords.js').Resource} */
 export const priceItemResource = {
   recordType: 'priceItems',
   buildFields: (write, input) =>
-    validateInput(priceItemSchema, pick(input, PRICE_ITEM_FIELDS)),
+    validateInput(priceItemSchema, pick(input, INPUT_FIELDS.priceItems)),
 };
 
 /** @type {import('./editRecords.js').Resource} */

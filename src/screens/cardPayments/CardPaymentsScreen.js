@@ -25,7 +25,7 @@ const CardPaymentsScreen = () => {
   const api = useApi();
   const { currency } = useCompany();
   const isOwner = useIsOwner();
-  const { status, error, refresh } = usePaymentAccount();
+  const { status, error, reloadQuery } = usePaymentAccount();
 
   // Stripe's onboarding does not run in a web view.
   const openOnboarding = async body => {
@@ -57,7 +57,7 @@ const CardPaymentsScreen = () => {
     <Screen
       title="Card payments"
       hasOverlap
-      onRefresh={refresh}
+      onRefresh={reloadQuery}
       footer={
         isOwner &&
         mainAction && (
@@ -66,7 +66,7 @@ const CardPaymentsScreen = () => {
       }
     >
       <AccountStatusCard status={status} />
-      <ErrorNotice error={error} onRetry={refresh} />
+      <ErrorNotice error={error} onRetry={reloadQuery} />
       {!isOwner && <OwnerOnlyNotice subject="card payments" />}
       {isOwner && status === 'not_connected' && (
         <Form form={form}>

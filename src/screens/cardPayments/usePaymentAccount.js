@@ -6,7 +6,7 @@ import { useActions, useCachedQuery, useCompany } from '../../store';
 const usePaymentAccount = () => {
   const { syncRecords } = useActions();
   const { paymentAccountStatus } = useCompany();
-  const { data, error, refresh } = useCachedQuery(
+  const { data, error, reloadQuery } = useCachedQuery(
     'paymentAccount',
     async api => {
       const account = await api.getPaymentAccount();
@@ -19,17 +19,17 @@ const usePaymentAccount = () => {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        refresh();
+        reloadQuery();
       }
     });
     return () => subscription.remove();
-  }, [refresh]);
+  }, [reloadQuery]);
 
   const status =
     data?.isProcessorConfigured === false
       ? 'not_configured'
       : paymentAccountStatus;
-  return { status, error, refresh };
+  return { status, error, reloadQuery };
 };
 
 export default usePaymentAccount;

@@ -78,7 +78,7 @@ const InvoicesScreen = ({ navigation }) => {
           )}
         </>
       )}
-      onRefreshSummary={summaryQuery.refresh}
+      onRefreshSummary={summaryQuery.reloadQuery}
       RowComponent={InvoiceRow}
       emptyState={
         <EmptyState

@@ -70,7 +70,7 @@ const JobsScreen = ({ navigation }) => {
           }
         />
       )}
-      onRefreshSummary={summaryQuery.refresh}
+      onRefreshSummary={summaryQuery.reloadQuery}
       RowComponent={ProposalRow}
       emptyState={
         <EmptyState

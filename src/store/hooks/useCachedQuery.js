@@ -38,12 +38,12 @@ export const useCachedQuery = (
     }
   }, [refreshStaleQuery, key, maxAgeMs, isEnabled, isOnline, changeSequence]);
 
-  const refresh = useCallback(
+  const reloadQuery = useCallback(
     () => refreshQuery(key, fetchDataRef.current),
     [refreshQuery, key],
   );
 
   const isMissing = isEnabled && data === undefined;
   const error = isMissing && !isOnline ? OFFLINE_ERROR : fetchError;
-  return { data, error, isLoading: isMissing && !error, refresh };
+  return { data, error, isLoading: isMissing && !error, reloadQuery };
 };

@@ -1,10 +1,4 @@
-const DOCUMENT_FIELDS = [
-  'clientId',
-  'propertyId',
-  'items',
-  'discount',
-  'notes',
-];
+import { INPUT_FIELDS } from '../../../backend/domain/inputFields.js';
 
 /**
  * `inputFields` are the fields of the type's PUT body. `parentFields` are
@@ -12,72 +6,37 @@ const DOCUMENT_FIELDS = [
  */
 export const RECORD_TYPES = {
   clients: {
-    inputFields: [
-      'name',
-      'email',
-      'phone',
-      'billingAddress',
-      'notes',
-      'isTaxExempt',
-    ],
+    inputFields: INPUT_FIELDS.clients,
     parentFields: [],
   },
   properties: {
-    inputFields: [
-      'clientId',
-      'address',
-      'lat',
-      'lng',
-      'placeId',
-      'boundary',
-      'boundarySource',
-    ],
+    inputFields: INPUT_FIELDS.properties,
     parentFields: ['clientId'],
   },
   measurements: {
-    inputFields: [
-      'propertyId',
-      'label',
-      'name',
-      'geometry',
-      'source',
-      'edited',
-      'needsReview',
-      'areaUnderCanopy',
-    ],
+    inputFields: INPUT_FIELDS.measurements,
     parentFields: ['propertyId'],
     lazyParentField: 'propertyId',
   },
   priceItems: {
-    inputFields: [
-      'name',
-      'unit',
-      'unitPrice',
-      'unitCost',
-      'isTaxable',
-      'quantityRule',
-      'visitPricing',
-      'active',
-      'label',
-      'defaultQty',
-    ],
+    inputFields: INPUT_FIELDS.priceItems,
     parentFields: [],
   },
   lineItemTemplates: {
-    inputFields: ['name', 'label', 'items'],
+    inputFields: INPUT_FIELDS.lineItemTemplates,
     parentFields: [],
   },
   proposals: {
-    inputFields: [...DOCUMENT_FIELDS, 'depositPct', 'validUntil'],
+    inputFields: INPUT_FIELDS.proposals,
     parentFields: ['clientId', 'propertyId'],
   },
   invoices: {
-    inputFields: [...DOCUMENT_FIELDS, 'dueDate'],
+    inputFields: INPUT_FIELDS.invoices,
     parentFields: ['clientId', 'propertyId'],
   },
   payments: { inputFields: [], parentFields: ['clientId', 'invoiceId'] },
   activities: {
-    inputFields: ['clientId', 'type', 'text', 'at'],
+    inputFields: INPUT_FIELDS.activities,
     parentFields: ['clientId'],
     lazyParentField: 'clientId',
   },

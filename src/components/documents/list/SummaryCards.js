@@ -31,7 +31,9 @@ const SummaryCards = ({ query, getCards }) => {
   if (!query.data) {
     // The offline banner already explains a missing summary.
     return (
-      isOnline && <ErrorNotice error={query.error} onRetry={query.refresh} />
+      isOnline && (
+        <ErrorNotice error={query.error} onRetry={query.reloadQuery} />
+      )
     );
   }
   const cards = getCards(query.data);

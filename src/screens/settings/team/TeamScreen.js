@@ -35,11 +35,14 @@ const TeamScreen = () => {
   const error = isOnline && (memberQuery.error ?? inviteQuery.error);
 
   const refreshTeam = () =>
-    Promise.all([memberQuery.refresh(), isOwner && inviteQuery.refresh()]);
+    Promise.all([
+      memberQuery.reloadQuery(),
+      isOwner && inviteQuery.reloadQuery(),
+    ]);
 
   const showNewInvite = invite => {
     setOpenInvite(invite);
-    inviteQuery.refresh();
+    inviteQuery.reloadQuery();
   };
 
   return (
@@ -72,7 +75,7 @@ const TeamScreen = () => {
               key={member.id}
               member={member}
               ownerCount={ownerCount}
-              onChanged={memberQuery.refresh}
+              onChanged={memberQuery.reloadQuery}
             />
           ))}
         </Card>
@@ -111,7 +114,7 @@ const TeamScreen = () => {
       <InviteCodeSheet
         invite={openInvite}
         onClose={() => setOpenInvite(null)}
-        onRevoked={inviteQuery.refresh}
+        onRevoked={inviteQuery.reloadQuery}
       />
     </Screen>
   );

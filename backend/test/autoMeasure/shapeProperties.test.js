@@ -1,6 +1,8 @@
 import fc from 'fast-check';
-import { difference, union } from 'polyclip-ts';
+import { union } from 'polyclip-ts';
 import { beforeAll, expect, test } from 'vitest';
+import { getSegments } from '../../domain/geometry.js';
+import { isInsideRing } from '../../domain/intersections.js';
 import { findGeometryError } from '../../domain/shapeValidation.js';
 import {
   convertGeometryToRings,
@@ -9,6 +11,7 @@ import {
 } from '../../imagery/lot/imageFrame.js';
 import { buildFeatures } from '../../imagery/polygons/buildFeatures.js';
 import { buildShapes } from '../../imagery/polygons/buildShapes.js';
+import { calculateSegmentDistance } from '../../imagery/polygons/planarGeometry.js';
 import {
   CANOPY,
   CLASS_COUNT,
@@ -91,11 +94,20 @@ test('no two ground or building shapes overlap', () => {
 });
 
 test('no shape leaves the boundary', () => {
-  const outsideAreas = results.map(({ shapes, boundary }) =>
-    sumPolygonAreas(shapes.flatMap(shape => difference(shape.rings, boundary))),
+  const outsideDistances = results.flatMap(({ shapes, boundary: [ring] }) =>
+    shapes
+      .flatMap(shape => shape.rings[0])
+      .filter(point => !isInsideRing(point, ring))
+      .map(point =>
+        Math.min(
+          ...getSegments(ring).map(segment =>
+            calculateSegmentDistance(point, ...segment),
+          ),
+        ),
+      ),
   );
 
-  expect(Math.max(...outsideAreas)).toBeCloseTo(0);
+  expect(Math.max(...outsideDistances)).toBeCloseTo(0);
 });
 
 test('no shape is smaller than 15 square feet', () => {

@@ -1,5 +1,8 @@
 /** @typedef {import('./apiTypes').components['schemas']} Schemas */
 
+// A site near the 50-acre limit needs longer than other requests.
+const MEASURE_TIMEOUT_MS = 45_000;
+
 /** @param {import('./httpClient').HttpClient} http */
 export const createGeodataApi = http => ({
   /** @returns {Promise<{ items: Schemas['Place'][] }>} */
@@ -20,5 +23,11 @@ export const createGeodataApi = http => ({
 
   /** @returns {Promise<Schemas['MeasureResult']>} */
   measureLot: (data, { signal } = {}) =>
-    http.sendRequest({ method: 'post', url: '/measure', data, signal }),
+    http.sendRequest({
+      method: 'post',
+      url: '/measure',
+      data,
+      signal,
+      timeout: MEASURE_TIMEOUT_MS,
+    }),
 });

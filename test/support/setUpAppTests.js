@@ -10,7 +10,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
-configure({ asyncUtilTimeout: 10000 });
+configure({ asyncUtilTimeout: 20000 });
 
 // The app runs on real timers and sockets, so updates outside act() are expected.
 beforeEach(() => {

@@ -1,4 +1,5 @@
 import { getFeetPerPoint } from '../../../utils/viewport';
+import { ClippingError } from '../geometry/clipping';
 import { centerOutlineAt } from '../geometry/outlines';
 import { findShapeAt } from '../geometry/proximity';
 import { applyMeasureResult } from './autoMeasureMerge';
@@ -7,6 +8,7 @@ import {
   getEditableOutline,
   getGroundShapes,
   isPlacingVertices,
+  rejectEdit,
   selectShape,
 } from './editorState';
 import {
@@ -137,7 +139,14 @@ export const reduceEditor = (state, action, dependencies) => {
   if (!group) {
     throw new RangeError(`Unknown action.type ${action.type}`);
   }
-  return group.acceptsState(state)
-    ? group.handlers[action.type](state, action, dependencies)
-    : state;
+  try {
+    return group.acceptsState(state)
+      ? group.handlers[action.type](state, action, dependencies)
+      : state;
+  } catch (error) {
+    if (error instanceof ClippingError) {
+      return rejectEdit(state, 'Two edges are too close. Move a point.');
+    }
+    throw error;
+  }
 };

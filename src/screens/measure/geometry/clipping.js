@@ -21,6 +21,17 @@ const DEGENERATE_CORNER_SQUARE_FEET = 0.001;
 const MINIMUM_PIECE_SQUARE_FEET = 0.5;
 const SLIVER_WIDTH_FEET = 2;
 
+export class ClippingError extends Error {}
+
+/** polyclip-ts throws on some edges that almost coincide. */
+const runClipping = (operation, ...operands) => {
+  try {
+    return operation(...operands);
+  } catch (error) {
+    throw new ClippingError(error.message);
+  }
+};
+
 /** Clipping along an almost coincident edge leaves spikes without width, which count as self-intersections. */
 const removeDegenerateCorners = ring => {
   const { convertToFeet } = createLocalFrame(ring[0]);
@@ -73,7 +84,7 @@ export const calculateOverlapArea = (polygon, otherPolygons) => {
     ? 0
     : roundToTenth(
         sumNumbers(
-          intersection(polygon.coordinates, nearbyCoordinates).map(
+          runClipping(intersection, polygon.coordinates, nearbyCoordinates).map(
             calculatePolygonArea,
           ),
         ),
@@ -85,7 +96,9 @@ export const subtractPolygons = (polygon, cutters) => {
   const nearbyCoordinates = getNearbyCoordinates(polygon, cutters);
   return nearbyCoordinates.length === 0
     ? [polygon]
-    : convertToPieces(difference(polygon.coordinates, ...nearbyCoordinates));
+    : convertToPieces(
+        runClipping(difference, polygon.coordinates, ...nearbyCoordinates),
+      );
 };
 
 /** Returns the rings of a polygon that covers everything of `polygon` on the left of `path`. */
@@ -117,8 +130,8 @@ const buildLeftSide = (polygon, path) => {
 export const splitPolygon = (polygon, path) => {
   const leftSide = buildLeftSide(polygon, path);
   return convertToPieces([
-    ...intersection(polygon.coordinates, leftSide),
-    ...difference(polygon.coordinates, leftSide),
+    ...runClipping(intersection, polygon.coordinates, leftSide),
+    ...runClipping(difference, polygon.coordinates, leftSide),
   ]);
 };
 

@@ -2,6 +2,7 @@ import { getInstantAfter } from '../utils/instants.js';
 import { selectRows } from './records.js';
 import { RECORD_TYPES } from './recordTypes.js';
 
+const SYNCED_TABLES = [...Object.keys(RECORD_TYPES), 'deletions'];
 const FIRST_SYNC_HISTORY_DAYS = 90;
 
 const OPEN_OR_RECENT_INVOICE = `
@@ -38,6 +39,8 @@ const buildByteCountSql = table =>
     ?.map(column => `coalesce(pg_column_size(${column}), 0)`)
     .join(' + ') ?? '0';
 
+const isFirstSync = range => range.afterSequence <= range.firstSyncSequence;
+
 const selectChangeKeys = (scope, table, range) => {
   const { database } = scope;
   const isDeletion = table === 'deletions';
@@ -56,13 +59,34 @@ const selectChangeKeys = (scope, table, range) => {
     .limit(range.limit);
 
   const condition = FIRST_SYNC_CONDITIONS[table];
-  if (condition && range.afterSequence <= range.firstSyncSequence) {
+  if (condition && isFirstSync(range)) {
     query.whereRaw(`(change_sequence > :firstSyncSequence or ${condition})`, {
       firstSyncSequence: range.firstSyncSequence,
       since: getInstantAfter({ days: -FIRST_SYNC_HISTORY_DAYS }),
     });
   }
   return query;
+};
+
+const selectMergedKeys = (scope, tables, range) =>
+  scope.database
+    .unionAll(
+      tables.map(table => selectChangeKeys(scope, table, range)),
+      true,
+    )
+    .orderBy(['changeSequence', 'id'])
+    .limit(range.limit);
+
+/**
+ * Returns the sequence at which the unfiltered tables alone fill the page.
+ * Without this bound, every page would scan all of the omitted history.
+ */
+const findPageEndSequence = async (scope, range) => {
+  const tables = SYNCED_TABLES.filter(table => !FIRST_SYNC_CONDITIONS[table]);
+  const [lastKey] = await selectMergedKeys(scope, tables, range)
+    .offset(range.limit - 1)
+    .limit(1);
+  return lastKey?.changeSequence ?? range.lastSequence;
 };
 
 /**
@@ -76,13 +100,9 @@ const selectChangeKeys = (scope, table, range) => {
  *   or before this sequence is left out.
  * @param {number} range.limit
  */
-export const findChangeKeys = (scope, range) =>
-  scope.database
-    .unionAll(
-      [...Object.keys(RECORD_TYPES), 'deletions'].map(table =>
-        selectChangeKeys(scope, table, range),
-      ),
-      true,
-    )
-    .orderBy(['changeSequence', 'id'])
-    .limit(range.limit);
+export const findChangeKeys = async (scope, range) => {
+  const lastSequence = isFirstSync(range)
+    ? await findPageEndSequence(scope, range)
+    : range.lastSequence;
+  return selectMergedKeys(scope, SYNCED_TABLES, { ...range, lastSequence });
+};

@@ -134,3 +134,16 @@ describe('with 12 shapes of 5,000 vertices', () => {
     expect(pages.flatMap(page => page.records.measurements)).toHaveLength(12);
   });
 });
+
+test('carries a recent note that follows a full page of clients', async () => {
+  const owner = await createOwner(server);
+  await runDirectWrite(owner, write =>
+    insertRecords(write, 'clients', Array(500).fill({ name: 'Pat Morgan' })),
+  );
+  const { id: clientId } = await createClient(owner);
+  await putNewRecord(owner, 'activities', { clientId, text: 'Recent note' });
+
+  const page = await readPage(owner, (await readPage(owner)).nextCursor);
+
+  expect(page.records.activities).toMatchObject([{ text: 'Recent note' }]);
+});

@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import { finished } from 'node:stream';
 import { describeProblem } from './describeProblem.js';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
@@ -25,9 +26,12 @@ export const handleError = (error, request, response, next) => {
     return;
   }
   const problem = prepareErrorResponse(error, request, response);
-  response.type('application/problem+json').json({
-    type: 'about:blank',
-    title: STATUS_CODES[problem.status],
-    ...problem,
+  // Closing the connection on an unread body resets it, and the reply is lost.
+  finished(request.resume(), () => {
+    response.type('application/problem+json').json({
+      type: 'about:blank',
+      title: STATUS_CODES[problem.status],
+      ...problem,
+    });
   });
 };

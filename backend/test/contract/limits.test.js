@@ -30,6 +30,15 @@ test('refuses a JSON body above 2 MB', async () => {
   });
 });
 
+test('delivers a refusal that is decided before the body is read', async () => {
+  const response = await server.request
+    .post('/media')
+    .set('Connection', 'close')
+    .attach('file', Buffer.alloc(14_000_000), 'logo.png');
+
+  expect(response.body.code).toBe('unauthenticated');
+});
+
 test('refuses a body nested 100,000 deep', async () => {
   const body = `{"name":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
 

@@ -446,12 +446,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: q
-          in: query
-          allowEmptyValue: true
-          description: Words to find, ignoring case and accents.
-          allowReserved: true
-          schema: { type: string, maxLength: 200 }
+        - $ref: '#/components/parameters/Search'
       responses:
         '200':
           description: The result.
@@ -523,9 +518,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: clientId
-          in: query
-          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/ClientId'
       responses:
         '200':
           description: The result.
@@ -808,21 +801,14 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: clientId
-          in: query
-          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/ClientId'
         - name: status
           in: query
           description: Repeat the parameter for several statuses.
           schema:
             type: array
             items: { $ref: '#/components/schemas/ProposalStatus' }
-        - name: q
-          in: query
-          allowEmptyValue: true
-          description: Words to find, ignoring case and accents.
-          allowReserved: true
-          schema: { type: string, maxLength: 200 }
+        - $ref: '#/components/parameters/Search'
       responses:
         '200':
           description: The result.
@@ -892,21 +878,14 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: clientId
-          in: query
-          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/ClientId'
         - name: status
           in: query
           description: Repeat the parameter for several statuses.
           schema:
             type: array
             items: { $ref: '#/components/schemas/InvoiceStatus' }
-        - name: q
-          in: query
-          allowEmptyValue: true
-          description: Words to find, ignoring case and accents.
-          allowReserved: true
-          schema: { type: string, maxLength: 200 }
+        - $ref: '#/components/parameters/Search'
       responses:
         '200':
           description: The result.
@@ -976,9 +955,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: clientId
-          in: query
-          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/ClientId'
       responses:
         '200':
           description: The result.
@@ -1048,9 +1025,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
-        - name: clientId
-          in: query
-          schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/ClientId'
         - name: invoiceId
           in: query
           schema: { type: string, format: uuid }
@@ -1297,6 +1272,12 @@ paths:
                   nullable: true
                   default: null
                 shouldEmailReceipt: { type: boolean, default: true }
+                expectedBalance:
+                  type: number
+                  description:
+                    The balance that the user saw. Another one gives 409
+                    `balance_changed`, so a repeat cannot record the payment
+                    twice.
       responses:
         '201':
           description: The result.
@@ -1856,6 +1837,17 @@ components:
       name: limit
       in: query
       schema: { type: integer, minimum: 1, maximum: 500, default: 50 }
+    Search:
+      name: q
+      in: query
+      allowEmptyValue: true
+      description: Words to find, ignoring case and accents.
+      allowReserved: true
+      schema: { type: string, maxLength: 200 }
+    ClientId:
+      name: clientId
+      in: query
+      schema: { type: string, format: uuid }
     Version:
       name: version
       in: query
@@ -2010,6 +2002,12 @@ components:
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
 
+    BaseVersion:
+      type: integer
+      minimum: 1
+      maximum: 2147483647
+      description: The version that this update is based on. Omit it to create the record.
+
     Position:
       type: array
       minItems: 2
@@ -2017,20 +2015,22 @@ components:
       items: { type: number }
       description: Longitude, then latitude.
 
+    Rings:
+      type: array
+      minItems: 1
+      maxItems: 1700
+      items:
+        type: array
+        items: { $ref: '#/components/schemas/Position' }
+      description: The outer ring, then one ring for each cut-out.
+
     Polygon:
       type: object
       additionalProperties: false
       required: [type, coordinates]
       properties:
         type: { type: string, enum: [Polygon] }
-        coordinates:
-          type: array
-          minItems: 1
-          maxItems: 1700
-          items:
-            type: array
-            items: { $ref: '#/components/schemas/Position' }
-          description: The outer ring, then one ring for each cut-out.
+        coordinates: { $ref: '#/components/schemas/Rings' }
 
     LineString:
       type: object
@@ -2050,26 +2050,13 @@ components:
       required: [type, coordinates]
       properties:
         type: { type: string, enum: [Polygon] }
-        coordinates:
-          type: array
-          minItems: 1
-          maxItems: 1700
-          items:
-            type: array
-            items: { $ref: '#/components/schemas/Position' }
-          description: The outer ring, then one ring for each cut-out.
+        coordinates: { $ref: '#/components/schemas/Rings' }
 
     ClientInput:
       type: object
       required: [name]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         name: { type: string, maxLength: 200 }
         email: { type: string, maxLength: 254, nullable: true, default: null }
         phone: { type: string, maxLength: 50, nullable: true, default: null }
@@ -2094,13 +2081,7 @@ components:
       type: object
       required: [clientId, address]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         clientId: { type: string, format: uuid }
         address: { type: string, maxLength: 500 }
         lat:
@@ -2136,13 +2117,7 @@ components:
       type: object
       required: [propertyId, label, geometry]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         propertyId: { type: string, format: uuid }
         label:
           type: string
@@ -2220,13 +2195,7 @@ components:
       type: object
       required: [name, unit]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         name: { type: string, maxLength: 200 }
         unit: { $ref: '#/components/schemas/Unit' }
         unitPrice:
@@ -2321,13 +2290,7 @@ components:
       type: object
       required: [name, items]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         name: { type: string, maxLength: 200 }
         label: { type: string, maxLength: 60, nullable: true, default: null }
         items:
@@ -2439,13 +2402,7 @@ components:
       type: object
       required: [clientId, propertyId]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         clientId: { type: string, format: uuid }
         items:
           type: array
@@ -2512,13 +2469,7 @@ components:
       description: On a draft made from a proposal, only `notes` and `dueDate` can change.
       required: [clientId]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         clientId: { type: string, format: uuid }
         items:
           type: array
@@ -2578,6 +2529,13 @@ components:
         expectedTotal:
           type: number
           description: The total that the user previewed. Another one gives 409.
+        expectedSentAt:
+          type: string
+          format: date-time
+          nullable: true
+          description:
+            The `sentAt` that the user saw, or null if unsent. Another one gives
+            409 `already_sent`.
         snapshotUrl: { type: string, maxLength: 200, nullable: true }
         remindersEnabled:
           type: boolean
@@ -2616,18 +2574,15 @@ components:
             reversedAt: { type: string, format: date-time, nullable: true }
             reversalReason: { type: string, nullable: true }
             disputeStatus: { type: string, nullable: true }
+            chargebackAmount:
+              type: number
+              description: What the bank returned to the client after a lost dispute.
 
     ActivityInput:
       type: object
       required: [clientId, text]
       properties:
-        version:
-          type: integer
-          minimum: 1
-          maximum: 2147483647
-          description:
-            The version that this update is based on. Omit it to create the
-            record.
+        version: { $ref: '#/components/schemas/BaseVersion' }
         clientId: { type: string, format: uuid }
         type:
           type: string
@@ -2802,6 +2757,8 @@ components:
           unlocatedCount,
           errorCount,
           errors,
+          ignoredCount,
+          ignoredRows,
         ]
       properties:
         columns:
@@ -2834,6 +2791,19 @@ components:
             properties:
               row: { type: integer }
               field: { type: string, nullable: true }
+              message: { type: string }
+        ignoredCount:
+          type: integer
+          description:
+            Rows that add no record, such as titles, totals and duplicates;
+            `ignoredRows` describes the first 200.
+        ignoredRows:
+          type: array
+          items:
+            type: object
+            required: [row, message]
+            properties:
+              row: { type: integer }
               message: { type: string }
 
     Place:

@@ -1,8 +1,9 @@
+import { getLinkedShapeIds } from './lineItems.js';
 import { calculateLabelTotals } from './shapeTotals.js';
 
 /** Returns the measurements that any of `items` links to. */
 export const getPricedShapes = (items, measurements) => {
-  const linkedIds = new Set(items.flatMap(line => line.measurementIds ?? []));
+  const linkedIds = new Set(getLinkedShapeIds({ items }));
   return measurements.filter(shape => linkedIds.has(shape.id));
 };
 

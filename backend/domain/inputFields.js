@@ -45,3 +45,22 @@ export const INPUT_FIELDS = {
   invoices: [...DOCUMENT_FIELDS, 'dueDate'],
   activities: ['clientId', 'type', 'text', 'at'],
 };
+
+/** The fields of a line in `items` that a PUT sets. The others are derived. */
+export const LINE_INPUT_FIELDS = [
+  'id',
+  'description',
+  'qty',
+  'unit',
+  'unitPrice',
+  'unitCost',
+  'markupPct',
+  'isTaxable',
+  'isOptional',
+  'isSelected',
+  'priceItemId',
+  'quantityRule',
+  'visitPricing',
+  'measurementIds',
+  'hasDeletedShapes',
+];

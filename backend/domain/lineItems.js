@@ -53,6 +53,11 @@ export const getPrintedUnitPrice = line => {
 export const formatLinePricing = (line, currency) =>
   `${formatQuantity(line.qty, line.unit)} × ${formatUnitPrice(getPrintedUnitPrice(line), currency)}`;
 
+/** Returns the ids of the shapes that `items` link to, each once. */
+export const getLinkedShapeIds = ({ items = [] }) => [
+  ...new Set(items.flatMap(line => line.measurementIds ?? [])),
+];
+
 const deriveLinkedValues = (line, shapes) => {
   const measuredValue =
     getMeasurementBasis(line) === 'area'

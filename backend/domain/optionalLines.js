@@ -1,4 +1,4 @@
-import { calculateTotals } from './pricing.js';
+import { calculateTotals, getCountedLines } from './pricing.js';
 
 /** Returns a proposal's lines and totals with only these options selected. */
 export const selectOptionalLines = (proposal, selectedItemIds) => {
@@ -8,3 +8,11 @@ export const selectOptionalLines = (proposal, selectedItemIds) => {
   }));
   return { items, ...calculateTotals({ ...proposal, items }) };
 };
+
+/** Returns an accepted proposal's lines for its invoice, where none is optional. */
+export const getInvoicedLines = proposal =>
+  getCountedLines(proposal.items).map(line => ({
+    ...line,
+    isOptional: false,
+    isSelected: false,
+  }));

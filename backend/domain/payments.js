@@ -14,9 +14,17 @@ const DISPUTE_OUTCOMES = {
   warning_closed: 'closed',
 };
 
-/** Returns the part of a payment that is neither reversed nor refunded. */
-export const getNetAmount = ({ amount, refundedAmount, reversedAt }) =>
-  reversedAt ? 0 : subtractAmount(amount, refundedAmount);
+/** Returns the part of a payment that is not reversed, refunded or charged back. */
+export const getNetAmount = ({
+  amount,
+  refundedAmount,
+  chargebackAmount = 0,
+  reversedAt,
+}) => {
+  // A chargeback can include a part that was already refunded.
+  const returnedAmount = sumAmounts([refundedAmount, chargebackAmount]);
+  return reversedAt ? 0 : Math.max(subtractAmount(amount, returnedAmount), 0);
+};
 
 export const calculateAmountPaid = payments =>
   sumAmounts(payments.map(getNetAmount));

@@ -105,6 +105,19 @@ export const findPricingErrors = ({ items, discount, currency }) => {
 };
 
 /**
+ * As findPricingErrors, for saving a draft. A stored discount that a shape edit
+ * made too large passes while it is unchanged, so that it blocks only sending.
+ * @param {object} pricing From priceDraft.
+ * @param {object} [storedDraft]
+ */
+export const findDraftSaveErrors = (pricing, storedDraft) =>
+  findPricingErrors(
+    pricing.discount === storedDraft?.discount
+      ? { ...pricing, discount: capDiscount(pricing) }
+      : pricing,
+  );
+
+/**
  * Returns the margin, after the discount, of the counted lines that have a
  * `unitCost`; null when there is no revenue from such a line.
  * @returns {{ profit: number, marginPct: number, isPartial: boolean } | null}

@@ -1,7 +1,7 @@
-const DOCUMENT_COUNTERS = {
-  proposals: { prefix: 'P', column: 'nextProposalNumber' },
-  invoices: { prefix: 'INV', column: 'nextInvoiceNumber' },
-};
+import {
+  buildDocumentNumber,
+  NUMBER_COUNTER_FIELDS,
+} from '../domain/documentNumbers.js';
 
 export const insertCompany = async (database, fields) => {
   const [company] = await database('companies').insert(fields, '*');
@@ -38,8 +38,8 @@ export const deleteCompany = ({ database, company }) =>
 
 /** @param {'proposals' | 'invoices'} recordType */
 export const allocateDocumentNumber = async (write, recordType) => {
-  const { prefix, column } = DOCUMENT_COUNTERS[recordType];
-  const sequenceNumber = write.company[column];
-  await updateCompany(write, { [column]: sequenceNumber + 1 });
-  return `${prefix}-${String(sequenceNumber).padStart(4, '0')}`;
+  const counterField = NUMBER_COUNTER_FIELDS[recordType];
+  const sequenceNumber = write.company[counterField];
+  await updateCompany(write, { [counterField]: sequenceNumber + 1 });
+  return buildDocumentNumber(recordType, sequenceNumber);
 };

@@ -4,6 +4,7 @@ import cors from 'cors';
 import express from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import yaml from 'js-yaml';
+import { LIMITS } from '../../backend/domain/limits.js';
 import { describeProblem } from '../../backend/middlewares/describeProblem.js';
 import { createAuthenticator } from './accounts.js';
 import { accountRoutes } from './routes/accountRoutes.js';
@@ -96,8 +97,8 @@ export const createFakeApp = ({
 
   return express().use(
     cors(),
-    express.json({ limit: '2mb' }),
-    express.raw({ type: 'text/csv', limit: '20mb' }),
+    express.json({ limit: LIMITS.jsonBodyBytes }),
+    express.raw({ type: 'text/csv', limit: LIMITS.csvBytes }),
     recordRequest,
     applyOverrides,
     contractValidator,

@@ -3,7 +3,12 @@ import {
   buildDocumentDetails,
   getPricedShapes,
 } from '../../backend/domain/documentDetails.js';
+import {
+  buildDocumentNumber,
+  NUMBER_COUNTER_FIELDS,
+} from '../../backend/domain/documentNumbers.js';
 import { priceDraft } from '../../backend/domain/pricing.js';
+import { NEW_PRICE_ITEM } from '../../backend/domain/pricingSchemas.js';
 import {
   getInvoiceBalance,
   getInvoiceStatus,
@@ -18,24 +23,10 @@ import {
   RECORD_TYPES,
 } from '../../src/store/records/recordTypes.js';
 
-const NUMBERING = {
-  proposals: { prefix: 'P', counter: 'nextProposalNumber' },
-  invoices: { prefix: 'INV', counter: 'nextInvoiceNumber' },
-};
-
 const PARENT_FIELDS = { clients: 'clientId', properties: 'propertyId' };
 
 const SERVER_ONLY_DEFAULTS = {
-  priceItems: {
-    unitPrice: 0,
-    unitCost: null,
-    isTaxable: true,
-    quantityRule: null,
-    visitPricing: null,
-    active: true,
-    label: null,
-    defaultQty: 1,
-  },
+  priceItems: { ...NEW_PRICE_ITEM, unitPrice: 0 },
   lineItemTemplates: { label: null },
   payments: {
     method: 'cash',
@@ -45,17 +36,18 @@ const SERVER_ONLY_DEFAULTS = {
     reversedAt: null,
     reversalReason: null,
     disputeStatus: null,
+    chargebackAmount: 0,
   },
 };
 
 const ANONYMOUS_USER = { id: null, displayName: null };
 
 const createDocumentIdentity = (database, type, id) => {
-  const { prefix, counter } = NUMBERING[type];
-  const sequence = database.company[counter];
-  database.updateCompany({ [counter]: sequence + 1 });
+  const counterField = NUMBER_COUNTER_FIELDS[type];
+  const sequenceNumber = database.company[counterField];
+  database.updateCompany({ [counterField]: sequenceNumber + 1 });
   return {
-    number: `${prefix}-${String(sequence).padStart(4, '0')}`,
+    number: buildDocumentNumber(type, sequenceNumber),
     publicToken: randomUUID(),
     pdfUrl: `/${type}/${id}/pdf`,
   };
@@ -67,7 +59,8 @@ const createBlankRecord = (database, type, id, user) => {
     ...getRecordDefaults(type, { company: database.company, user, createdAt }),
     ...SERVER_ONLY_DEFAULTS[type],
     ...(type === 'payments' && { paidAt: createdAt }),
-    ...(NUMBERING[type] && createDocumentIdentity(database, type, id)),
+    ...(DOCUMENT_TYPES.includes(type) &&
+      createDocumentIdentity(database, type, id)),
     id,
     version: database.deletionsById.get(id)?.version ?? 0,
   };

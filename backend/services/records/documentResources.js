@@ -5,10 +5,10 @@ import { invoiceSchema, proposalSchema } from '../../domain/pricingSchemas.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 import { allocateDocumentNumber } from '../../models/companies.js';
 import { deleteRecords, getToday, updateRecord } from '../../models/records.js';
-import { HttpError } from '../../utils/HttpError.js';
 import { createRandomToken } from '../../utils/tokens.js';
 import { priceDraftInput } from './draftPricing.js';
 import { CLIENT_PARENT, getParent, PROPERTY_PARENT } from './editRecords.js';
+import { assertDraft } from './recordConflicts.js';
 
 const PRINTED_LINE_FIELDS = [
   'description',
@@ -24,17 +24,6 @@ export const createDocumentIdentity = async (write, recordType) => ({
   number: await allocateDocumentNumber(write, recordType),
   publicToken: createRandomToken(),
 });
-
-const assertDraft = current => {
-  if (current.status !== 'draft') {
-    throw new HttpError(
-      409,
-      'document_frozen',
-      `${current.number} is no longer a draft, so it cannot be changed.`,
-      { current },
-    );
-  }
-};
 
 const buildDraftFields = async (write, input, current) => {
   const client = await getParent(write, CLIENT_PARENT, input, current);

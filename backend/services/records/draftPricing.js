@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { keyBy, pick, uniq } from 'es-toolkit';
+import { LINE_INPUT_FIELDS } from '../../domain/inputFields.js';
+import { getLinkedShapeIds } from '../../domain/lineItems.js';
 import {
   calculateTotals,
-  capDiscount,
-  findPricingErrors,
+  findDraftSaveErrors,
   getClientTaxRate,
 } from '../../domain/pricing.js';
 import {
@@ -18,22 +19,6 @@ import {
 } from '../../models/records.js';
 import { runGeometryTask } from '../geometry/geometryPool.js';
 
-const LINE_FIELDS = [
-  'description',
-  'qty',
-  'unit',
-  'unitPrice',
-  'unitCost',
-  'markupPct',
-  'isTaxable',
-  'isOptional',
-  'isSelected',
-  'priceItemId',
-  'quantityRule',
-  'visitPricing',
-  'hasDeletedShapes',
-];
-
 // An invoice made from a proposal keeps the accepted amounts, even as a draft.
 const DRAFT_CONDITIONS = {
   proposals: { status: 'draft' },
@@ -41,22 +26,19 @@ const DRAFT_CONDITIONS = {
 };
 
 export const readLineInput = line => ({
+  ...pick(line, LINE_INPUT_FIELDS),
   id: line.id || randomUUID(),
-  ...pick(line, LINE_FIELDS),
   measurementIds: line.measurementIds.map(id => id.toLowerCase()),
 });
 
-const getLinkedIds = items =>
-  uniq(items.flatMap(line => line.measurementIds ?? []));
-
 /** Returns the shapes of the document's property that its lines link to. */
-export const findLinkedShapes = async (scope, { items, propertyId }) => {
+export const findLinkedShapes = async (scope, document) => {
   const shapes = await findRecordsByIds(
     scope,
     'measurements',
-    getLinkedIds(items),
+    getLinkedShapeIds(document),
   );
-  return shapes.filter(shape => shape.propertyId === propertyId);
+  return shapes.filter(shape => shape.propertyId === document.propertyId);
 };
 
 export const priceWithShapes = async (write, draft, client) =>
@@ -73,12 +55,7 @@ export const priceDraftInput = async (write, input, client, current) => {
     throw new ValidationError('items', 'Each line needs an id of its own.');
   }
   const pricing = await priceWithShapes(write, { ...input, items }, client);
-  // A stored discount that a shape edit made too large blocks only sending.
-  const discount =
-    input.discount === current?.discount
-      ? capDiscount(pricing)
-      : input.discount;
-  assertNoFieldErrors(findPricingErrors({ ...pricing, discount }));
+  assertNoFieldErrors(findDraftSaveErrors(pricing, current));
   return pricing;
 };
 
@@ -89,9 +66,10 @@ export const updateLinkedDrafts = async (write, { id, propertyId }) => {
       ...conditions,
       propertyId,
     });
-    for (const draft of drafts.filter(({ items }) =>
-      getLinkedIds(items).includes(id),
-    )) {
+    const linkedDrafts = drafts.filter(draft =>
+      getLinkedShapeIds(draft).includes(id),
+    );
+    for (const draft of linkedDrafts) {
       const client = await getRecord(write, 'clients', draft.clientId);
       const pricing = await priceWithShapes(write, draft, client);
       await updateRecord(write, recordType, draft.id, pricing);

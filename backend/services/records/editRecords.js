@@ -8,7 +8,8 @@ import {
   updateRecord,
 } from '../../models/records.js';
 import { RECORD_TYPES } from '../../models/recordTypes.js';
-import { createNotFoundError, HttpError } from '../../utils/HttpError.js';
+import { createNotFoundError } from '../../utils/HttpError.js';
+import { assertVersion } from './recordConflicts.js';
 
 /**
  * @typedef {object} Resource The rules for PUT and DELETE on one record type.
@@ -21,16 +22,7 @@ import { createNotFoundError, HttpError } from '../../utils/HttpError.js';
  *   Replaces the plain deletion of the row.
  */
 
-export const assertVersion = (current, version) => {
-  if (current.version !== version) {
-    throw new HttpError(
-      409,
-      'version_conflict',
-      'Someone else changed this in the meantime.',
-      { current },
-    );
-  }
-};
+export { assertVersion };
 
 /**
  * Returns the record that `input[field]` refers to. A record never moves to

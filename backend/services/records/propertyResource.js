@@ -3,9 +3,9 @@ import { validateInput } from '../../domain/fieldSchemas.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 import { refreshClientSearchText } from '../../models/clientSearch.js';
 import { countRecords, deleteRecords } from '../../models/records.js';
-import { HttpError } from '../../utils/HttpError.js';
 import { runGeometryTask } from '../geometry/geometryPool.js';
 import { CLIENT_PARENT, getParent } from './editRecords.js';
+import { assertPropertyUnused } from './recordConflicts.js';
 
 export const deletePropertyWithShapes = async (write, propertyId) => {
   await deleteRecords(write, 'measurements', { propertyId });
@@ -46,13 +46,7 @@ export const propertyResource = {
     const documentCount =
       (await countRecords(write, 'proposals', { propertyId })) +
       (await countRecords(write, 'invoices', { propertyId }));
-    if (documentCount > 0) {
-      throw new HttpError(
-        409,
-        'property_in_use',
-        'This property has estimates or invoices, so it cannot be removed.',
-      );
-    }
+    assertPropertyUnused(documentCount);
     await deletePropertyWithShapes(write, propertyId);
     await refreshClientSearchText(write, clientId);
   },

@@ -5,7 +5,11 @@ import {
   formatLinePricing,
   getPrintedUnitPrice,
 } from '../../domain/lineItems.js';
-import { calculateMargin, findPricingErrors } from '../../domain/pricing.js';
+import {
+  calculateMargin,
+  findDraftSaveErrors,
+  findPricingErrors,
+} from '../../domain/pricing.js';
 import { priceSampleDraft } from '../support/drafts.js';
 import { SAMPLE_ITEMS } from '../support/records.js';
 
@@ -68,6 +72,20 @@ test('limits the discount to the required lines', () => {
 
   expect(findPricingErrors({ ...draft, discount: 120 })).toMatchObject([
     { field: 'discount' },
+  ]);
+});
+
+test('saves an unchanged discount that exceeds the lines', () => {
+  const pricing = priceSampleDraft({ items: [createLine(100)], discount: 500 });
+
+  expect(findDraftSaveErrors(pricing, { discount: 500 })).toEqual([]);
+});
+
+test('refuses to save a changed discount that exceeds the lines', () => {
+  const pricing = priceSampleDraft({ items: [createLine(100)], discount: 400 });
+
+  expect(findDraftSaveErrors(pricing, { discount: 500 })).toEqual([
+    { field: 'discount', message: 'The discount can be at most $100.00.' },
   ]);
 });
 

@@ -1,10 +1,10 @@
 import { validateInput } from '../../../backend/domain/fieldSchemas.js';
-import { getCountedLines } from '../../../backend/domain/pricing.js';
+import { getInvoicedLines } from '../../../backend/domain/optionalLines.js';
 import { sendRequestSchema } from '../../../backend/domain/pricingSchemas.js';
+import { assertMatchesPreview } from '../../../backend/services/records/recordConflicts.js';
 import { HttpError } from '../../../backend/utils/HttpError.js';
 import { pickInput } from '../../../src/store/records/recordTypes.js';
 import { patchRecord, saveRecord } from '../records.js';
-import { createVersionConflict } from './recordRoutes.js';
 
 const getSentFields = (type, document, now) => {
   if (type === 'invoices') {
@@ -24,12 +24,7 @@ const sendDocument = (database, { id, body, user }, { type, event }) => {
   const { recipientEmail } = validateInput(sendRequestSchema, {
     recipientEmail: body.recipientEmail ?? client.email,
   });
-  if (
-    body.version !== document.version ||
-    body.expectedTotal !== document.total
-  ) {
-    throw createVersionConflict(document);
-  }
+  assertMatchesPreview(document, body);
   if (!client.email) {
     saveRecord(database, 'clients', { id: client.id, email: recipientEmail });
   }
@@ -97,7 +92,7 @@ export const documentRoutes = {
     }
     const invoice = saveRecord(database, 'invoices', {
       ...pickInput('invoices', proposal),
-      items: getCountedLines(proposal.items),
+      items: getInvoicedLines(proposal),
       proposalId: id,
     });
     patchRecord(database, 'proposals', id, { invoiceId: invoice.id });

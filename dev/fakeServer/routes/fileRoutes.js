@@ -19,7 +19,11 @@ const importNothing = () => ({
   createdCount: 0,
   updatedCount: 0,
   unchangedCount: 0,
+  unlocatedCount: 0,
+  errorCount: 0,
   errors: [],
+  ignoredCount: 0,
+  ignoredRows: [],
 });
 
 /** File contents are fixed. Override a route for a specific result. */

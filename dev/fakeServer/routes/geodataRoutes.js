@@ -6,7 +6,7 @@ import {
 
 const TOKEN_LIFETIME_MS = 86_400_000;
 
-export const PLACES = [
+const PLACES = [
   {
     address: '1420 Maple Ave, Columbus, OH 43212',
     lat: 40,

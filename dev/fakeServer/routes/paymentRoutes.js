@@ -1,13 +1,14 @@
 import { DateTime } from 'luxon';
-import { formatMoney } from '../../../backend/domain/formatting.js';
+import { validateInput } from '../../../backend/domain/fieldSchemas.js';
 import { subtractAmount, sumAmounts } from '../../../backend/domain/money.js';
+import { createPaymentSchema } from '../../../backend/domain/paymentSchemas.js';
 import {
   calculateOutstandingBalance,
   getInvoiceStatus,
   isAwaitingReply,
   isInvoiceOutstanding,
 } from '../../../backend/domain/statuses.js';
-import { ValidationError } from '../../../backend/domain/ValidationError.js';
+import { assertExpectedBalance } from '../../../backend/services/records/recordConflicts.js';
 import { patchRecord, saveRecord } from '../records.js';
 
 const SUMMARY_MONTH_OFFSETS = [5, 4, 3, 2, 1, 0];
@@ -50,28 +51,23 @@ export const paymentRoutes = {
     return invoice;
   },
 
-  recordPayment(database, { id, body: { amount, method, reference, paidOn } }) {
-    const { clientId, balance, amountPaid, currency } = database.getRecord(
-      'invoices',
-      id,
+  recordPayment(database, { id, body }) {
+    const invoice = database.getRecord('invoices', id);
+    assertExpectedBalance(invoice, body);
+    const { amount, method, reference } = validateInput(
+      createPaymentSchema(invoice, database.getToday()),
+      body,
     );
-    if (amount > balance) {
-      throw new ValidationError(
-        'amount',
-        `That is more than the ${formatMoney(balance, currency)} still owed.`,
-      );
-    }
-    const paidAt = paidOn ? `${paidOn}T12:00:00.000Z` : getNow();
     saveRecord(database, 'payments', {
       invoiceId: id,
-      clientId,
+      clientId: invoice.clientId,
       amount,
       method,
       reference,
-      paidAt,
+      paidAt: body.paidOn ? `${body.paidOn}T12:00:00.000Z` : getNow(),
     });
     return issueInvoice(database, id, {
-      amountPaid: sumAmounts([amountPaid, amount]),
+      amountPaid: sumAmounts([invoice.amountPaid, amount]),
     });
   },
 

@@ -6,8 +6,7 @@ import {
 } from '../../../backend/domain/clientSchemas.js';
 import { validateInput } from '../../../backend/domain/fieldSchemas.js';
 import {
-  capDiscount,
-  findPricingErrors,
+  findDraftSaveErrors,
   priceDraft,
 } from '../../../backend/domain/pricing.js';
 import {
@@ -24,12 +23,13 @@ import {
 import { validateGeometry } from '../../../backend/domain/shapeValidation.js';
 import { assertNoFieldErrors } from '../../../backend/domain/ValidationError.js';
 import {
-  createNotFoundError,
-  HttpError,
-} from '../../../backend/utils/HttpError.js';
+  assertDraft,
+  assertPropertyUnused,
+  assertVersion,
+} from '../../../backend/services/records/recordConflicts.js';
+import { createNotFoundError } from '../../../backend/utils/HttpError.js';
 import {
   DOCUMENT_TYPES,
-  isFrozenDocument,
   mapRecordTypes,
   pickInput,
 } from '../../../src/store/records/recordTypes.js';
@@ -51,26 +51,11 @@ const RESOURCES = {
   payments: { name: 'Payment' },
 };
 
-export const createVersionConflict = current =>
-  new HttpError(
-    409,
-    'version_conflict',
-    'Someone else changed this in the meantime.',
-    { current },
-  );
-
 const assertEditable = (type, current, version) => {
-  if (isFrozenDocument(type, current)) {
-    throw new HttpError(
-      409,
-      'document_frozen',
-      `${current.number} is no longer a draft.`,
-      { current },
-    );
+  if (DOCUMENT_TYPES.includes(type)) {
+    assertDraft(current);
   }
-  if (current && current.version !== version) {
-    throw createVersionConflict(current);
-  }
+  assertVersion(current, version);
 };
 
 const findLiveRecord = (database, type, id) => {
@@ -91,11 +76,7 @@ const readInput = (database, type, body, current) => {
       client,
       measurements,
     });
-    const discount =
-      input.discount === current?.discount
-        ? capDiscount(pricing)
-        : input.discount;
-    assertNoFieldErrors(findPricingErrors({ ...pricing, discount }));
+    assertNoFieldErrors(findDraftSaveErrors(pricing, current));
   }
   return input.geometry
     ? { ...input, geometry: validateGeometry(input.geometry, 'geometry') }
@@ -136,9 +117,9 @@ const createResourceRoutes = ([type, { name }]) => ({
     if (body.version && !current) {
       throw createNotFoundError('record');
     }
-    assertEditable(type, current, body.version);
-    if (
-      !current &&
+    if (current) {
+      assertEditable(type, current, body.version);
+    } else if (
       body.clientId &&
       !findLiveRecord(database, 'clients', body.clientId)
     ) {
@@ -155,18 +136,10 @@ const createResourceRoutes = ([type, { name }]) => ({
   [`delete${name}`](database, { id, query }) {
     const current = database.getRecord(type, id);
     assertEditable(type, current, Number(query.version ?? current.version));
-    if (
-      DOCUMENT_TYPES.some(
-        documentType =>
-          database.findRecords(documentType, { propertyId: id }).length > 0,
-      )
-    ) {
-      throw new HttpError(
-        409,
-        'property_in_use',
-        'This property has estimates or invoices, so it cannot be removed.',
-      );
-    }
+    const documents = DOCUMENT_TYPES.flatMap(documentType =>
+      database.findRecords(documentType, { propertyId: id }),
+    );
+    assertPropertyUnused(documents.length);
     removeRecord(database, type, id);
   },
 });

@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { LINE_INPUT_FIELDS } from '../../../backend/domain/inputFields.js';
 import {
   areGroupsEqual,
   createFieldGroup,
@@ -14,20 +15,7 @@ const isPriceDerived = line =>
   isLinked(line) && line.unit === 'visit' && Boolean(line.visitPricing);
 
 // Derived values are left out of every comparison: they are nobody's edit.
-const LINE_GROUPS = [
-  ...[
-    'id',
-    'description',
-    'unit',
-    'unitCost',
-    'markupPct',
-    'isTaxable',
-    'isOptional',
-    'isSelected',
-    'priceItemId',
-    'quantityRule',
-    'visitPricing',
-  ].map(field => createFieldGroup(field)),
+const DERIVABLE_GROUPS = [
   {
     fields: ['qty', 'measurementIds', 'hasDeletedShapes'],
     getComparable: line => [
@@ -40,6 +28,15 @@ const LINE_GROUPS = [
     fields: ['unitPrice'],
     getComparable: line => (isPriceDerived(line) ? null : line.unitPrice),
   },
+];
+
+const DERIVABLE_FIELDS = DERIVABLE_GROUPS.flatMap(group => group.fields);
+
+const LINE_GROUPS = [
+  ...LINE_INPUT_FIELDS.filter(field => !DERIVABLE_FIELDS.includes(field)).map(
+    field => createFieldGroup(field),
+  ),
+  ...DERIVABLE_GROUPS,
 ];
 
 const isSameLine = (first, second) =>

@@ -1,5 +1,9 @@
 import { getUnitName, UNITS } from '../../domain/units.js';
-import { parseCellAmount, parseCellNumber } from '../csv/cellNumbers.js';
+import {
+  parseCellAmount,
+  parseCellNumber,
+  removeFloatError,
+} from '../csv/cellNumbers.js';
 import { normalizeHeader } from '../csv/readCsvTable.js';
 import { createCellError } from './rowErrors.js';
 
@@ -67,5 +71,5 @@ export const parseNumberCell = (field, text, decimalSeparator) => {
   if (!Number.isFinite(value)) {
     throw createCellError(field, text, 'Enter a number.');
   }
-  return value;
+  return removeFloatError(value);
 };

@@ -1,58 +1,36 @@
-import { setImmediate } from 'node:timers/promises';
 import { chunk, countBy } from 'es-toolkit';
-import { ValidationError } from '../../domain/ValidationError.js';
 import { tryLockImports } from '../../models/importExport.js';
 import { createBoundedQueue } from '../../utils/createBoundedQueue.js';
 import { HttpError } from '../../utils/HttpError.js';
+import { planImport } from './planImport.js';
 import { readUpload } from './readUpload.js';
 
 /**
  * @typedef {object} Importer
- * @property {import('./readUpload.js').ColumnRule[]} columnRules
+ * @property {import('./columnRules.js').ColumnRule[]} columnRules
+ * @property {(names: string[]) => string[]} [qualifyHeaders] Renames the
+ *   normalized headers whose meaning depends on their neighbors.
  * @property {(keys: string[]) => boolean} hasRequiredColumns
  * @property {string} missingHeaderMessage
- * @property {(scope: object, upload: object) => Promise<ImportPlan>} createPlan
+ * @property {(scope: object, upload: object) => Promise<import('./planImport.js').ImportPlan>} createPlan
  * @property {(scope: object, entries: object[]) => Promise<number | void>} saveEntries
  *   Commits one batch, and returns its count of unlocated properties, if any.
- *
- * @typedef {object} ImportPlan Matches rows to the company's records in memory.
- * @property {(values: object) => void} addRow Throws a ValidationError.
- * @property {() => { outcome: 'created' | 'updated' | 'unchanged' }[]} getEntries
- *   One for each record that the rows describe.
  */
 
-const MAXIMUM_REPORTED_ERRORS = 200;
-// Other requests get a turn between slices, and the company lock between batches.
-const ROWS_PER_SLICE = 25;
+const MAXIMUM_REPORTED_ROWS = 200;
+// Other writes get the company lock between batches.
 const RECORDS_PER_BATCH = 200;
 
-const runQueued = createBoundedQueue({ concurrency: 2, maximumWaiting: 8 });
-
-const addRowToPlan = (plan, { rowNumber, values, defect }) => {
-  if (defect) {
-    return [{ row: rowNumber, field: null, message: defect }];
-  }
-  try {
-    plan.addRow(values);
-    return [];
-  } catch (error) {
-    if (error instanceof ValidationError) {
-      return [{ row: rowNumber, ...error.errors[0] }];
-    }
-    throw error;
-  }
-};
+const runImportTask = createBoundedQueue({ concurrency: 2, maximumWaiting: 8 });
 
 const runImport = async (scope, importer, bytes, isDryRun) => {
   const upload = await readUpload(bytes, importer);
-  const plan = await importer.createPlan(scope, upload);
-  const errors = [];
-  for (const rows of chunk(upload.rows, ROWS_PER_SLICE)) {
-    errors.push(...rows.flatMap(row => addRowToPlan(plan, row)));
-    await setImmediate();
-  }
+  const { entries, errors, ignoredRows } = await planImport(
+    scope,
+    importer,
+    upload,
+  );
 
-  const entries = plan.getEntries();
   const entriesToSave = isDryRun
     ? []
     : entries.filter(entry => entry.outcome !== 'unchanged');
@@ -74,12 +52,14 @@ const runImport = async (scope, importer, bytes, isDryRun) => {
     unchangedCount: unchanged,
     unlocatedCount,
     errorCount: errors.length,
-    errors: errors.slice(0, MAXIMUM_REPORTED_ERRORS),
+    errors: errors.slice(0, MAXIMUM_REPORTED_ROWS),
+    ignoredCount: ignoredRows.length,
+    ignoredRows: ignoredRows.slice(0, MAXIMUM_REPORTED_ROWS),
   };
 };
 
 /** Two imports of one file at the same time would each add its records. */
-const runExclusively = (scope, operation) =>
+const runWithImportLock = (scope, operation) =>
   scope.database.transaction(async transaction => {
     if (!(await tryLockImports(transaction, scope.company.id))) {
       throw new HttpError(
@@ -97,10 +77,10 @@ const runExclusively = (scope, operation) =>
  * @param {Importer} importer
  */
 export const importCsv = (scope, importer, bytes, { isDryRun }) =>
-  runQueued(() =>
+  runImportTask(() =>
     isDryRun
       ? runImport(scope, importer, bytes, isDryRun)
-      : runExclusively(scope, () =>
+      : runWithImportLock(scope, () =>
           runImport(scope, importer, bytes, isDryRun),
         ),
   );

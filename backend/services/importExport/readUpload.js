@@ -1,46 +1,34 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { compact, isEqual, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { formatNumber } from '../../domain/formatting.js';
 import { LIMITS } from '../../domain/limits.js';
-import { parseCellAmount } from '../csv/cellNumbers.js';
+import { createFileError, createFileErrorAtRow } from '../csv/fileErrors.js';
 import { unescapeFormula } from '../csv/formulaEscapes.js';
 import {
   CHUNK_BYTE_COUNT,
   hasUnreadableCharacter,
   openTextStream,
 } from '../csv/openTextStream.js';
-import {
-  createFileError,
-  createRowError,
-  findRowDefect,
-  normalizeHeader,
-  readCsvTable,
-} from '../csv/readCsvTable.js';
+import { findRowDefect, readCsvTable } from '../csv/readCsvTable.js';
+import { matchColumns } from './columnRules.js';
+import { findIgnoreReason } from './findIgnoreReason.js';
+import { formatRowMessage } from './rowErrors.js';
 
 /**
- * @typedef {object} ColumnRule When several columns of a file match rules with
- *   the same `key`, the earliest rule's column is read.
- * @property {string} key
- * @property {string} label The field that the column fills, as users know it.
- * @property {RegExp} pattern Tests a normalized header.
- *
  * @typedef {object} UploadRow
  * @property {number} rowNumber
  * @property {Record<string, string>} values By `key`, for the file's columns only.
  * @property {string | null} defect
+ *
+ * @typedef {object} Upload Each row that is neither blank nor the header is in
+ *   `rows` or in `ignoredRows`.
+ * @property {object[]} columns As in the API's ImportResult.
+ * @property {UploadRow[]} rows
+ * @property {{ row: number, message: string }[]} ignoredRows
+ * @property {string} delimiter
  */
 
 const MAXIMUM_SAMPLE_LENGTH = 100;
-const TOTAL_LABEL = /^(?:grand |sub)?totals?:?$/i;
-const REPORT_TIMESTAMP = /^[a-z]{3,6}day, [a-z]+ \d{1,2}, \d{4} \d/i;
-const HORIZONTAL_RULE = /^[-=_*`~]{3,}$/;
-
-export const defineColumn = (key, label, pattern) => ({
-  key,
-  label,
-  pattern: new RegExp(`^(?:${pattern})$`),
-});
 
 async function* splitIntoChunks(bytes) {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
@@ -49,34 +37,30 @@ async function* splitIntoChunks(bytes) {
   }
 }
 
-const matchColumns = (headers, columnRules) =>
-  headers.map((header, index) => {
-    const name = normalizeHeader(header);
-    const ruleIndex = columnRules.findIndex(rule => rule.pattern.test(name));
-    return {
-      header,
-      index,
-      ruleIndex,
-      rule: columnRules[ruleIndex],
-      sampleValue: null,
-    };
-  });
+const openTable = async (bytes, importer) =>
+  readCsvTable(
+    await openTextStream(() => Readable.from(splitIntoChunks(bytes))),
+    {
+      countRecognizedColumns: cells => {
+        const keys = matchColumns(cells, importer).map(({ rule }) => rule.key);
+        return importer.hasRequiredColumns(keys) ? keys.length : 0;
+      },
+      missingHeaderMessage: importer.missingHeaderMessage,
+    },
+  );
 
-/** Reports end with a rule, totals or the time at which they were run. */
-const isReportFooter = (cells, values) => {
-  const [label, ...otherCells] = cells.filter(Boolean);
-  if (TOTAL_LABEL.test(label) || REPORT_TIMESTAMP.test(label)) {
-    return (
-      !Object.values(values).some(Boolean) ||
-      otherCells.every(text => Number.isFinite(parseCellAmount(text)))
+const assertRowReadable = ({ rowNumber, cells }) => {
+  if (cells.some(hasUnreadableCharacter)) {
+    throw createFileErrorAtRow(
+      rowNumber,
+      'has a character that cannot be read. Save the file as “CSV UTF-8” and try again. If the row shows \uFFFD, retype that character',
     );
   }
-  return HORIZONTAL_RULE.test(cells.join(''));
 };
 
-const readValues = (mappedColumns, cells) => {
+const readValues = (matchedColumns, cells) => {
   const values = {};
-  for (const { rule, index } of mappedColumns) {
+  for (const { rule, index } of matchedColumns) {
     values[rule.key] = unescapeFormula(cells[index] ?? '').replace(
       /\r\n?/g,
       '\n',
@@ -85,74 +69,59 @@ const readValues = (mappedColumns, cells) => {
   return values;
 };
 
+const describeIgnoredRow = ({ rowNumber, cells }, reason) => ({
+  row: rowNumber,
+  message: formatRowMessage(cells.filter(Boolean).join(', '), reason),
+});
+
+/** Leaves out the columns that have neither a header nor a value. */
+const describeColumns = (headers, matchedColumns, sampleValues) =>
+  headers
+    .map((header, index) => ({
+      header: header || `Column ${index + 1}`,
+      field:
+        matchedColumns.find(column => column.index === index)?.rule.label ??
+        null,
+      sampleValue: sampleValues[index]?.slice(0, MAXIMUM_SAMPLE_LENGTH) || null,
+    }))
+    .filter((column, index) => headers[index] || column.sampleValue);
+
 /**
  * Reads a whole upload, so that a file over a limit or in an unsupported
  * encoding changes nothing.
  * @param {Buffer} bytes
  * @param {import('./importCsv.js').Importer} importer
- * @returns {Promise<{ columns: object[], rows: UploadRow[], delimiter: string }>}
+ * @returns {Promise<Upload>}
  */
-export const readUpload = async (
-  bytes,
-  { columnRules, hasRequiredColumns, missingHeaderMessage },
-) => {
-  const text = await openTextStream(() =>
-    Readable.from(splitIntoChunks(bytes)),
-  );
-  const table = await readCsvTable(text, {
-    countRecognizedColumns: cells => {
-      const keys = uniq(
-        compact(matchColumns(cells, columnRules).map(({ rule }) => rule?.key)),
-      );
-      return hasRequiredColumns(keys) ? keys.length : 0;
-    },
-    missingHeaderMessage,
-  });
-  const columns = matchColumns(table.headers, columnRules).filter(
-    column => column.header,
-  );
-  const mappedColumns = uniqBy(
-    sortBy(
-      columns.filter(column => column.rule),
-      ['ruleIndex'],
-    ),
-    column => column.rule.key,
-  );
-
+export const readUpload = async (bytes, importer) => {
+  const table = await openTable(bytes, importer);
+  const { headers, delimiter } = table;
+  const matchedColumns = matchColumns(headers, importer);
   const rows = [];
-  for await (const { rowNumber, cells } of table.rows) {
-    if (cells.some(hasUnreadableCharacter)) {
-      throw createRowError(
-        rowNumber,
-        'has a character that cannot be read. Save the file as “CSV UTF-8” and try again. If the row shows \uFFFD, retype that character',
-      );
+  const ignoredRows = table.titleRows.map(row =>
+    describeIgnoredRow(row, 'Above the column headings.'),
+  );
+  const sampleValues = [];
+
+  for await (const row of table.rows) {
+    assertRowReadable(row);
+    const { rowNumber, cells } = row;
+    const values = readValues(matchedColumns, cells);
+    const ignoreReason = findIgnoreReason(headers, cells, values);
+    if (ignoreReason) {
+      ignoredRows.push(describeIgnoredRow(row, ignoreReason));
+    } else {
+      rows.push({ rowNumber, values, defect: findRowDefect(headers, cells) });
+      cells.forEach((cell, index) => {
+        sampleValues[index] ||= cell;
+      });
     }
-    const values = readValues(mappedColumns, cells);
-    if (isReportFooter(cells, values) || isEqual(cells, table.headers)) {
-      continue;
-    }
-    if (rows.length === LIMITS.csvRows) {
+    if (Math.max(rows.length, ignoredRows.length) > LIMITS.csvRows) {
       throw createFileError(
         `This file has more than ${formatNumber(LIMITS.csvRows)} rows. Split it into smaller files.`,
       );
     }
-    rows.push({
-      rowNumber,
-      values,
-      defect: findRowDefect(table.headers, cells),
-    });
-    for (const column of columns) {
-      column.sampleValue ||=
-        cells[column.index]?.slice(0, MAXIMUM_SAMPLE_LENGTH) || null;
-    }
   }
-  return {
-    columns: columns.map(column => ({
-      header: column.header,
-      field: mappedColumns.includes(column) ? column.rule.label : null,
-      sampleValue: column.sampleValue,
-    })),
-    rows,
-    delimiter: table.delimiter,
-  };
+  const columns = describeColumns(headers, matchedColumns, sampleValues);
+  return { columns, rows, ignoredRows, delimiter };
 };

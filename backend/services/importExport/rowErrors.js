@@ -2,14 +2,12 @@ import { get, truncate } from 'es-toolkit/compat';
 import { validateInput } from '../../domain/fieldSchemas.js';
 import { ValidationError } from '../../domain/ValidationError.js';
 
-/** The message quotes the value, since the user cannot see the row beside it. */
+/** Quotes the value, since the user cannot see the row beside the message. */
+export const formatRowMessage = (value, message) =>
+  value ? `“${truncate(String(value), { length: 40 })}”: ${message}` : message;
+
 export const createCellError = (field, value, message) =>
-  new ValidationError(
-    field,
-    value
-      ? `“${truncate(String(value), { length: 40 })}”: ${message}`
-      : message,
-  );
+  new ValidationError(field, formatRowMessage(value, message));
 
 /** As validateInput, with the refused value in the message. */
 export const validateRow = (schema, input) => {

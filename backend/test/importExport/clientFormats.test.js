@@ -76,6 +76,29 @@ test('reads the Ship to lines of QuickBooks Desktop from the street on', async (
   ]);
 });
 
+test('a plain City column belongs to the street column before it', async () => {
+  await importClients(owner, [
+    'Name,Property Address,City,State,Zip',
+    'Sam Lee,1 Birch Ln,Akron,OH,44301',
+  ]);
+
+  expect(await listValues(owner, 'properties', 'address')).toEqual([
+    '1 Birch Ln, Akron, OH 44301',
+  ]);
+});
+
+test('reads two addresses that each have a City column', async () => {
+  await importClients(owner, [
+    'Name,Billing Address,City,Service Address,City',
+    'Sam Lee,PO Box 4,Kent,1 Birch Ln,Akron',
+  ]);
+
+  expect([
+    ...(await listValues(owner, 'clients', 'billingAddress')),
+    ...(await listValues(owner, 'properties', 'address')),
+  ]).toEqual(['PO Box 4, Kent', '1 Birch Ln, Akron']);
+});
+
 test('makes no property of a post office box', async () => {
   await importClients(owner, ['Name,Address', 'Birch Hollow,P.O. Box 4']);
 

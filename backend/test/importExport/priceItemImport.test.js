@@ -55,12 +55,77 @@ test('updates the price of an existing item and keeps its quantity rule', async 
   });
 });
 
-test('a row without a unit updates the item with its name', async () => {
-  await importPriceItems(owner, ['Name,Unit Price', 'Mulch,110']);
+test('a row without a unit updates the price of an item sold by each', async () => {
+  await importPriceItems(owner, ['Name,Unit Price', 'Delivery,110']);
 
-  expect(await listItemsNamed('Mulch')).toMatchObject([
-    { unit: 'yd3', unitPrice: 110 },
+  expect(await listItemsNamed('Delivery')).toMatchObject([
+    { unit: 'each', unitPrice: 110 },
   ]);
+});
+
+test.each([
+  ['price', 'Sod,450,'],
+  ['cost', 'Sod,,210'],
+])(
+  'skips a new %s without a unit for an item sold by another unit',
+  async (description, row) => {
+    const result = await importPriceItems(owner, ['Name,Price,Cost', row]);
+
+    expect(result.errors).toEqual([
+      {
+        row: 2,
+        field: 'unit',
+        message:
+          '“Sod”: Your price is per sq ft, and this row has no unit. Enter the unit in a Unit column.',
+      },
+    ]);
+  },
+);
+
+test('a row without a unit updates an item whose price it repeats', async () => {
+  await importPriceItems(owner, ['Name,Price,Taxable', 'Sod,1.75,no']);
+
+  expect(await listItemsNamed('Sod')).toMatchObject([
+    { unit: 'sqft', isTaxable: false },
+  ]);
+});
+
+test('a name with a double space adds no duplicate', async () => {
+  const result = await importPriceItems(owner, [
+    'Name,Unit,Price',
+    'River  rock,ton,190',
+  ]);
+
+  expect(result).toMatchObject({ createdCount: 0, updatedCount: 1 });
+});
+
+test.each(['BEDS', 'beds', 'Bed'])('reads the label %s', async label => {
+  await importPriceItems(owner, ['Name,Price,Offered for', `Bark,9,${label}`]);
+
+  expect((await findPriceItem(owner, 'Bark')).label).toBe('bed');
+});
+
+test.each([
+  ['0.30000000000000004', 0.3],
+  ['42.499999999999993', 42.5],
+  ['42,499999999999993', 42.5],
+  ['0.0999999999999943', 0.1],
+  ['3.5000000000000003E-2', 0.035],
+  ['-5.55111512312578E-17', 0],
+  ['987654321.1200001', 987_654_321.12],
+])('reads the price %s as %d', async (text, expectedPrice) => {
+  await importPriceItems(owner, ['Name;Price', `Plowing;${text}`]);
+
+  expect((await findPriceItem(owner, 'Plowing')).unitPrice).toBe(expectedPrice);
+});
+
+test('floating-point error in any number column changes no item', async () => {
+  const result = await importPriceItems(owner, [
+    'Name,Price,Waste (%),Tons per cubic yard',
+    'Gravel base,48.00000000000001,20.000000000000004,1.4000000000000001',
+  ]);
+
+  expect(result.unchangedCount).toBe(1);
 });
 
 test('a second run adds no duplicate of an item whose unit was corrected', async () => {
@@ -138,6 +203,7 @@ test.each([
   ['a price that is not a number', 'Plowing;each;call us', 'unitPrice'],
   ['a negative price', 'Plowing;each;-5', 'unitPrice'],
   ['a price in parentheses', 'Plowing;each;$(5.00)', 'unitPrice'],
+  ['a fifth decimal place', 'Plowing;each;0.03501', 'unitPrice'],
   ['no price', 'Plowing;each;', 'unitPrice'],
   ['an unknown unit', 'Plowing;storm;5', 'unit'],
   ['no name', ';each;5', 'name'],

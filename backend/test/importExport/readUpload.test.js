@@ -128,6 +128,15 @@ test('keeps a client whose row starts with a timestamp', async () => {
   expect(rows).toMatchObject([{ values: { name: 'Sam Lee' } }]);
 });
 
+test.each([
+  ['a phone number', 'Total,6145550142'],
+  ['text', 'Total,ask for Sam'],
+])('keeps a client named Total that has %s', async (description, line) => {
+  expect(await readRows(`Name,Phone\n${line}`)).toMatchObject([
+    { values: { name: 'Total' } },
+  ]);
+});
+
 test('flags a row with more values than columns', async () => {
   const [row] = await readRows('Name,Notes\nLee, Sam,Has a dog');
 
@@ -159,6 +168,11 @@ test.each([
   [
     'more than 50,000 rows',
     `Name\n${'Sam\n'.repeat(50_001)}`,
+    'more than 50,000 rows',
+  ],
+  [
+    'more than 50,000 repeated headers',
+    'Name\n'.repeat(50_002),
     'more than 50,000 rows',
   ],
   [

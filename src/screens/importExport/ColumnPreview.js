@@ -19,9 +19,9 @@ const ColumnPreview = ({ columns }) => {
       <>
         <SectionHeading title="Where your columns go" />
         <Card variant="rows">
-          {importedColumns.map(({ header, field, sampleValue }) => (
+          {importedColumns.map(({ header, field, sampleValue }, index) => (
             <ListRow
-              key={header}
+              key={index}
               title={header}
               subtitle={sampleValue}
               trailing={<Badge label={field} tone="success" />}

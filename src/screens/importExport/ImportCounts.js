@@ -27,6 +27,12 @@ const ImportCounts = ({ result, recordName, isSaved = false }) => {
       icon: 'alert-outline',
       tone: 'danger',
     },
+    {
+      title: 'Extra rows',
+      count: result.ignoredCount,
+      icon: 'minus',
+      tone: 'neutral',
+    },
   ].filter(({ count }, index) => index === 0 || count > 0);
 
   return (

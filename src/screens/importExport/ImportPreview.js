@@ -1,7 +1,7 @@
 import { Notice } from '../../components';
 import ColumnPreview from './ColumnPreview';
 import ImportCounts from './ImportCounts';
-import RowErrors from './RowErrors';
+import OmittedRows from './OmittedRows';
 import { countChanges, IMPORT_TYPES } from './transferTypes';
 
 const ImportPreview = ({ importType, result }) => {
@@ -13,7 +13,7 @@ const ImportPreview = ({ importType, result }) => {
       )}
       <ImportCounts result={result} recordName={recordName} />
       {result.updatedCount > 0 && <Notice message={updateHint} />}
-      <RowErrors result={result} />
+      <OmittedRows result={result} />
       <ColumnPreview columns={result.columns} />
     </>
   );

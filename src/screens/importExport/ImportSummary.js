@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../../backend/domain/formatting';
 import { Button, EmptyState, Notice, Screen, Stack } from '../../components';
 import ImportCounts from './ImportCounts';
-import RowErrors from './RowErrors';
+import OmittedRows from './OmittedRows';
 import { countChanges, IMPORT_TYPES } from './transferTypes';
 
 const ImportSummary = ({ importType, result }) => {
@@ -35,7 +35,7 @@ const ImportSummary = ({ importType, result }) => {
           message={`${formatCount(result.unlocatedCount, 'property is', 'properties are')} not on the map yet. Set the location the first time you measure.`}
         />
       )}
-      <RowErrors result={result} />
+      <OmittedRows result={result} />
     </Screen>
   );
 };

@@ -4,6 +4,10 @@ import { pressButton, setConnected } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const IMPORT_ROUTE = 'POST /imports/clients';
+const IGNORED_TOTAL = {
+  ignoredCount: 1,
+  ignoredRows: [{ row: 4, message: '“Total”: Looks like a row of totals.' }],
+};
 
 const createReply = (fields = {}) => ({
   body: {
@@ -22,6 +26,8 @@ const createReply = (fields = {}) => ({
     unlocatedCount: 0,
     errorCount: 0,
     errors: [],
+    ignoredCount: 0,
+    ignoredRows: [],
     ...fields,
   },
 });
@@ -77,6 +83,23 @@ test('expands a long list of skipped rows', async () => {
   await pressButton('Show 2 more');
 
   expect(screen.getByText('Row 6')).toBeOnTheScreen();
+});
+
+test('previews an ignored row with its reason', async () => {
+  await pickClientFile(createReply(IGNORED_TOTAL));
+
+  expect(
+    await screen.findByText('“Total”: Looks like a row of totals.'),
+  ).toBeOnTheScreen();
+});
+
+test('lists an ignored row in the summary', async () => {
+  await pickClientFile(createReply(IGNORED_TOTAL));
+
+  await pressButton('Import 2 clients');
+
+  await screen.findByText('2 clients imported');
+  expect(screen.getByText('Row 4')).toBeOnTheScreen();
 });
 
 test('shows progress until the import has finished', async () => {

@@ -1,4 +1,4 @@
-import { defineColumn } from '../readUpload.js';
+import { defineColumn } from '../columnRules.js';
 
 // The patterns cover Yardmark, Jobber, QuickBooks, Yardbook, Google Contacts and
 // the usual headers of a handmade spreadsheet.
@@ -82,3 +82,31 @@ export const CLIENT_COLUMNS = [
   ]),
   defineColumn('service.street', 'Property', 'property|jobsite'),
 ];
+
+const STREET_COLUMNS = CLIENT_COLUMNS.filter(({ key }) =>
+  key.endsWith('.street'),
+);
+
+const { secondLine, city, region, postcode } = ADDRESS_PART_PATTERNS;
+const UNQUALIFIED_PART = new RegExp(
+  `^(?:${secondLine}|${city}|${region}|${postcode})$`,
+);
+
+/**
+ * A plain City, State or Zip column belongs to the street column before it:
+ * after `propertyaddress`, `city` becomes `servicecity`.
+ */
+export const qualifyAddressHeaders = names => {
+  let kind = 'general';
+  return names.map(name => {
+    const streetColumn = STREET_COLUMNS.find(({ pattern }) =>
+      pattern.test(name),
+    );
+    if (streetColumn) {
+      [kind] = streetColumn.key.split('.');
+    }
+    return kind !== 'general' && UNQUALIFIED_PART.test(name)
+      ? `${kind}${name}`
+      : name;
+  });
+};

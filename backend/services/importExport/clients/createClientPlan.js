@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readClientPages } from '../../../models/importExport.js';
 import { createCellError } from '../rowErrors.js';
+import { getAddressKey, getContactKeys, getNameKey } from './comparisonKeys.js';
 import { createPropertyPlan } from './createPropertyPlan.js';
-import {
-  findMatchingEntry,
-  getAddressKey,
-  getContactKeys,
-  getNameKey,
-} from './matchClient.js';
+import { findAddedDetails } from './findAddedDetails.js';
+import { findMatchingEntry } from './matchClient.js';
 import { readClientRow } from './readClientRow.js';
 
 /**
@@ -18,26 +15,35 @@ import { readClientRow } from './readClientRow.js';
  * @property {string[]} contactKeys
  * @property {ReturnType<typeof createPropertyPlan>} propertyPlan
  * @property {'created' | 'updated' | 'unchanged'} outcome
- * @property {string} [sourceId]
+ * @property {string} [sourceId] The client's id in the file.
+ * @property {string} [sourceName] The name that the file gives that id.
  */
-
-export const DETAIL_FIELDS = ['email', 'phone', 'billingAddress', 'notes'];
 
 // Each row is compared with every client of its name.
 const MAXIMUM_CLIENTS_PER_NAME = 200;
 
-/** Fills blanks and adds the property. An import never overwrites a value. */
+/** Adds a row's details and property, and returns whether any was new. */
 const mergeRow = (entry, { client, property, addressKey }) => {
-  const blankFields = DETAIL_FIELDS.filter(
-    field => client[field] && !entry.client[field],
-  );
-  for (const field of blankFields) {
-    entry.client[field] = client[field];
-    entry.addedDetails[field] = client[field];
+  const details = findAddedDetails(entry, client);
+  const hasNewDetails = Object.keys(details).length > 0;
+  if (hasNewDetails) {
+    Object.assign(entry.client, details);
+    Object.assign(entry.addedDetails, details);
     entry.contactKeys = getContactKeys(entry.client);
   }
-  if (property) {
-    entry.propertyPlan.addProperty(addressKey, property);
+  const hasNewProperty =
+    property !== null && entry.propertyPlan.addProperty(addressKey, property);
+  return hasNewDetails || hasNewProperty;
+};
+
+/** A row that was copied to make a new client still has the original's id. */
+const assertSameName = ({ sourceName }, { name }) => {
+  if (sourceName && getNameKey(sourceName) !== getNameKey(name)) {
+    throw createCellError(
+      'name',
+      name,
+      `This row has the ID of ${sourceName}. For another client, leave the ID blank.`,
+    );
   }
 };
 
@@ -53,11 +59,11 @@ const finalizeEntry = entry => {
   };
 };
 
-/** @returns {Promise<import('../importCsv.js').ImportPlan>} */
+/** @returns {Promise<import('../planImport.js').ImportPlan>} */
 export const createClientPlan = async scope => {
   const entriesByName = new Map();
   const entriesBySourceId = new Map();
-  const importedEntries = new Set();
+  const firstRowNumbersByEntry = new Map();
 
   const addEntry = (client, properties, outcome) => {
     const entry = {
@@ -101,7 +107,7 @@ export const createClientPlan = async scope => {
   }
 
   return {
-    addRow: values => {
+    addRow: ({ rowNumber, values }) => {
       const { sourceId, client, property } = readClientRow(values);
       const row = {
         sourceId,
@@ -110,13 +116,19 @@ export const createClientPlan = async scope => {
         addressKey: property && getAddressKey(property.address),
       };
       const entry = entriesBySourceId.get(sourceId) ?? findOrAddEntry(row);
-      mergeRow(entry, row);
-      importedEntries.add(entry);
       if (sourceId) {
+        assertSameName(entry, client);
         entry.sourceId = sourceId;
+        entry.sourceName = client.name;
         entriesBySourceId.set(sourceId, entry);
       }
+      const hasAdditions = mergeRow(entry, row);
+      if (firstRowNumbersByEntry.has(entry)) {
+        return hasAdditions ? null : firstRowNumbersByEntry.get(entry);
+      }
+      firstRowNumbersByEntry.set(entry, rowNumber);
+      return null;
     },
-    getEntries: () => [...importedEntries].map(finalizeEntry),
+    getEntries: () => [...firstRowNumbersByEntry.keys()].map(finalizeEntry),
   };
 };

@@ -1,6 +1,4 @@
-import { getAddressKey } from './matchClient.js';
-
-const getPositionKey = ({ lat = null, lng = null }) => `${lat},${lng}`;
+import { getAddressKey, getPositionKey } from './comparisonKeys.js';
 
 /**
  * Pairs the properties of one address by position. A stored property that is
@@ -36,12 +34,15 @@ export const createPropertyPlan = storedProperties => {
 
   return {
     hasAddress: addressKey => groupsByAddressKey.has(addressKey),
+    /** Returns false if an earlier row has this property. */
     addProperty: (addressKey, property) => {
       const { importedByPositionKey } = findOrAddGroup(addressKey);
       const positionKey = getPositionKey(property);
-      if (!importedByPositionKey.has(positionKey)) {
-        importedByPositionKey.set(positionKey, property);
+      if (importedByPositionKey.has(positionKey)) {
+        return false;
       }
+      importedByPositionKey.set(positionKey, property);
+      return true;
     },
     getNewProperties: () =>
       [...groupsByAddressKey.values()].flatMap(findNewProperties),

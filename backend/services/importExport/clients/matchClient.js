@@ -1,21 +1,6 @@
 import { maxBy } from 'es-toolkit';
-import { getSearchTerms, normalizeSearchText } from '../../../domain/search.js';
-import { buildCanonicalText } from '../../geodata/addressWords.js';
 
 const NO_MATCH = -1;
-
-export const getNameKey = name => normalizeSearchText(name) || name;
-
-export const getPhoneKey = phone => phone.replace(/\D/g, '').slice(-10);
-
-export const getAddressKey = address =>
-  buildCanonicalText(getSearchTerms(address));
-
-export const getContactKeys = ({ email, phone, billingAddress }) => [
-  email ?? '',
-  getPhoneKey(phone ?? ''),
-  getAddressKey(billingAddress ?? ''),
-];
 
 const scoreMatch = (entry, { contactKeys, addressKey }) => {
   const pairs = contactKeys.map((key, index) => [

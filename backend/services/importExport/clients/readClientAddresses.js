@@ -8,7 +8,7 @@ import {
 import { isValidPosition } from '../../geodata/positions.js';
 import { createCellError, validateRow } from '../rowErrors.js';
 import { LABEL_LINE_NUMBERS } from './clientColumns.js';
-import { getNameKey } from './matchClient.js';
+import { getNameKey } from './comparisonKeys.js';
 
 const POST_OFFICE_BOX = /^p\.? ?o\.? box\b/i;
 

@@ -7,7 +7,7 @@ import {
 import { collapseSpaces } from '../../geodata/addressText.js';
 import { parseBooleanCell } from '../cellValues.js';
 import { createCellError, validateRow } from '../rowErrors.js';
-import { getPhoneKey } from './matchClient.js';
+import { getPhoneKey } from './comparisonKeys.js';
 import { readBillingAddress, readProperty } from './readClientAddresses.js';
 
 // Google Contacts separates a cell's values with three colons.
@@ -35,15 +35,7 @@ const readPhones = values => {
     .map(removeNumberFormatting)
     .join(';')
     .replace(FAX_NUMBER, '');
-  const phones = uniqBy(splitList(text, PHONE_SEPARATOR), getPhoneKey);
-  if (isScientificNotation(phones[0])) {
-    throw createCellError(
-      'phone',
-      phones[0],
-      'The spreadsheet shortened this phone number. Format its column as text.',
-    );
-  }
-  return phones;
+  return uniqBy(splitList(text, PHONE_SEPARATOR), getPhoneKey);
 };
 
 /** A client has one name, email and phone. Any others are kept in the notes. */
@@ -79,9 +71,17 @@ const readContactDetails = values => {
  */
 export const readClientRow = values => {
   const { recordId, jobberId, name = '', email, phone, notes = '' } = values;
+  // Yardmark's own export has one value in each cell, which must not be split.
   const details = recordId
     ? { name, email, phone, notes }
     : readContactDetails(values);
+  if (details.phone && isScientificNotation(details.phone)) {
+    throw createCellError(
+      'phone',
+      details.phone,
+      'The spreadsheet shortened this phone number. Format its column as text.',
+    );
+  }
   return {
     // Jobber's id is that of the client, an underscore and that of the property.
     sourceId: recordId || jobberId?.split('_')[0],

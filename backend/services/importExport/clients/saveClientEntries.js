@@ -7,14 +7,16 @@ import {
 import { findRecordsByIds, insertRecords } from '../../../models/records.js';
 import { runCompanyWrite } from '../../companyWrite.js';
 import { locateAddresses } from '../../geodata/locateAddresses.js';
-import { DETAIL_FIELDS } from './createClientPlan.js';
+import { getPositionKey } from './comparisonKeys.js';
+import { DETAIL_FIELDS } from './findAddedDetails.js';
 
 // One client of a batch can have thousands of properties.
 const PROPERTIES_PER_QUERY = 500;
 
 /** Coordinates from the file take precedence over the address table's. */
 const applyPlace = (property, place) =>
-  place && [null, place.lat].includes(property.lat)
+  place &&
+  (property.lat === null || getPositionKey(property) === getPositionKey(place))
     ? { ...property, ...place, address: property.address }
     : property;
 

@@ -4,7 +4,9 @@ import {
   NEW_PRICE_ITEM,
   priceItemSchema,
 } from '../../../domain/pricingSchemas.js';
+import { getUnitName } from '../../../domain/units.js';
 import { findRecords } from '../../../models/records.js';
+import { collapseSpaces } from '../../geodata/addressText.js';
 import { findDecimalSeparator, parseNumberCell } from '../cellValues.js';
 import { createCellError, validateRow } from '../rowErrors.js';
 import { PRICE_ITEM_COLUMNS } from './priceItemColumns.js';
@@ -13,7 +15,8 @@ const NUMBER_COLUMNS = PRICE_ITEM_COLUMNS.filter(
   column => column.parseCell === parseNumberCell,
 );
 
-const getNameKey = ({ name = '' }) => name.normalize().toLowerCase();
+const getNameKey = ({ name = '' }) =>
+  collapseSpaces(name).normalize().toLowerCase();
 
 /** Returns only the fields whose cells are filled. */
 const readFields = (values, decimalSeparator) => {
@@ -52,19 +55,31 @@ const buildUpdatedItem = (current, fields) => {
   return { ...item, id: current.id };
 };
 
-/** A row without a unit matches by name alone. */
-const findItemToUpdate = (candidates, { name, unit }) => {
-  if (unit) {
-    return candidates.find(item => item.unit === unit);
-  }
-  if (candidates.some(item => item.unit !== candidates[0].unit)) {
+/**
+ * Matches by name alone. A new price or cost is refused unless the item has the
+ * default unit: "Sod, 450" may be for a pallet where the item is by the sq ft.
+ */
+const findItemWithoutUnit = (candidates, fields) => {
+  const [item] = candidates;
+  if (candidates.some(({ unit }) => unit !== item.unit)) {
     throw createCellError(
       'unit',
-      name,
+      fields.name,
       'Your price list has this name with more than one unit. Enter the unit in a Unit column.',
     );
   }
-  return candidates[0];
+  if (
+    item &&
+    item.unit !== NEW_PRICE_ITEM.unit &&
+    !isMatch(item, pick(fields, ['unitPrice', 'unitCost']))
+  ) {
+    throw createCellError(
+      'unit',
+      fields.name,
+      `Your price is per ${getUnitName(item.unit)}, and this row has no unit. Enter the unit in a Unit column.`,
+    );
+  }
+  return item;
 };
 
 /** `candidates` are the items with the row's name that no earlier row matched. */
@@ -73,13 +88,15 @@ const planEntry = (candidates, fields) => {
   if (identicalItem) {
     return { outcome: 'unchanged', current: identicalItem };
   }
-  const current = findItemToUpdate(candidates, fields);
+  const current = fields.unit
+    ? candidates.find(item => item.unit === fields.unit)
+    : findItemWithoutUnit(candidates, fields);
   return current
     ? { outcome: 'updated', current, item: buildUpdatedItem(current, fields) }
     : { outcome: 'created', item: buildItem(NEW_PRICE_ITEM, fields) };
 };
 
-/** @returns {Promise<import('../importCsv.js').ImportPlan>} */
+/** @returns {Promise<import('../planImport.js').ImportPlan>} */
 export const createPriceItemPlan = async (scope, { rows, delimiter }) => {
   const items = await findRecords(scope, 'priceItems', {});
   const candidatesByName = new Map();
@@ -98,18 +115,20 @@ export const createPriceItemPlan = async (scope, { rows, delimiter }) => {
   const entriesByContent = new Map();
 
   return {
-    addRow: values => {
+    addRow: ({ rowNumber, values }) => {
       const fields = readFields(values, decimalSeparator);
       const content = JSON.stringify(fields);
-      if (!entriesByContent.has(content)) {
-        const candidates = candidatesByName.get(getNameKey(fields)) ?? [];
-        const entry = planEntry(candidates, fields);
-        candidatesByName.set(
-          getNameKey(fields),
-          candidates.filter(item => item !== entry.current),
-        );
-        entriesByContent.set(content, entry);
+      if (entriesByContent.has(content)) {
+        return entriesByContent.get(content).rowNumber;
       }
+      const candidates = candidatesByName.get(getNameKey(fields)) ?? [];
+      const entry = planEntry(candidates, fields);
+      candidatesByName.set(
+        getNameKey(fields),
+        candidates.filter(item => item !== entry.current),
+      );
+      entriesByContent.set(content, { ...entry, rowNumber });
+      return null;
     },
     getEntries: () => [...entriesByContent.values()],
   };

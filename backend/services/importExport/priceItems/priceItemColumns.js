@@ -5,7 +5,7 @@ import {
   parseNumberCell,
   parseUnitCell,
 } from '../cellValues.js';
-import { defineColumn } from '../readUpload.js';
+import { defineColumn } from '../columnRules.js';
 import { createCellError } from '../rowErrors.js';
 
 const MEASUREMENT_BASES = ['area', 'perimeter', 'length'];
@@ -13,7 +13,9 @@ const MEASUREMENT_BASES = ['area', 'perimeter', 'length'];
 const parseTextCell = (field, text) => text;
 
 const parseLabelCell = (field, text) =>
-  STANDARD_LABELS.find(({ name }) => name === text)?.label ?? text;
+  STANDARD_LABELS.find(({ label, name }) =>
+    [label, name.toLowerCase()].includes(text.toLowerCase()),
+  )?.label ?? text;
 
 const parseBasisCell = (field, text) => {
   if (!MEASUREMENT_BASES.includes(text.toLowerCase())) {

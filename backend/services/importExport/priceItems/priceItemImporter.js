@@ -1,7 +1,7 @@
 import { updateRecords } from '../../../models/importExport.js';
 import { insertRecords } from '../../../models/records.js';
 import { runCompanyWrite } from '../../companyWrite.js';
-import { defineColumn } from '../readUpload.js';
+import { defineColumn } from '../columnRules.js';
 import { createPriceItemPlan } from './createPriceItemPlan.js';
 import { PRICE_ITEM_COLUMNS } from './priceItemColumns.js';
 

@@ -8,24 +8,22 @@ import {
 } from '../../components';
 import useDisclosure from '../../hooks/useDisclosure';
 
-const COLLAPSED_ERROR_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 3;
 
-const RowErrors = ({ result: { errors, errorCount } }) => {
+/** `rows` are the first of the `totalCount` rows that an import leaves out. */
+const ReportedRows = ({ title, rows, totalCount }) => {
   const expansion = useDisclosure();
-  if (errorCount === 0) {
-    return null;
-  }
-  const visibleErrors = expansion.isOpen
-    ? errors
-    : errors.slice(0, COLLAPSED_ERROR_COUNT);
-  const collapsedCount = errors.length - visibleErrors.length;
-  const unlistedCount = errorCount - errors.length;
+  const visibleRows = expansion.isOpen
+    ? rows
+    : rows.slice(0, COLLAPSED_ROW_COUNT);
+  const collapsedCount = rows.length - visibleRows.length;
+  const unlistedCount = totalCount - rows.length;
 
   return (
     <>
-      <SectionHeading title="Fix these rows and import again" />
+      <SectionHeading title={title} />
       <Card variant="rows">
-        {visibleErrors.map(({ row, message }) => (
+        {visibleRows.map(({ row, message }) => (
           <ListRow
             key={row}
             title={`Row ${formatNumber(row)}`}
@@ -50,4 +48,4 @@ const RowErrors = ({ result: { errors, errorCount } }) => {
   );
 };
 
-export default RowErrors;
+export default ReportedRows;

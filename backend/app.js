@@ -19,7 +19,7 @@ export const createApp = (
   app.set('etag', false);
   Object.assign(app.locals, dependencies, {
     contractValidator: createContractValidator({ shouldValidateResponses }),
-    rateLimiters: createRateLimiters(dependencies.database),
+    rateLimiters: createRateLimiters(dependencies),
   });
 
   app.use(logRequest);

@@ -6,7 +6,9 @@ import { validateInput } from '../domain/fieldSchemas.js';
 import { updateUser } from '../models/users.js';
 import { removeAccount } from '../services/accounts/accounts.js';
 import {
-  assertOwnPassword,
+  createWrongPasswordError,
+  hashPassword,
+  isOwnPassword,
   replacePassword,
 } from '../services/accounts/passwords.js';
 import { runAccountWrite } from './requestWrites.js';
@@ -26,10 +28,15 @@ export const updateAccount = async (request, response) => {
 
 export const changePassword = async (request, response) => {
   const input = validateInput(passwordChangeSchema, request.body);
-  await runAccountWrite(request, async write => {
-    await assertOwnPassword(write, input.currentPassword, 'currentPassword');
-    await replacePassword(write.database, write.user.id, {
-      password: input.newPassword,
+  const passwordHash = await hashPassword(input.newPassword);
+  const isVerified = await isOwnPassword(request.scope, input.currentPassword);
+  await runAccountWrite(request, write => {
+    // Inside the write, so that a repeat of a successful change is not refused.
+    if (!isVerified) {
+      throw createWrongPasswordError('currentPassword');
+    }
+    return replacePassword(write.database, write.user.id, {
+      passwordHash,
       exceptToken: request.sessionToken,
     });
   });
@@ -37,7 +44,9 @@ export const changePassword = async (request, response) => {
 };
 
 export const deleteAccount = async (request, response) => {
-  await assertOwnPassword(request.scope, request.body.password, 'password');
+  if (!(await isOwnPassword(request.scope, request.body.password))) {
+    throw createWrongPasswordError('password');
+  }
   await removeAccount(request.scope);
   response.status(204).end();
 };

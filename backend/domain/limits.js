@@ -11,6 +11,8 @@ export const LIMITS = {
   linesPerDocument: 500,
   autoMeasureAcres: 50,
   failedSignIns: 10,
+  passwordResetsPerEmail: 5,
+  authRequestsPerIpAddress: 2_000,
   emailsPerDay: 2_000,
   amount: 999_999_999.99,
 };

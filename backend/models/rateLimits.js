@@ -35,12 +35,7 @@ export const createRateLimitStore = (database, prefix, windowDuration) => {
         resetTime: new Date(counter.expiresAt),
       };
     },
-    // The library calls this after the response and handles no rejection; a
-    // lost decrement only leaves one attempt counted.
-    decrement: key =>
-      selectCounter(key)
-        .decrement('hitCount')
-        .catch(() => {}),
+    decrement: async key => selectCounter(key).decrement('hitCount'),
     resetKey: async key => selectCounter(key).delete(),
   };
 };

@@ -5,6 +5,7 @@ import {
   signUp,
 } from '../controllers/authController.js';
 import {
+  limitIpAddress,
   limitPasswordAttempts,
   limitPasswordResets,
 } from '../middlewares/rateLimits.js';
@@ -12,10 +13,17 @@ import { validateRequest } from '../middlewares/validateRequest.js';
 
 const router = Router();
 
-router.post('/auth/sign-up', validateRequest, signUp);
-router.post('/auth/sign-in', validateRequest, limitPasswordAttempts, signIn);
+router.post('/auth/sign-up', limitIpAddress, validateRequest, signUp);
+router.post(
+  '/auth/sign-in',
+  limitIpAddress,
+  validateRequest,
+  limitPasswordAttempts,
+  signIn,
+);
 router.post(
   '/auth/password-resets',
+  limitIpAddress,
   validateRequest,
   limitPasswordResets,
   requestPasswordReset,

@@ -3,15 +3,10 @@ import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { deleteCompany } from '../../models/companies.js';
 import { findMediaUrls } from '../../models/media.js';
 import { createSession } from '../../models/sessions.js';
-import {
-  deleteUser,
-  findMembers,
-  findUser,
-  insertUser,
-} from '../../models/users.js';
+import { deleteUser, findMembers, insertUser } from '../../models/users.js';
 import { HttpError } from '../../utils/HttpError.js';
 import { runCompanyWrite } from '../companyWrite.js';
-import { hashPassword, isPasswordCorrect } from './passwords.js';
+import { findUserByCredentials, hashPassword } from './passwords.js';
 import { assertNotLastOwner } from './team.js';
 
 export const registerUser = async (
@@ -32,15 +27,15 @@ export const registerUser = async (
   return { token: await createSession(database, user.id), user };
 };
 
-export const startSession = async (database, { email, password }) => {
-  if (!(await isPasswordCorrect(database, { email, password }))) {
+export const startSession = async (database, credentials) => {
+  const user = await findUserByCredentials(database, credentials);
+  if (!user) {
     throw new HttpError(
       401,
       'invalid_credentials',
       'That email and password do not match.',
     );
   }
-  const user = await findUser(database, { email });
   return { token: await createSession(database, user.id), user };
 };
 

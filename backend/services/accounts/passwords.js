@@ -1,60 +1,58 @@
-import bcrypt from 'bcryptjs';
 import { ValidationError } from '../../domain/ValidationError.js';
 import {
   consumePasswordReset,
   deletePasswordResets,
 } from '../../models/passwordResets.js';
 import { deleteUserSessions } from '../../models/sessions.js';
-import { findPasswordHash, updateUser } from '../../models/users.js';
+import { findPasswordHash, findUser, updateUser } from '../../models/users.js';
 import { hashText } from '../../utils/tokens.js';
-
-const BCRYPT_COST = 10;
-
-// Compared when the email is unknown, so that both cases take the same time.
-const UNMATCHABLE_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, '.');
+import { runBcryptTask } from './bcryptPool.js';
 
 // bcrypt reads only 72 bytes, so it is given a digest of the whole password.
 const digestPassword = password =>
   hashText(`yardmark ${password.normalize('NFKC')}`);
 
 export const hashPassword = password =>
-  bcrypt.hash(digestPassword(password), BCRYPT_COST);
+  runBcryptTask('hashDigest', { digest: digestPassword(password) });
 
-export const isPasswordCorrect = async (database, { email, password }) =>
-  bcrypt.compare(
-    digestPassword(password),
-    (await findPasswordHash(database, email)) ?? UNMATCHABLE_HASH,
+/** Returns undefined unless `password` is the current one of `email`. */
+export const findUserByCredentials = async (database, { email, password }) => {
+  const passwordHash = await findPasswordHash(database, email);
+  const isMatch = await runBcryptTask('compareDigest', {
+    digest: digestPassword(password),
+    passwordHash,
+  });
+  // The password can be replaced while the comparison waits for a thread.
+  return isMatch ? findUser(database, { email, passwordHash }) : undefined;
+};
+
+export const isOwnPassword = async ({ database, user }, password) =>
+  Boolean(
+    await findUserByCredentials(database, { email: user.email, password }),
   );
 
-export const assertOwnPassword = async (
-  { database, user },
-  password,
-  field,
-) => {
-  if (!(await isPasswordCorrect(database, { email: user.email, password }))) {
-    throw new ValidationError(field, 'That is not your current password.');
-  }
-};
+export const createWrongPasswordError = field =>
+  new ValidationError(field, 'That is not your current password.');
 
 /** Also ends the user's reset links, and every session but `exceptToken`. */
 export const replacePassword = async (
   database,
   userId,
-  { password, exceptToken },
+  { passwordHash, exceptToken },
 ) => {
-  await updateUser(database, userId, {
-    passwordHash: await hashPassword(password),
-  });
+  await updateUser(database, userId, { passwordHash });
   await deletePasswordResets(database, userId);
   await deleteUserSessions(database, userId, { exceptToken });
 };
 
 /** Returns false when `token` is unknown, used or expired. */
-export const resetPasswordWithToken = (database, { token, password }) =>
-  database.transaction(async transaction => {
+export const resetPasswordWithToken = async (database, { token, password }) => {
+  const passwordHash = await hashPassword(password);
+  return database.transaction(async transaction => {
     const userId = await consumePasswordReset(transaction, token);
     if (userId) {
-      await replacePassword(transaction, userId, { password });
+      await replacePassword(transaction, userId, { passwordHash });
     }
     return Boolean(userId);
   });
+};

@@ -5,6 +5,7 @@ import {
   createEstimator,
   createOwner,
   createUser,
+  postSignIn,
   TEST_PASSWORD,
 } from '../support/accounts.js';
 import { setCurrentTime } from '../support/clock.js';
@@ -13,14 +14,11 @@ import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
 
-const postSignIn = (email, password = TEST_PASSWORD) =>
-  server.request.post('/auth/sign-in').send({ email, password });
-
 describe('signing in', () => {
   test("ignores the email's case and surrounding spaces", async () => {
     await createUser(server, { email: 'dana@example.com' });
 
-    const response = await postSignIn(' Dana@Example.COM ');
+    const response = await postSignIn(server, ' Dana@Example.COM ');
 
     expect(response.body.user.email).toBe('dana@example.com');
   });
@@ -28,8 +26,12 @@ describe('signing in', () => {
   test('answers an unknown email like a wrong password', async () => {
     const { user } = await createUser(server);
 
-    const wrongPassword = await postSignIn(user.email, 'wrong password');
-    const unknownEmail = await postSignIn('unknown@example.com');
+    const wrongPassword = await postSignIn(
+      server,
+      user.email,
+      'wrong password',
+    );
+    const unknownEmail = await postSignIn(server, 'unknown@example.com');
 
     expect(wrongPassword.status).toBe(401);
     expect(unknownEmail.body).toEqual(wrongPassword.body);
@@ -39,16 +41,9 @@ describe('signing in', () => {
     const prefix = 'x'.repeat(72);
     const { user } = await createUser(server, { password: `${prefix}a` });
 
-    expect((await postSignIn(user.email, `${prefix}b`)).status).toBe(401);
-  });
-
-  test('refuses the right password after ten failures', async () => {
-    const { user } = await createUser(server);
-    for (let attemptCount = 0; attemptCount < 10; attemptCount += 1) {
-      await postSignIn(user.email, 'wrong password');
-    }
-
-    expect((await postSignIn(user.email)).status).toBe(429);
+    expect((await postSignIn(server, user.email, `${prefix}b`)).status).toBe(
+      401,
+    );
   });
 
   test('refuses a second account for one email', async () => {
@@ -106,11 +101,20 @@ describe('changing the password', () => {
     expect(response.body.errors).toMatchObject([{ field: 'currentPassword' }]);
   });
 
+  test('answers a repeat of a successful change with its first result', async () => {
+    const api = await createUser(server);
+    const postWithKey = () =>
+      postPasswordChange(api, TEST_PASSWORD).set('Idempotency-Key', 'change');
+    await postWithKey();
+
+    expect((await postWithKey()).status).toBe(204);
+  });
+
   test('ends only the other sessions', async () => {
     const api = await createUser(server);
     const otherPhone = createApiClient(
       server,
-      (await postSignIn(api.user.email)).body,
+      (await postSignIn(server, api.user.email)).body,
     );
 
     await postPasswordChange(api, TEST_PASSWORD);

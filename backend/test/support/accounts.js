@@ -49,6 +49,9 @@ export const createUser = async (server, fields = {}) => {
   return createApiClient(server, session);
 };
 
+export const postSignIn = (server, email, password = TEST_PASSWORD) =>
+  supertest(server.url).post('/auth/sign-in').send({ email, password });
+
 /** Returns the API client of a new company's owner, with its `company`. */
 export const createOwner = async (server, companyFields = {}) => {
   const api = await createUser(server);

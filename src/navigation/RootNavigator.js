@@ -8,34 +8,9 @@ import SheetHost from '../components/sheets/SheetHost';
 import { colors } from '../constants/theme';
 import LaunchScreen from '../screens/auth/LaunchScreen';
 import { useSession } from '../store';
-import HomeTabs from './HomeTabs';
-import authScreens from './screens/authScreens';
-import clientScreens from './screens/clientScreens';
-import companySetupScreens from './screens/companySetupScreens';
-import estimateScreens from './screens/estimateScreens';
-import importExportScreens from './screens/importExportScreens';
-import invoiceScreens from './screens/invoiceScreens';
-import measureScreens from './screens/measureScreens';
-import settingsScreens from './screens/settingsScreens';
-import syncScreens from './screens/syncScreens';
+import { SCREENS_BY_SESSION_STATUS } from './routes';
 
 const RootStack = createStackNavigator();
-
-/** The first screen of each group is its initial route. */
-const SCREENS_BY_SESSION_STATUS = {
-  signedOut: authScreens,
-  needsCompany: companySetupScreens,
-  signedIn: {
-    Home: HomeTabs,
-    ...clientScreens,
-    ...measureScreens,
-    ...estimateScreens,
-    ...invoiceScreens,
-    ...settingsScreens,
-    ...importExportScreens,
-    ...syncScreens,
-  },
-};
 
 const LINKING = {
   prefixes: ['yardmark://'],

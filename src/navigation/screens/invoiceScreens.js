@@ -1,9 +1,0 @@
-import CardPaymentsScreen from '../../screens/cardPayments/CardPaymentsScreen';
-import InvoiceDetailScreen from '../../screens/invoices/InvoiceDetailScreen';
-import InvoiceEditorScreen from '../../screens/invoices/InvoiceEditorScreen';
-
-export default {
-  CardPayments: CardPaymentsScreen,
-  InvoiceDetail: InvoiceDetailScreen,
-  InvoiceEditor: InvoiceEditorScreen,
-};

@@ -1,3 +1,0 @@
-import MeasureScreen from '../../screens/measure/MeasureScreen';
-
-export default { Measure: MeasureScreen };

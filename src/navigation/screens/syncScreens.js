@@ -1,3 +1,0 @@
-import PendingChangesScreen from '../../screens/sync/PendingChangesScreen';
-
-export default { PendingChanges: PendingChangesScreen };

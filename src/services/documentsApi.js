@@ -8,24 +8,12 @@ import { downloadFile } from './downloadFile.js';
  */
 export const createDocumentsApi = (http, platform) => ({
   /**
-   * A retry can carry a newer `version` or `snapshotUrl`, so only the email
-   * identifies the command.
    * @param {'proposals' | 'invoices'} type
    * @param {Schemas['SendRequest']} body
    * @returns {Promise<Schemas['Proposal'] | Schemas['Invoice']>}
    */
-  async sendDocument(type, id, body) {
-    const email = [body.recipientEmail, body.message];
-    try {
-      return await http.sendCommand('post', `/${type}/${id}/send`, body, email);
-    } catch (error) {
-      if (error.code !== 'idempotency_key_reused') {
-        throw error;
-      }
-      // The earlier attempt was applied, and only its response was lost.
-      return http.getJson(`/${type}/${id}`);
-    }
-  },
+  sendDocument: (type, id, body) =>
+    http.sendCommand('post', `/${type}/${id}/send`, body),
 
   /** @returns {Promise<Schemas['Proposal']>} */
   createRevision: id => http.sendCommand('post', `/proposals/${id}/revisions`),

@@ -1,6 +1,5 @@
 import axios from 'axios';
 import { ApiError, createProblemError } from './ApiError.js';
-import { createIdempotencyKeys } from './idempotencyKeys.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -31,7 +30,8 @@ export const createHttpClient = ({
   onSessionEnded,
   axiosConfig,
 }) => {
-  const idempotencyKeys = createIdempotencyKeys(platform.createId);
+  // The last command's `{ fingerprint, idempotencyKey }`, until it succeeds.
+  let unconfirmedCommand = null;
   const client = axios.create({
     baseURL: platform.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -83,12 +83,20 @@ export const createHttpClient = ({
     throw error;
   };
 
-  /** `identifyingData` is the part of the body that a retry repeats exactly. */
-  const sendCommand = (method, url, data, identifyingData = data) =>
-    idempotencyKeys.runWithKey(
-      JSON.stringify([method, url, identifyingData]),
-      idempotencyKey => sendRequest({ method, url, data, idempotencyKey }),
-    );
+  /**
+   * An identical retry of the last command reuses its Idempotency-Key, and so
+   * gets the first result. After another command it is a new request.
+   */
+  const sendCommand = async (method, url, data) => {
+    const fingerprint = JSON.stringify([method, url, data]);
+    if (unconfirmedCommand?.fingerprint !== fingerprint) {
+      unconfirmedCommand = { fingerprint, idempotencyKey: platform.createId() };
+    }
+    const { idempotencyKey } = unconfirmedCommand;
+    const result = await sendRequest({ method, url, data, idempotencyKey });
+    unconfirmedCommand = null;
+    return result;
+  };
 
   return {
     sendRequest,

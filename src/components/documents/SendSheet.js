@@ -38,9 +38,9 @@ const SendSheet = ({
     document.status === 'draft' && document[dateField] < today;
 
   const submitValues = async values => {
-    const sentDocument = await sendValues(values);
+    await sendValues(values);
     showToast(`Sent to ${values.recipientEmail}`);
-    onSent?.(sentDocument);
+    onSent?.();
   };
 
   return (

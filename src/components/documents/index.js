@@ -1,10 +1,10 @@
-export { default as AmountRow } from './AmountRow';
 export { default as DateRow } from './DateRow';
 export { default as DeliveryNotice } from './DeliveryNotice';
 export { default as DocumentItems } from './DocumentItems';
 export { default as MissingDocumentScreen } from './MissingDocumentScreen';
 export { default as NotesCard } from './NotesCard';
 export { default as SendSheet } from './SendSheet';
+export { default as useDocumentAtOpening } from './useDocumentAtOpening';
 export { default as usePdfDownload } from './usePdfDownload';
 export { default as DraftEditor } from './editor/DraftEditor';
 export { default as DraftTotal } from './editor/DraftTotal';

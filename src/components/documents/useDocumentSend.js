@@ -1,54 +1,58 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { formatMoney } from '../../../backend/domain/formatting';
 import { ApiError } from '../../services/ApiError';
 import { useActions } from '../../store';
+import { formatTimeAgo } from '../../utils/relativeTime';
 import { DOCUMENT_TYPES } from './documentTypes';
+import useDocumentAtOpening from './useDocumentAtOpening';
 
-const CHANGED_DOCUMENT_CODES = ['version_conflict', 'total_changed'];
+const CHANGED_DOCUMENT_CODES = [
+  'already_sent',
+  'version_conflict',
+  'total_changed',
+];
 
-const createChangedError = (type, { total, currency }) =>
-  new ApiError({
-    kind: 'refused',
-    message: `This ${DOCUMENT_TYPES[type].noun} changed since you looked at it, so it wasn’t sent. The total is now ${formatMoney(total, currency)}. Close this to review it, or send it as it is now.`,
-  });
+const describeChange = (noun, { code, current }) =>
+  code === 'already_sent'
+    ? `This ${noun} was already sent to ${current.recipientEmail}, ${formatTimeAgo(current.sentAt)}. Close this, or send it again.`
+    : `This ${noun} changed since you looked at it, so it wasn’t sent. The total is now ${formatMoney(current.total, current.currency)}. Close this to review it, or send it as it is now.`;
 
 /**
  * Returns `sendValues(formValues)`, which sends the document as it was when the
- * Send sheet opened. The server refuses it once if it has changed since.
+ * Send sheet opened. The server refuses once if it was changed or sent since.
  */
 const useDocumentSend = ({ type, document, isSheetOpen, uploadSnapshot }) => {
+  const { noun, dateField } = DOCUMENT_TYPES[type];
   const { saveRecord, sendDocument } = useActions();
-  const attemptRef = useRef({ document });
+  const [previewed, setPreviewed] = useDocumentAtOpening(document, isSheetOpen);
+  const uploadRef = useRef(null);
 
-  useEffect(() => {
-    if (!isSheetOpen && attemptRef.current.document !== document) {
-      attemptRef.current = { document };
+  // A retry must repeat the same body to reuse its Idempotency-Key.
+  const uploadSnapshotOnce = async () => {
+    if (uploadRef.current?.previewed !== previewed) {
+      uploadRef.current = { previewed, url: await uploadSnapshot?.() };
     }
-  }, [isSheetOpen, document]);
+    return uploadRef.current.url;
+  };
 
   return async ({ newDate, isSnapshotOmitted, ...request }) => {
-    const attempt = attemptRef.current;
-    if (newDate) {
-      await saveRecord(type, {
-        id: document.id,
-        [DOCUMENT_TYPES[type].dateField]: newDate,
-      });
+    if (newDate && document.status === 'draft') {
+      await saveRecord(type, { id: document.id, [dateField]: newDate });
     }
-    if (!isSnapshotOmitted) {
-      // A retry must repeat the same body, or its Idempotency-Key is refused.
-      attempt.snapshotUrl ??= await uploadSnapshot?.();
-    }
+    const snapshotUrl = isSnapshotOmitted
+      ? undefined
+      : await uploadSnapshotOnce();
     try {
-      return await sendDocument(type, attempt.document, {
-        ...request,
-        snapshotUrl: attempt.snapshotUrl,
-      });
+      return await sendDocument(type, previewed, { ...request, snapshotUrl });
     } catch (error) {
       if (!CHANGED_DOCUMENT_CODES.includes(error.code)) {
         throw error;
       }
-      attemptRef.current = { document: error.current };
-      throw createChangedError(type, error.current);
+      setPreviewed(error.current);
+      throw new ApiError({
+        kind: 'refused',
+        message: describeChange(noun, error),
+      });
     }
   };
 };

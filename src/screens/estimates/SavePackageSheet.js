@@ -2,15 +2,18 @@ import { convertToPackageLine } from '../../../backend/domain/packages';
 import { lineItemTemplateSchema } from '../../../backend/domain/pricingSchemas';
 import { ChipGroup, FieldFrame, FormSheet, TextField } from '../../components';
 import useToast from '../../hooks/useToast';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useActions } from '../../store';
 
 /** Saves some of an estimate's lines as a `lineItemTemplate`. */
 const SavePackageSheet = ({ items, ...sheetProps }) => {
   const { saveRecordOnline } = useActions();
+  const { createId } = usePlatform();
   const showToast = useToast();
 
   const savePackage = async values => {
     await saveRecordOnline('lineItemTemplates', {
+      id: values.id,
       name: values.name,
       label:
         values.items.find(line => line.measurementLabel)?.measurementLabel ??
@@ -23,7 +26,7 @@ const SavePackageSheet = ({ items, ...sheetProps }) => {
   return (
     <FormSheet
       title="Save as a package"
-      initialValues={{ name: '', items }}
+      initialValues={{ id: createId(), name: '', items }}
       schema={lineItemTemplateSchema}
       submitLabel="Save package"
       needsConnection

@@ -16,7 +16,7 @@ import useDisclosure from '../../hooks/useDisclosure';
 import { useCompany } from '../../store';
 import LabelField from './LabelField';
 
-const PriceItemFields = () => {
+const PriceItemFields = ({ isNew }) => {
   const { currency } = useCompany();
   const { values, errors } = useFormikContext();
   const moreOptions = useDisclosure();
@@ -24,7 +24,7 @@ const PriceItemFields = () => {
 
   return (
     <>
-      <TextField name="name" label="Name" autoFocus={!values.id} />
+      <TextField name="name" label="Name" autoFocus={isNew} />
       <FieldRow>
         {!values.visitPricing && (
           <NumberField name="unitPrice" label="Price" currency={currency} />

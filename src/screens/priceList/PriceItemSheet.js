@@ -4,6 +4,7 @@ import {
 } from '../../../backend/domain/pricingSchemas';
 import { FormSheet, IconButton } from '../../components';
 import useToast from '../../hooks/useToast';
+import { usePlatform } from '../../platform/PlatformContext';
 import { useActions } from '../../store';
 import PriceItemFields from './PriceItemFields';
 import useEntryDeletion from './useEntryDeletion';
@@ -11,6 +12,7 @@ import useEntryDeletion from './useEntryDeletion';
 /** Edits `priceItem`, and is closed while that is null. One without an id is new. */
 const PriceItemSheet = ({ priceItem, onClose }) => {
   const { saveRecordOnline } = useActions();
+  const { createId } = usePlatform();
   const showToast = useToast();
   const deleteEntry = useEntryDeletion('priceItems', onClose);
   const storedItem = priceItem?.id ? priceItem : undefined;
@@ -41,12 +43,12 @@ const PriceItemSheet = ({ priceItem, onClose }) => {
           />
         )
       }
-      initialValues={{ ...NEW_PRICE_ITEM, ...priceItem }}
+      initialValues={{ ...NEW_PRICE_ITEM, id: createId(), ...priceItem }}
       schema={priceItemSchema}
       needsConnection
       onSubmit={savePriceItem}
     >
-      <PriceItemFields />
+      <PriceItemFields isNew={!storedItem} />
     </FormSheet>
   );
 };

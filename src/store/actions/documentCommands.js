@@ -16,8 +16,8 @@ export const createDocumentCommands = ({ api }, runCommand) => {
     runDocumentCommand('invoices', sendRequest, { type: 'invoices', id });
 
   return {
-    /** The server refuses if anyone else edited the document since the preview. */
-    sendDocument: (type, { id, version, total, status }, request) =>
+    /** The server refuses if, since the preview, the document was sent or anyone else edited it. */
+    sendDocument: (type, { id, version, total, sentAt, status }, request) =>
       runDocumentCommand(
         type,
         ({ ownVersions }) =>
@@ -25,6 +25,7 @@ export const createDocumentCommands = ({ api }, runCommand) => {
             ...request,
             version: ownVersions.rebaseVersion(id, version),
             expectedTotal: total,
+            expectedSentAt: sentAt,
           }),
         { type, id, isDraft: status === 'draft' },
       ),

@@ -1,5 +1,4 @@
 import { ApiError } from '../../services/ApiError.js';
-import { createIdempotencyKeys } from '../../services/idempotencyKeys.js';
 import { findConflicts, mergeRecord } from '../merge/mergeRecord.js';
 import { pickInput } from '../records/recordTypes.js';
 
@@ -17,49 +16,37 @@ const mergeOrRefuse = (type, versions) => {
 
 /** Writes to records that bypass the outbox, and so need a connection. */
 export const createRecordCommands = ({ api, platform }, runCommand) => {
-  const { runWithKey } = createIdempotencyKeys(platform.createId);
-
-  const putRecord = async ({ type, id, original, fields, idempotencyKey }) => {
-    const value = { ...pickInput(type, original), ...pickInput(type, fields) };
-    try {
-      return await api.saveRecord(type, id, {
+  const putRecord = async (type, fields, base) => {
+    const putValue = (value, version) =>
+      api.saveRecord(type, fields.id, {
         value,
-        version: original?.version,
-        idempotencyKey,
-      });
-    } catch (error) {
-      if (error.code !== 'version_conflict' || !error.current) {
-        throw error;
-      }
-      return api.saveRecord(type, id, {
-        value: mergeOrRefuse(type, {
-          base: original,
-          mine: value,
-          theirs: error.current,
-        }),
-        version: error.current.version,
+        version,
         idempotencyKey: platform.createId(),
       });
+    const mine = pickInput(type, fields);
+    try {
+      return await putValue(mine, base?.version);
+    } catch (error) {
+      if (error.code !== 'version_conflict') {
+        throw error;
+      }
+      const theirs = error.current;
+      // A new record can only conflict with an earlier attempt to save it.
+      const value = base ? mergeOrRefuse(type, { base, mine, theirs }) : mine;
+      return putValue(value, theirs.version);
     }
   };
 
+  /**
+   * `fields` are the whole record. `base` is the record that the form was filled
+   * from; a form for a new record keeps one `fields.id` for all of its attempts.
+   */
   const saveRecordOnline = (type, fields, { base } = {}) =>
-    runCommand(({ serverRecords }) =>
-      runWithKey(JSON.stringify([type, fields]), async idempotencyKey => {
-        // Using the key as a new record's id gives a retry the same id.
-        const id = fields.id ?? base?.id ?? idempotencyKey;
-        const original = base ?? serverRecords.getRecord(type, id);
-        const record = await putRecord({
-          type,
-          id,
-          original,
-          fields,
-          idempotencyKey,
-        });
-        await serverRecords.saveRecords(type, [record]);
-        return record;
-      }),
-    );
+    runCommand(async ({ serverRecords }) => {
+      const record = await putRecord(type, fields, base);
+      await serverRecords.saveRecords(type, [record]);
+      return record;
+    });
 
   const deleteRecordOnline = (type, id) =>
     runCommand(async replica => {

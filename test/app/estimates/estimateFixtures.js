@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { STARTER_PRICE_ITEMS } from '../../../backend/domain/starterPriceList';
 import { createOffer } from '../../../backend/domain/serviceOffers';
 import { expectServerRecords } from '../../support/expectServerRecords';
+import { setConnected } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const ORIGIN = { lat: 40, lng: -83 };
@@ -144,11 +145,22 @@ export const renderProposal = (
     ...options,
   });
 
+/** Starts a sync. */
+export const reconnectPhone = async platform => {
+  await setConnected(platform, false);
+  await setConnected(platform, true);
+};
+
 export const expectStoredLines = (server, items) =>
   expectServerRecords(server, 'proposals', [{ items }]);
 
 export const expectText = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
+
+export const expectTextBehindSheet = async text =>
+  expect(
+    await screen.findByText(text, { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 
 export const expectLabel = async label =>
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();

@@ -3,13 +3,13 @@ import {
   fillField,
   pressButton,
   pressControl,
-  setConnected,
 } from '../../support/interactions';
 import {
   createGeometry,
   expectLabel,
   expectStoredLines,
   expectText,
+  reconnectPhone,
   renderNewEstimate,
   renderProposal,
 } from './estimateFixtures';
@@ -28,11 +28,6 @@ const openMowingLine = async () => {
   await pressControl('checkbox', /^Mowing/);
   await pressButton(/^Mowing/);
   return app;
-};
-
-const reconnectPhone = async platform => {
-  await setConnected(platform, false);
-  await setConnected(platform, true);
 };
 
 test('shows the arithmetic of a linked quantity in words', async () => {

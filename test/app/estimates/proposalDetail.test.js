@@ -124,3 +124,18 @@ test('resends to a corrected address', async () => {
     { recipientEmail: 'morgan@example.com' },
   ]);
 });
+
+test('resends after a teammate’s unseen resend only on a second press', async () => {
+  const { server, seeded } = await renderDetail('sent');
+  await pressButton('Resend');
+  server.seedRecord('proposals', {
+    id: seeded.proposal.id,
+    sentAt: '2020-04-03T17:00:00.000Z',
+  });
+
+  await pressButton('Send · $777.60');
+  await expectText(/^This proposal was already sent/);
+  await pressButton('Send · $777.60');
+
+  await expectText('Sent to pat@example.com');
+});

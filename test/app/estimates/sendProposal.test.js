@@ -138,6 +138,19 @@ describe('send', () => {
     expect(platform.files.saveBase64).toHaveBeenCalledTimes(1);
   });
 
+  test('says that it was already sent when the message is changed after a lost response', async () => {
+    const { server } = await openSendSheet();
+    server.overrideRoute(SEND_ROUTE, { dropsResponse: true, times: 1 });
+    await submitSheet();
+    await expectText('Retry');
+
+    await fillField('Message', 'Thanks for your time.');
+    await submitSheet();
+
+    await expectText(/^This proposal was already sent to pat@example.com/);
+    expect(server.getRecords('activities')).toHaveLength(1);
+  });
+
   test('keeps the typed message after a server error', async () => {
     const { server } = await openSendSheet();
     server.overrideRoute(SEND_ROUTE, { status: 500 });

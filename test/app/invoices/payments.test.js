@@ -5,8 +5,14 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import { expectText } from '../estimates/estimateFixtures';
+import { launchApp, navigateTo } from '../../support/renderApp';
+import {
+  expectText,
+  expectTextBehindSheet,
+} from '../estimates/estimateFixtures';
 import { renderInvoice } from './invoiceFixtures';
+
+const BALANCE_WARNING = /^The balance is now \$477\.60, so this payment may be/;
 
 const recordAmount = async amount => {
   await pressButton('Record payment');
@@ -55,18 +61,84 @@ test('rejects more than the balance', async () => {
   await expectText('That is more than the $477.60 still owed.');
 });
 
-test('records a payment once when its first response is lost', async () => {
-  const { server } = await renderInvoice();
-  server.overrideRoute('POST /invoices/:id/payments', {
-    dropsResponse: true,
-    times: 1,
+describe('after the response to a payment is lost', () => {
+  const recordWithLostResponse = async ({ server }, amount = '300') => {
+    server.overrideRoute('POST /invoices/:id/payments', {
+      dropsResponse: true,
+      times: 1,
+    });
+    await recordAmount(amount);
+    await expectText('Retry');
+  };
+
+  test('Retry records it once', async () => {
+    const app = await renderInvoice();
+    await recordWithLostResponse(app);
+
+    await pressButton('Retry');
+
+    await expectText('$300.00 cash payment recorded');
+    expect(app.server.getRecords('payments')).toHaveLength(1);
   });
 
-  await recordAmount('300');
-  await pressButton('Retry');
+  test('Retry succeeds although sync has marked the invoice paid', async () => {
+    await recordWithLostResponse(await renderInvoice(), '777.60');
+    await expectTextBehindSheet('$777.60 of $777.60 paid');
 
-  await expectText('$300.00 cash payment recorded');
-  expect(server.getRecords('payments')).toHaveLength(1);
+    await pressButton('Retry');
+
+    await expectText('$777.60 cash payment recorded');
+  });
+
+  test('saving it with other details is refused', async () => {
+    const app = await renderInvoice();
+    await recordWithLostResponse(app);
+    await expectTextBehindSheet('$300.00 of $777.60 paid');
+
+    await fillField('Reference (optional)', 'Front desk');
+    await pressButton('Save payment');
+
+    await expectText(BALANCE_WARNING);
+    expect(app.server.getRecords('payments')).toHaveLength(1);
+  });
+
+  test('entering it again after a restart, before it has synced, is refused', async () => {
+    const app = await renderInvoice();
+    app.server.overrideRoute('GET /sync', { status: 500 });
+    await recordWithLostResponse(app);
+    screen.unmount();
+    await launchApp(app.platform);
+    await navigateTo('InvoiceDetail', { invoiceId: app.seeded.id });
+
+    await recordAmount('300');
+
+    await expectText(BALANCE_WARNING);
+    expect(app.server.getRecords('payments')).toHaveLength(1);
+  });
+
+  test('an identical payment is recorded once the first one shows', async () => {
+    await recordWithLostResponse(await renderInvoice());
+    await pressButton('Close');
+    await pressButton('Discard');
+    await expectText('$300.00 of $777.60 paid');
+
+    await recordAmount('300');
+
+    await expectText('$600.00 of $777.60 paid');
+  });
+});
+
+test('records a payment beside a teammate’s unseen one only on a second press', async () => {
+  const { server, seeded } = await renderInvoice();
+  await pressButton('Record payment');
+  server.seedRecord('invoices', { id: seeded.id, amountPaid: 300 });
+
+  await fillField('Amount', '300');
+  await pressButton('Save payment');
+  await expectText(BALANCE_WARNING);
+  await pressButton('Save payment');
+
+  await expectText('$600.00 of $777.60 paid');
 });
 
 test('offers no receipt for a client without an email', async () => {
@@ -109,4 +181,12 @@ test('shows the refund and dispute of a card payment', async () => {
   });
 
   await expectText('$50.00 refunded · Disputed. Respond in Stripe.');
+});
+
+test('shows what a lost dispute charged back', async () => {
+  await renderInvoice({
+    payment: { method: 'card', disputeStatus: 'lost', chargebackAmount: 100 },
+  });
+
+  await expectText('Dispute lost · $100.00 charged back');
 });

@@ -1,8 +1,15 @@
-import { setUpPhone, SOD_LINE } from './storeFixtures';
+import { randomUUID } from 'node:crypto';
+import { launchPhone, setUpPhone, SOD_LINE } from './storeFixtures';
 
 const PAYMENT = { amount: 50, method: 'cash' };
 const EMAIL = { recipientEmail: 'board@example.com', message: '' };
-const MULCH = { name: 'Mulch', unit: 'yd3', unitPrice: 95 };
+const MULCH = { id: randomUUID(), name: 'Mulch', unit: 'yd3', unitPrice: 95 };
+
+/** Runs a command that the server applies, but whose response never arrives. */
+const runWithLostResponse = async (server, route, runCommand) => {
+  server.overrideRoute(route, { dropsResponse: true, times: 1 });
+  await expect(runCommand()).rejects.toMatchObject({ isRetryable: true });
+};
 
 const setUpInvoice = async () => {
   const setup = await setUpPhone();
@@ -15,13 +22,9 @@ const setUpInvoice = async () => {
 
 test('retrying a payment whose response was lost records it once', async () => {
   const { server, phone, invoice } = await setUpInvoice();
-  server.overrideRoute('POST /invoices/:id/payments', {
-    dropsResponse: true,
-    times: 1,
-  });
-  await expect(phone.recordPayment(invoice.id, PAYMENT)).rejects.toMatchObject({
-    isRetryable: true,
-  });
+  await runWithLostResponse(server, 'POST /invoices/:id/payments', () =>
+    phone.recordPayment(invoice.id, PAYMENT),
+  );
 
   await phone.recordPayment(invoice.id, PAYMENT);
 
@@ -35,6 +38,17 @@ test('a second identical payment after a success is recorded too', async () => {
   await phone.recordPayment(invoice.id, PAYMENT);
 
   expect(phone.getRecord('invoices', invoice.id).amountPaid).toBe(100);
+});
+
+test('a setting changed back after two lost responses is applied', async () => {
+  const { server, phone } = await setUpPhone();
+  const saveTaxRate = taxRatePct => phone.updateCompany({ taxRatePct });
+  await runWithLostResponse(server, 'PATCH /company', () => saveTaxRate(7));
+  await runWithLostResponse(server, 'PATCH /company', () => saveTaxRate(9));
+
+  await saveTaxRate(7);
+
+  expect(server.getCompany().taxRatePct).toBe(7);
 });
 
 test('a command without a network fails without a request', async () => {
@@ -115,15 +129,23 @@ test('send is refused when a teammate sent the draft without the user’s edit',
   ).rejects.toMatchObject({ code: 'unsynced_changes' });
 });
 
+test('a send that is repeated after a lost response and a restart is refused', async () => {
+  const { server, phone, platform, draft } = await setUpPhone();
+  await runWithLostResponse(server, 'POST /proposals/:id/send', () =>
+    phone.sendDocument('proposals', draft, EMAIL),
+  );
+  const restartedPhone = await launchPhone(platform);
+
+  await expect(
+    restartedPhone.sendDocument('proposals', draft, EMAIL),
+  ).rejects.toMatchObject({ code: 'already_sent' });
+});
+
 test('retrying a new price item whose response was lost creates it once', async () => {
   const { server, phone } = await setUpPhone();
-  server.overrideRoute('PUT /price-items/:id', {
-    dropsResponse: true,
-    times: 1,
-  });
-  await expect(
+  await runWithLostResponse(server, 'PUT /price-items/:id', () =>
     phone.saveRecordOnline('priceItems', MULCH),
-  ).rejects.toMatchObject({ isRetryable: true });
+  );
   await phone.syncRecords();
 
   await phone.saveRecordOnline('priceItems', MULCH);

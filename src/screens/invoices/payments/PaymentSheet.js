@@ -17,7 +17,9 @@ import {
   SwitchField,
   TextField,
 } from '../../../components';
+import { useDocumentAtOpening } from '../../../components/documents';
 import useToast from '../../../hooks/useToast';
+import { ApiError } from '../../../services/ApiError';
 import { useActions, useToday } from '../../../store';
 import useInvoiceClient from '../useInvoiceClient';
 
@@ -26,7 +28,21 @@ const METHOD_OPTIONS = ['cash', 'check'].map(value => ({
   label: PAYMENT_METHOD_NAMES[value],
 }));
 
-const PaymentSheet = ({ invoice, isVisible, onClose }) => {
+const createBalanceChangedError = ({ balance, currency }) =>
+  new ApiError({
+    kind: 'refused',
+    message:
+      balance > 0
+        ? `The balance is now ${formatMoney(balance, currency)}, so this payment may be recorded already. Close this to check, or save again if it’s another payment.`
+        : 'This invoice is now paid in full. Close this to see its payments.',
+  });
+
+/**
+ * A payment carries the balance that the user saw. The server refuses once if
+ * that is stale, so entering a payment again cannot record it twice unnoticed.
+ */
+const PaymentSheet = ({ invoice: currentInvoice, isVisible, onClose }) => {
+  const [invoice, setInvoice] = useDocumentAtOpening(currentInvoice, isVisible);
   const { recordPayment } = useActions();
   const showToast = useToast();
   const today = useToday();
@@ -37,7 +53,15 @@ const PaymentSheet = ({ invoice, isVisible, onClose }) => {
   const depositDue = invoice.dueDate ? 0 : getDepositDue(invoice);
 
   const savePayment = async payment => {
-    await recordPayment(invoice.id, payment);
+    try {
+      await recordPayment(invoice.id, { ...payment, expectedBalance: balance });
+    } catch (error) {
+      if (error.code !== 'balance_changed') {
+        throw error;
+      }
+      setInvoice(error.current);
+      throw createBalanceChangedError(error.current);
+    }
     showToast(`${formatPayment(payment, invoice.currency)} recorded`);
   };
 

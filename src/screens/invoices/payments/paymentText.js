@@ -25,4 +25,6 @@ export const describeAdjustments = (payment, currency) =>
     payment.refundedAmount > 0 &&
       `${formatMoney(payment.refundedAmount, currency)} refunded`,
     DISPUTE_TEXTS[getDisputeState(payment.disputeStatus)],
+    payment.chargebackAmount > 0 &&
+      `${formatMoney(payment.chargebackAmount, currency)} charged back`,
   ]);

@@ -6,12 +6,13 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Row from '../Row';
 import TextField from '../forms/TextField';
-import FormSheet from '../sheets/FormSheet';
+import DraftFormSheet from './DraftFormSheet';
 
 const notesSchema = invoiceSchema.pick(['notes']);
 
-/** Without `onSave` the notes are read-only. */
-const NotesCard = ({ notes, onSave }) => {
+/** Without `onSave(fields, { base })` the notes are read-only. */
+const NotesCard = ({ document, onSave }) => {
+  const { notes } = document;
   const sheet = useDisclosure();
 
   if (!notes && !onSave) {
@@ -30,14 +31,14 @@ const NotesCard = ({ notes, onSave }) => {
         </Row>
         {Boolean(notes) && <AppText>{notes}</AppText>}
       </Card>
-      <FormSheet
+      <DraftFormSheet
         title="Notes for the client"
+        draft={document}
         isVisible={sheet.isOpen}
         onClose={sheet.close}
         initialValues={{ notes }}
         schema={notesSchema}
-        submitLabel="Done"
-        onSubmit={values => onSave(values.notes)}
+        onSave={onSave}
       >
         <TextField
           name="notes"
@@ -46,7 +47,7 @@ const NotesCard = ({ notes, onSave }) => {
           multiline
           autoFocus
         />
-      </FormSheet>
+      </DraftFormSheet>
     </>
   );
 };

@@ -7,9 +7,9 @@ import {
   MissingDocumentScreen,
   useDraftEditor,
 } from '../../components/documents';
+import { useRecord } from '../../store';
 import ProposalDetail from '../proposals/detail/ProposalDetail';
 import EstimateMenu from './EstimateMenu';
-import { useRecord } from '../../store';
 
 const EstimateBuilderScreen = ({ navigation, route }) => {
   const { proposalId, propertyId } = route.params;

@@ -11,6 +11,8 @@ import {
   expectLabel,
   expectStoredLines,
   expectText,
+  expectTextBehindSheet,
+  reconnectPhone,
   renderProposal,
   SAMPLE_ITEMS,
   seedMeasuredProperty,
@@ -175,6 +177,37 @@ describe('totals', () => {
     await expectServerRecords(server, 'proposals', [
       { notes: 'Work starts in May.' },
     ]);
+  });
+});
+
+describe('a teammate’s edit that syncs while the sheet is open', () => {
+  test.each([
+    [/^Notes for the client/, { notes: 'Gate code 4412' }, 'Gate code 4412'],
+    [/^Discount/, { discount: 70 }, '−$70.00'],
+    [/^Deposit/, { depositPct: 25 }, 'Deposit 25%'],
+  ])('survives Done in %s', async (buttonName, fields, expectedText) => {
+    const { server, platform, seeded } = await renderBuilder();
+    await pressButton(buttonName);
+    server.seedRecord('proposals', { id: seeded.proposal.id, ...fields });
+    await reconnectPhone(platform);
+    await expectTextBehindSheet(expectedText);
+
+    await pressButton('Done');
+
+    await expectText(expectedText);
+  });
+
+  test('conflicts with other notes', async () => {
+    const { server, platform, seeded } = await renderBuilder();
+    await pressButton(/^Notes for the client/);
+    server.seedRecord('proposals', { id: seeded.proposal.id, notes: 'Theirs' });
+    await reconnectPhone(platform);
+    await expectTextBehindSheet('Theirs');
+
+    await fillField('Notes', 'Mine');
+    await pressButton('Done');
+
+    await expectText(/your attention/);
   });
 });
 

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { expectServerRecords } from '../../support/expectServerRecords';
 import { pressButton, setConnected } from '../../support/interactions';
 import { expectLabel, expectText } from '../estimates/estimateFixtures';
@@ -18,6 +19,22 @@ test('sends a draft', async () => {
   await pressButton('Send · $777.60');
 
   await expectServerRecords(server, 'invoices', [{ status: 'sent' }]);
+});
+
+test('offers Retry when the due date of a converted draft cannot be stored', async () => {
+  const { platform } = await renderInvoice({
+    fields: { status: 'draft', proposalId: randomUUID() },
+  });
+  jest
+    .spyOn(platform.storage, 'setMany')
+    .mockRejectedValue(new Error('ENOSPC'));
+
+  await pressButton(/^Due date/);
+  await act(async () =>
+    fireEvent(screen.getByTestId('date-picker'), 'select', '2099-03-15'),
+  );
+
+  await expectText('Retry');
 });
 
 test('copies the pay link', async () => {

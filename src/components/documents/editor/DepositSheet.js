@@ -3,7 +3,7 @@ import { calculateTotals } from '../../../../backend/domain/pricing';
 import { proposalSchema } from '../../../../backend/domain/pricingSchemas';
 import ChipGroup from '../../ChipGroup';
 import NumberField from '../../forms/NumberField';
-import FormSheet from '../../sheets/FormSheet';
+import DraftFormSheet from '../DraftFormSheet';
 
 const DEPOSIT_OPTIONS = [
   { value: 0, label: 'None' },
@@ -14,19 +14,19 @@ const DEPOSIT_OPTIONS = [
 
 const depositSchema = proposalSchema.pick(['depositPct']);
 
-const DepositSheet = ({ draft, onSave, ...sheetProps }) => {
+const DepositSheet = ({ draft, ...sheetProps }) => {
   const formatSubmitLabel = ({ depositPct }) =>
     depositPct > 0 && depositSchema.isValidSync({ depositPct })
       ? `Done · ${formatMoney(calculateTotals({ ...draft, depositPct }).depositAmount, draft.currency)}`
       : 'Done';
 
   return (
-    <FormSheet
+    <DraftFormSheet
       title="Deposit"
+      draft={draft}
       initialValues={{ depositPct: draft.depositPct || null }}
       schema={depositSchema}
       submitLabel={formatSubmitLabel}
-      onSubmit={values => onSave(values)}
       {...sheetProps}
     >
       {({ values, setFieldValue }) => (
@@ -45,7 +45,7 @@ const DepositSheet = ({ draft, onSave, ...sheetProps }) => {
           />
         </>
       )}
-    </FormSheet>
+    </DraftFormSheet>
   );
 };
 

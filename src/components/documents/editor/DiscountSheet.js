@@ -6,13 +6,13 @@ import {
 import { invoiceSchema } from '../../../../backend/domain/pricingSchemas';
 import ChipGroup from '../../ChipGroup';
 import NumberField from '../../forms/NumberField';
-import FormSheet from '../../sheets/FormSheet';
+import DraftFormSheet from '../DraftFormSheet';
 
 const SUGGESTED_PERCENTAGES = [0, 5, 10, 15];
 
 const discountSchema = invoiceSchema.pick(['discount']);
 
-const DiscountSheet = ({ draft, onSave, ...sheetProps }) => {
+const DiscountSheet = ({ draft, ...sheetProps }) => {
   const calculateDiscount = percentage =>
     calculatePercentage(getMaximumDiscount(draft.items), percentage);
 
@@ -24,13 +24,12 @@ const DiscountSheet = ({ draft, onSave, ...sheetProps }) => {
   };
 
   return (
-    <FormSheet
+    <DraftFormSheet
       title="Discount"
+      draft={draft}
       initialValues={{ discount: draft.discount || null }}
       schema={discountSchema}
       validate={validateDiscount}
-      submitLabel="Done"
-      onSubmit={values => onSave(values)}
       {...sheetProps}
     >
       {({ values, setFieldValue }) => (
@@ -56,7 +55,7 @@ const DiscountSheet = ({ draft, onSave, ...sheetProps }) => {
           />
         </>
       )}
-    </FormSheet>
+    </DraftFormSheet>
   );
 };
 

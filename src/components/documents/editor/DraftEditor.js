@@ -18,10 +18,10 @@ const DraftEditor = ({ editor, onMeasure }) => {
   const hasLines = draft.items.length > 0;
   const hasShapes = measurements.length > 0;
   const lineActions = useLineActions(editor);
-  const suggestions = useDisclosure(!hasLines);
+  const [areSuggestionsDone, setAreSuggestionsDone] = useState(hasLines);
   const offersSheet = useDisclosure();
   const [lineEdit, setLineEdit] = useState(null);
-  const isSuggesting = hasShapes && (suggestions.isOpen || !hasLines);
+  const isSuggesting = hasShapes && (!areSuggestionsDone || !hasLines);
 
   const editLine = line => {
     offersSheet.close();
@@ -42,7 +42,9 @@ const DraftEditor = ({ editor, onMeasure }) => {
   return (
     <>
       {isSuggesting && (
-        <SuggestionsCard onDone={hasLines ? suggestions.close : undefined}>
+        <SuggestionsCard
+          onDone={hasLines ? () => setAreSuggestionsDone(true) : undefined}
+        >
           {offers}
         </SuggestionsCard>
       )}
@@ -76,10 +78,7 @@ const DraftEditor = ({ editor, onMeasure }) => {
       {hasLines && (
         <>
           <DraftTotalsCard editor={editor} />
-          <NotesCard
-            notes={draft.notes}
-            onSave={notes => saveDraft({ notes })}
-          />
+          <NotesCard document={draft} onSave={saveDraft} />
         </>
       )}
       <OffersSheet

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../../backend/domain/formatting';
 import { findPricingErrors } from '../../../../backend/domain/pricing';
 import { spacing } from '../../../constants/theme';
-import useAsyncAction from '../../../hooks/useAsyncAction';
 import useDisclosure from '../../../hooks/useDisclosure';
 import { useToday } from '../../../store';
 import Card from '../../Card';
@@ -23,7 +22,6 @@ const DraftTotalsCard = ({ editor: { type, draft, client, saveDraft } }) => {
   const today = useToday();
   const discountSheet = useDisclosure();
   const depositSheet = useDisclosure();
-  const dateSave = useAsyncAction(date => saveDraft({ [dateField]: date }));
   const formatAmount = field => formatMoney(draft[field], draft.currency);
   const discountError = findPricingErrors(draft).find(
     ({ field }) => field === 'discount',
@@ -70,7 +68,7 @@ const DraftTotalsCard = ({ editor: { type, draft, client, saveDraft } }) => {
           label={dateLabel}
           date={draft[dateField]}
           minimumDate={today}
-          onChange={dateSave.runAction}
+          onChange={date => saveDraft({ [dateField]: date })}
         />
       </Card>
       <DiscountSheet

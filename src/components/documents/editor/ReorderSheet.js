@@ -35,7 +35,6 @@ const ReorderSheet = ({
               <IconButton
                 key={icon}
                 icon={icon}
-
                 label={`Move ${line.description} ${direction}`}
                 isDisabled={toIndex === index}
                 onPress={() => onReorder(index, toIndex)}

@@ -12,8 +12,8 @@ const InvoiceContents = ({ invoice, editAction }) => {
   const today = useToday();
   const isDraft = invoice.status === 'draft';
   const isConvertedDraft = isDraft && Boolean(invoice.proposalId);
-  const saveDraft = fields =>
-    saveRecord('invoices', { id: invoice.id, ...fields });
+  const saveDraft = (fields, options) =>
+    saveRecord('invoices', { id: invoice.id, ...fields }, options);
 
   return (
     <>
@@ -32,8 +32,8 @@ const InvoiceContents = ({ invoice, editAction }) => {
         )}
       </Card>
       <NotesCard
-        notes={invoice.notes}
-        onSave={isConvertedDraft ? notes => saveDraft({ notes }) : undefined}
+        document={invoice}
+        onSave={isConvertedDraft ? saveDraft : undefined}
       />
     </>
   );

@@ -91,7 +91,7 @@ const ProposalDetail = ({ proposal }) => {
           <DocumentItems document={proposal} />
         </View>
       </Card>
-      <NotesCard notes={proposal.notes} />
+      <NotesCard document={proposal} />
       <SendSheet
         type="proposals"
         document={proposal}

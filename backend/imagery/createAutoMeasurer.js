@@ -16,7 +16,7 @@ export const createAutoMeasurer = ({
   findParcel,
   inferenceClient = createInferenceClient(),
 }) => {
-  const runQueued = createBoundedQueue(QUEUE_LIMITS);
+  const runMeasureTask = createBoundedQueue(QUEUE_LIMITS);
 
   const detectAreas = async ({ frame, boundary }, pin, signal) => {
     const image = signal?.aborted
@@ -41,7 +41,7 @@ export const createAutoMeasurer = ({
      */
     measureLot: async ({ lat, lng, boundary }, { signal } = {}) => {
       const lot = await resolveLot({ lat, lng, boundary }, findParcel);
-      const detection = await runQueued(() =>
+      const detection = await runMeasureTask(() =>
         detectAreas(lot, [lng, lat], signal),
       );
       return {

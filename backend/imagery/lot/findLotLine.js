@@ -86,7 +86,7 @@ const fitCurb = (view, house, streetX) => {
     : { intercept: median(points.map(({ x, y }) => x - slope * y)), slope };
 };
 
-const searchOutward = (view, house) => {
+const findStreetOrNeighborLine = (view, house) => {
   for (let distance = 0; distance < SEARCH_DISTANCE; distance += 1) {
     const { isStreet, isNeighbor } = scanLine(
       view,
@@ -121,7 +121,10 @@ export const findLotLine = (
       neighborIds.has(readPixel(regionIds, ...rotatePoint([x, y]))),
   };
   const points = outline.map(createRotation(-direction));
-  const { intercept, slope } = searchOutward(view, getExtent(points));
+  const { intercept, slope } = findStreetOrNeighborLine(
+    view,
+    getExtent(points),
+  );
   const houseIntercept = Math.max(...points.map(([x, y]) => x - slope * y));
   return {
     intercept: Math.max(intercept, houseIntercept + MINIMUM_SETBACK),

@@ -30,10 +30,7 @@ const OUTLINE_TOLERANCE = convertMetersToPixels(0.38);
 const clipShape = ({ classId, rings }, boundary, obstacles) =>
   clipPolygon(rings, boundary, obstacles)
     .flatMap(splitLargePolygon)
-    .map(part => ({
-      classId,
-      rings: part,
-    }));
+    .map(part => ({ classId, rings: part }));
 
 /**
  * Turns a segmentation into the editable shapes inside `boundary`. Ground and

@@ -6,8 +6,8 @@ import {
 } from '../../domain/mercator.js';
 import { findImageryBlocks } from '../../models/imageryBlocks.js';
 import { readBlockWindow } from './blockFiles.js';
-import { planPatch } from './drawPatch.js';
 import { getImageTransform } from './mercatorGrid.js';
+import { planPatch } from './planPatch.js';
 import {
   applyTransform,
   findEnclosingRectangle,

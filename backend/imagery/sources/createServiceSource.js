@@ -3,7 +3,6 @@ import sharp from 'sharp';
 import { ConfigurationError } from '../../config/ConfigurationError.js';
 import { getMercatorScale } from '../../domain/mercator.js';
 import { createTileFetcher } from './createTileFetcher.js';
-import { planPatch } from './drawPatch.js';
 import {
   getImageTransform,
   getTileRectangle,
@@ -11,6 +10,7 @@ import {
   getWorldTransform,
   TILE_SIZE,
 } from './mercatorGrid.js';
+import { planPatch } from './planPatch.js';
 import {
   applyTransform,
   fitTransform,

@@ -1,14 +1,13 @@
-import { pipeline } from 'node:stream';
 import { DecodeStream } from 'encoding-sniffer';
+import { connectStreams } from './connectStreams.js';
 
 export const CHUNK_BYTE_COUNT = 65_536;
 
 // The library reads only a byte order mark in 3 bytes, and no HTML <meta> tag.
 const DECODE_OPTIONS = { defaultEncoding: 'utf-8', maxBytes: 3 };
 
-// A read error reaches the consumer through the returned stream.
 const decodeBytes = byteStream =>
-  pipeline(byteStream, new DecodeStream(DECODE_OPTIONS), () => {});
+  connectStreams(byteStream, new DecodeStream(DECODE_OPTIONS));
 
 /**
  * Decodes UTF-8, or UTF-16 with a byte order mark. `sample` is the text at the

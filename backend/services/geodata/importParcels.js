@@ -4,8 +4,9 @@ import {
 } from '../../domain/shapeValidation.js';
 import { insertParcels } from '../../models/parcels.js';
 import { importEntries } from './importEntries.js';
+import { openTextFile } from './openTextFile.js';
 import { isValidPosition } from './positions.js';
-import { openTextFile, readFeatures } from './readFeatures.js';
+import { readFeatures } from './readFeatures.js';
 
 const BATCH_SIZE = 1_000;
 

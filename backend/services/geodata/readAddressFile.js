@@ -7,8 +7,9 @@ import {
   readCsvTable,
 } from '../csv/readCsvTable.js';
 import { collapseSpaces } from './addressText.js';
+import { openTextFile } from './openTextFile.js';
 import { isValidPosition } from './positions.js';
-import { isGeoJson, openTextFile, readFeatures } from './readFeatures.js';
+import { isGeoJson, readFeatures } from './readFeatures.js';
 
 // Normalized headers of OpenAddresses, then of the National Address Database.
 // A row's value is the first of them that is not blank.
@@ -23,7 +24,11 @@ const HEADERS_BY_FIELD = {
 };
 const REQUIRED_FIELDS = ['lng', 'lat', 'houseNumber', 'street'];
 const TEXT_FIELDS = ['houseNumber', 'street', 'city', 'region', 'postcode'];
-const PLACEHOLDER = /^(?:not stated|unincorporated|unknown|null|n\/a)$/i;
+const PLACEHOLDER = /^(?:not stated|unincorporated|unknown|null|n\/a|-+)$/i;
+// Keeps a street within the size of a PostgreSQL index entry.
+const MAXIMUM_TEXT_LENGTH = 200;
+
+const removePlaceholder = text => (PLACEHOLDER.test(text) ? '' : text);
 
 const findColumnIndexes = headers => {
   const names = headers.map(normalizeHeader);
@@ -54,6 +59,12 @@ const buildEntry = (position, fields) => {
         'a character cannot be read; save the file as UTF-8 ("CSV UTF-8" in a spreadsheet)',
     };
   }
+  if (TEXT_FIELDS.some(field => fields[field].length > MAXIMUM_TEXT_LENGTH)) {
+    return {
+      position,
+      skipReason: `a value is longer than ${MAXIMUM_TEXT_LENGTH} characters`,
+    };
+  }
   const houseNumber = collapseSpaces(
     removeNumberFormatting(fields.houseNumber),
   ).toUpperCase();
@@ -75,8 +86,8 @@ async function* readCsvEntries(text) {
       columnIndexes,
       indexes =>
         indexes
-          .map(index => cells[index])
-          .find(cell => cell && !PLACEHOLDER.test(cell)) ?? '',
+          .map(index => removePlaceholder(cells[index] ?? ''))
+          .find(Boolean) ?? '',
     );
     yield skipReason
       ? { position, skipReason }
@@ -93,7 +104,8 @@ async function* readGeoJsonEntries(text) {
     const properties = mapKeys(feature?.properties ?? {}, (value, key) =>
       key.toLowerCase(),
     );
-    const readText = name => String(properties[name] ?? '').trim();
+    const readText = name =>
+      removePlaceholder(String(properties[name] ?? '').trim());
     const [lng, lat] = feature?.geometry?.coordinates ?? [];
     yield buildEntry(position, {
       lng,

@@ -1,24 +1,7 @@
-import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
 import { pick } from 'stream-json/filters/pick.js';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
-import { CHUNK_BYTE_COUNT, openTextStream } from '../csv/openTextStream.js';
-
-// An error reaches the consumer through the returned stream.
-const connectStreams = (...streams) => pipeline(...streams, () => {});
-
-/** Opens a text file, which may be gzipped. See openTextStream. */
-export const openTextFile = filePath =>
-  openTextStream(() =>
-    /\.gz$/i.test(filePath)
-      ? connectStreams(
-          createReadStream(filePath),
-          createGunzip({ chunkSize: CHUNK_BYTE_COUNT }),
-        )
-      : createReadStream(filePath),
-  );
+import { connectStreams } from '../csv/connectStreams.js';
 
 export const isGeoJson = ({ sample }) => sample.trimStart().startsWith('{');
 

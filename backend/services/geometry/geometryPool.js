@@ -15,7 +15,7 @@ const pool = new Piscina({
   idleTimeout: 60_000,
 });
 
-const runInQueue = createBoundedQueue({
+const runQueuedTask = createBoundedQueue({
   concurrency: THREAD_COUNT,
   maximumWaiting: 100,
 });
@@ -25,7 +25,7 @@ const runInQueue = createBoundedQueue({
  * shapes can take seconds, which other requests must not wait for.
  */
 export const runGeometryTask = (name, ...taskArguments) =>
-  runInQueue(async () => {
+  runQueuedTask(async () => {
     const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000);
     try {
       const { result, errors } = await pool.run(

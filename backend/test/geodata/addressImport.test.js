@@ -97,6 +97,30 @@ test.each([
   ]);
 });
 
+test('skips a row with an overlong value and imports the rest', async () => {
+  const summary = await importAddressRows(server, [
+    ROW.replace('ELM', 'A'.repeat(3_000)),
+    ROW,
+  ]);
+
+  expect([summary.addedCount, ...summary.skipsByReason.keys()]).toEqual([
+    1,
+    'a value is longer than 200 characters',
+  ]);
+});
+
+test('leaves out a placeholder city in GeoJSON', async () => {
+  await importAddressFile(
+    server,
+    'geojson',
+    JSON.stringify(FEATURE).replace('ACTON', 'Unincorporated'),
+  );
+
+  expect(
+    await suggestPlaces(server.dependencies.database, 'elm', null),
+  ).toMatchObject([{ address: '2 Elm St, MA 01720' }]);
+});
+
 test('names the columns that a file lacks', async () => {
   await expect(importAddressFile(server, 'csv', 'Name\nSam')).rejects.toThrow(
     'LON, LAT, NUMBER and STREET',

@@ -85,3 +85,16 @@ test('import:imagery continues after an unreadable file', async () => {
     capturedOn: '2026-04-02',
   });
 });
+
+test('import:imagery refuses a truncated file', async () => {
+  const bytes = encodeGeoTiff(
+    createRaster({}, () => COLORS.red),
+    createGeographicTags([-84, 40]),
+  );
+  const filePath = await writeTestFile(server, 'tif', bytes.subarray(0, -100));
+
+  expect(runScript('importImagery', filePath)).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('it is truncated'),
+  });
+});

@@ -3,21 +3,7 @@ import { globals } from 'geotiff';
 
 const { BlackIsZero, RGB } = globals.photometricInterpretations;
 const { Unspecified } = globals.ExtraSamplesValues;
-const UNSIGNED_INTEGER_FORMAT = 1;
-const WEBP_COMPRESSION = 50_001;
 const MASK_SUBFILE_TYPE = 4;
-
-export const assertDecodable = image => {
-  if (
-    image.getSampleFormat() !== UNSIGNED_INTEGER_FORMAT ||
-    image.getBitsPerSample() > 16
-  ) {
-    throw new Error('its samples must be 8-bit or 16-bit unsigned integers');
-  }
-  if (image.getFileDirectory().getValue('Compression') === WEBP_COMPRESSION) {
-    throw new Error('WebP compression is not supported');
-  }
-};
 
 /** Returns the 1-bit image in which a JPEG file marks its missing pixels, or null. */
 export const findMaskImage = async file => {
@@ -87,7 +73,6 @@ export const decodeWindow = async (
       samples[offset + 2] === noDataValue);
 
   const pixels = new Uint8ClampedArray(width * height * 4);
-  let opaqueCount = 0;
   for (let index = 0; index < width * height; index += 1) {
     if (mask?.[index] !== 0 && !isMissing(index * bandCount)) {
       for (let band = 0; band < 3; band += 1) {
@@ -95,12 +80,7 @@ export const decodeWindow = async (
           (samples[index * bandCount + band] * 255) / maximum;
       }
       pixels[index * 4 + 3] = 255;
-      opaqueCount += 1;
     }
   }
-  return {
-    pixels,
-    isEmpty: opaqueCount === 0,
-    isOpaque: opaqueCount === width * height,
-  };
+  return pixels;
 };

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { range, round } from 'es-toolkit';
+import { stat } from 'node:fs/promises';
+import { round } from 'es-toolkit';
 import { fromFile } from 'geotiff';
 import proj4 from 'proj4';
 import { calculateRingArea, getBounds } from '../../../domain/geometry.js';
@@ -7,25 +8,18 @@ import { METERS_PER_FOOT } from '../../../domain/units.js';
 import { saveImageryBlock } from '../../../models/imageryBlocks.js';
 import { writeBlockFile } from '../blockFiles.js';
 import { applyTransform, getCorners } from '../transforms.js';
-import {
-  assertDecodable,
-  decodeWindow,
-  findMaskImage,
-} from './decodeWindow.js';
+import { findMaskImage } from './decodeWindow.js';
+import { assertImageComplete, assertImageDecodable } from './fileChecks.js';
+import { readBlocks } from './readBlocks.js';
 import { moveTransformOrigin, readGeoreference } from './readGeoreference.js';
 
-// 64 MB of RGBA, which bounds the import's memory for a file of any size.
-const BLOCK_SIZE = 4_096;
-
-const splitIntoWindows = (width, height) =>
-  range(0, height, BLOCK_SIZE).flatMap(top =>
-    range(0, width, BLOCK_SIZE).map(left => ({
-      left,
-      top,
-      width: Math.min(BLOCK_SIZE, width - left),
-      height: Math.min(BLOCK_SIZE, height - top),
-    })),
-  );
+const countOpaquePixels = pixels => {
+  let count = 0;
+  for (let alphaOffset = 3; alphaOffset < pixels.length; alphaOffset += 4) {
+    count += pixels[alphaOffset] > 0 ? 1 : 0;
+  }
+  return count;
+};
 
 const describeBlock = (georeference, window, pixels) => {
   const { width, height } = window;
@@ -67,17 +61,18 @@ export const importGeoTiff = async (
   const file = await fromFile(filePath);
   try {
     const image = await file.getImage();
-    assertDecodable(image);
+    assertImageDecodable(image);
+    await assertImageComplete(image, (await stat(filePath)).size);
     const georeference = readGeoreference(image);
     const maskImage = await findMaskImage(file);
-    for (const window of splitIntoWindows(
-      image.getWidth(),
-      image.getHeight(),
-    )) {
-      const content = await decodeWindow({ image, maskImage }, window);
-      if (!content.isEmpty) {
-        const block = describeBlock(georeference, window, content.pixels);
-        const levelCount = await writeBlockFile(mediaDirectory, block, content);
+    for await (const { window, pixels } of readBlocks({ image, maskImage })) {
+      const opaqueCount = countOpaquePixels(pixels);
+      if (opaqueCount > 0) {
+        const block = describeBlock(georeference, window, pixels);
+        const levelCount = await writeBlockFile(mediaDirectory, block, {
+          pixels,
+          isOpaque: opaqueCount === window.width * window.height,
+        });
         await saveImageryBlock(database, {
           ...block,
           ...attribution,

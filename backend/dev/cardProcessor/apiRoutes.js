@@ -35,7 +35,7 @@ const sendApiError = (error, request, response, next) => {
 
 /** The part of Stripe's HTTP API that the server calls. */
 export const createApiRoutes = (processor, { secretKey, isAvailable }) => {
-  const { accounts, charges, sessions, store } = processor;
+  const { accounts, charges, sessions } = processor;
   const router = Router();
   const addRoute = (method, path, getResult) =>
     router[method](path, createIdempotentHandler(getResult));
@@ -43,6 +43,14 @@ export const createApiRoutes = (processor, { secretKey, isAvailable }) => {
     accounts.getAccount(request.get('Stripe-Account')).id;
   const getSession = request =>
     sessions.getSession(request.params.id, getAccountId(request));
+  const listByPayment = (request, listObjects) => {
+    const charge = charges.getCharge(
+      getAccountId(request),
+      request.query.payment_intent,
+    );
+    const data = listObjects(charge.payment_intent).reverse();
+    return { object: 'list', data, has_more: false, url: request.path };
+  };
 
   router.use(['/v1', '/v2'], (request, response, next) => {
     if (!isAvailable()) {
@@ -96,18 +104,11 @@ export const createApiRoutes = (processor, { secretKey, isAvailable }) => {
       parseParameters('RefundCreateParams', request.body),
     ),
   );
-  addRoute('get', '/v1/refunds', request => {
-    const charge = charges.getCharge(
-      getAccountId(request),
-      request.query.payment_intent,
-    );
-    const data = charges.listRefunds(charge.payment_intent).reverse();
-    return { object: 'list', data, has_more: false, url: '/v1/refunds' };
-  });
-  addRoute(
-    'get',
-    '/v1/disputes/:id',
-    request => store.getEntry(request.params.id, getAccountId(request)).object,
+  addRoute('get', '/v1/refunds', request =>
+    listByPayment(request, charges.listRefunds),
+  );
+  addRoute('get', '/v1/disputes', request =>
+    listByPayment(request, charges.listDisputes),
   );
 
   return router.use(sendApiError);

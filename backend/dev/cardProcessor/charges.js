@@ -7,6 +7,9 @@ export const createCharges = ({ store, webhooks }) => {
   const listRefunds = paymentIntentId =>
     store.listObjects({ object: 'refund', payment_intent: paymentIntentId });
 
+  const listDisputes = paymentIntentId =>
+    store.listObjects({ object: 'dispute', payment_intent: paymentIntentId });
+
   const getCharge = (accountId, paymentIntentId) => {
     const [session] = store.listObjects({
       object: 'checkout.session',
@@ -51,6 +54,7 @@ export const createCharges = ({ store, webhooks }) => {
 
   return {
     listRefunds,
+    listDisputes,
     getCharge,
 
     createRefund: (accountId, { payment_intent, amount, metadata = {} }) => {
@@ -92,12 +96,12 @@ export const createCharges = ({ store, webhooks }) => {
         failure_reason: 'expired_or_canceled_card',
       }),
 
-    createDispute: (accountId, paymentIntentId) => {
+    createDispute: (accountId, paymentIntentId, amount) => {
       const charge = getCharge(accountId, paymentIntentId);
       const dispute = saveChargeObject(accountId, charge, {
         id: createObjectId('du'),
         object: 'dispute',
-        amount: charge.amount,
+        amount: amount ?? charge.amount,
         livemode: false,
         reason: 'fraudulent',
         status: 'needs_response',

@@ -105,6 +105,7 @@ const createDashboardRoutes = ({ charges, sessions, store, webhooks }) => {
       productName,
       amount: formatMinorUnits(charge.amount, charge.currency),
       isRefunded: charge.refunded,
+      dispute: charges.listDisputes(payment_intent).at(-1),
     };
   };
 
@@ -123,7 +124,16 @@ const createDashboardRoutes = ({ charges, sessions, store, webhooks }) => {
     response.redirect(303, '/');
   };
 
-  return Router().get('/', showDashboard).post('/refund/:id', refundPayment);
+  const closeDispute = async (request, response) => {
+    charges.closeDispute(request.params.id, request.body.status);
+    await webhooks.deliverQueuedEvents();
+    response.redirect(303, '/');
+  };
+
+  return Router()
+    .get('/', showDashboard)
+    .post('/refund/:id', refundPayment)
+    .post('/dispute/:id', closeDispute);
 };
 
 /** The pages that Stripe hosts. */

@@ -1,9 +1,9 @@
 import { DateTime } from 'luxon';
 import { convertToMinorUnits } from '../../domain/money.js';
-import { readRefund, readSession } from './readObjects.js';
+import { readDispute, readRefund, readSession } from './readObjects.js';
 
 const SESSION_LIFETIME = { hours: 1 };
-const MAXIMUM_LISTED_REFUNDS = 1_000;
+const MAXIMUM_LIST_LENGTH = 1_000;
 
 const buildSessionParameters = charge => ({
   mode: 'payment',
@@ -27,6 +27,12 @@ const buildSessionParameters = charge => ({
   success_url: `${charge.returnUrl}?session_id={CHECKOUT_SESSION_ID}`,
   cancel_url: charge.cancelUrl,
 });
+
+/** Returns a payment's objects of one SDK resource, newest first. */
+const listByPayment = (resource, accountId, paymentIntentId) =>
+  resource
+    .list({ payment_intent: paymentIntentId }, { stripeAccount: accountId })
+    .autoPagingToArray({ limit: MAXIMUM_LIST_LENGTH });
 
 /** Each call acts on the connected account `accountId`: a direct charge. */
 export const createChargeCalls = ({ v1: { checkout, disputes, refunds } }) => ({
@@ -67,19 +73,11 @@ export const createChargeCalls = ({ v1: { checkout, disputes, refunds } }) => ({
       ),
     ),
 
-  listRefunds: async (accountId, paymentIntentId) => {
-    const listedRefunds = await refunds
-      .list({ payment_intent: paymentIntentId }, { stripeAccount: accountId })
-      .autoPagingToArray({ limit: MAXIMUM_LISTED_REFUNDS });
-    return listedRefunds.map(readRefund);
-  },
+  listRefunds: async (accountId, paymentIntentId) =>
+    (await listByPayment(refunds, accountId, paymentIntentId)).map(readRefund),
 
-  getDisputeStatus: async (accountId, disputeId) => {
-    const dispute = await disputes.retrieve(
-      disputeId,
-      {},
-      { stripeAccount: accountId },
-    );
-    return dispute.status;
-  },
+  listDisputes: async (accountId, paymentIntentId) =>
+    (await listByPayment(disputes, accountId, paymentIntentId)).map(
+      readDispute,
+    ),
 });

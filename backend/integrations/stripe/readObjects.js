@@ -27,6 +27,11 @@ export const readRefund = refund => ({
   status: FAILED_REFUND_STATUSES.includes(refund.status) ? 'failed' : 'issued',
 });
 
+export const readDispute = dispute => ({
+  amount: convertToMajorUnits(dispute.amount),
+  status: dispute.status,
+});
+
 /** Returns an event's `topic` and subject, or null for an unused event type. */
 export const readEventSubject = ({ type, data: { object } }) => {
   if (type.startsWith('checkout.session.')) {
@@ -36,11 +41,7 @@ export const readEventSubject = ({ type, data: { object } }) => {
     return { topic: 'refund', paymentIntentId: object.payment_intent };
   }
   if (type.startsWith('charge.dispute.')) {
-    return {
-      topic: 'dispute',
-      paymentIntentId: object.payment_intent,
-      disputeId: object.id,
-    };
+    return { topic: 'dispute', paymentIntentId: object.payment_intent };
   }
   if (type === 'account.application.deauthorized') {
     return { topic: 'deauthorization' };

@@ -1,7 +1,7 @@
 import { findCheckout, findUnclosedCheckouts } from '../../models/checkouts.js';
 import { findCompanyByPaymentAccount } from '../../models/companies.js';
 import { applySession, synchronizeCheckout } from './cardPayments.js';
-import { synchronizeDispute } from './disputes.js';
+import { synchronizeDisputes } from './disputes.js';
 import { disconnectAccount, refreshAccountStatus } from './paymentAccounts.js';
 import { synchronizeRefunds } from './refunds.js';
 
@@ -40,11 +40,7 @@ const HANDLERS_BY_TOPIC = {
       applySession(database, checkout, session),
   },
   refund: { findTarget: findPaidCheckout, applyEvent: synchronizeRefunds },
-  dispute: {
-    findTarget: findPaidCheckout,
-    applyEvent: (dependencies, checkout, { disputeId }) =>
-      synchronizeDispute(dependencies, checkout, disputeId),
-  },
+  dispute: { findTarget: findPaidCheckout, applyEvent: synchronizeDisputes },
   account: {
     findTarget: findAccountCompany,
     applyEvent: (dependencies, company) =>

@@ -3,6 +3,7 @@ import {
   formatDocumentNumber,
   formatMoney,
 } from '../../domain/formatting.js';
+import { calculateOutstandingBalance } from '../../domain/statuses.js';
 import {
   formatDocumentTitle,
   getPagePath,
@@ -46,6 +47,11 @@ export const buildProposalEmail = (proposal, message) => ({
   action: { label: 'View proposal', path: getPagePath(proposal) },
 });
 
+export const buildBalanceFact = invoice => ({
+  label: 'Balance due',
+  value: formatMoney(calculateOutstandingBalance([invoice]), invoice.currency),
+});
+
 export const buildInvoiceEmail = (invoice, message) => ({
   subject: formatSubject(invoice),
   heading: invoice.balance > 0 ? 'Your invoice is ready' : 'Your paid invoice',
@@ -54,10 +60,7 @@ export const buildInvoiceEmail = (invoice, message) => ({
       'Thank you for your business. You can see the details online, or reply with any questions.',
   ],
   imageUrl: invoice.snapshotUrl,
-  highlight: {
-    label: 'Balance due',
-    value: formatMoney(invoice.balance, invoice.currency),
-  },
+  highlight: buildBalanceFact(invoice),
   facts: [
     { label: 'Invoice', value: invoice.number },
     { label: 'Property', value: invoice.frozenDetails.propertyAddress },
@@ -87,7 +90,7 @@ export const buildInvoiceReminder = invoice => {
   return {
     ...buildInvoiceEmail(
       invoice,
-      `This is a friendly reminder about invoice ${invoice.number}. If your payment is already on its way, thank you.`,
+      'This is a friendly reminder about your invoice. If your payment is already on its way, thank you.',
     ),
     subject: `Reminder: ${formatSubject(invoice)} is ${dueState}`,
     heading: `Your invoice is ${dueState}`,

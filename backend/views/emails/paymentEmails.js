@@ -1,17 +1,13 @@
 import { formatMoney } from '../../domain/formatting.js';
-import {
-  formatPayment,
-  getDisputeState,
-  PAYMENT_METHOD_NAMES,
-} from '../../domain/payments.js';
-import { calculateOutstandingBalance } from '../../domain/statuses.js';
+import { formatPayment, PAYMENT_METHOD_NAMES } from '../../domain/payments.js';
 import { getPagePath } from '../../services/documents/documentTypes.js';
 import { formatInstantDate } from '../documentView.js';
+import { buildBalanceFact } from './documentEmails.js';
 
 const DISPUTE_ADVICE = {
   open: 'Respond in your Stripe dashboard before the deadline shown there, or the bank decides for the client.',
   won: 'The bank decided in your favor, so you keep the money.',
-  lost: 'The bank returned the money to the client. The invoice still counts this payment, so send a new invoice for anything they owe you.',
+  lost: 'The bank returned the disputed amount to the client, so it no longer counts as paid. Send the invoice again to collect what they owe.',
   closed:
     'It was closed without a decision. Your Stripe dashboard has the details.',
 };
@@ -27,15 +23,9 @@ const buildPaymentSummary = (company, invoice, payment) => ({
     { label: 'Invoice', value: invoice.number },
     { label: 'Date', value: formatInstantDate(payment.paidAt, company) },
     { label: 'Paid by', value: PAYMENT_METHOD_NAMES[payment.method] },
-    payment.reference && { label: 'Reference', value: payment.reference },
-    {
-      label: 'Balance due',
-      value: formatMoney(
-        calculateOutstandingBalance([invoice]),
-        invoice.currency,
-      ),
-    },
-  ].filter(Boolean),
+    { label: 'Reference', value: payment.reference },
+    buildBalanceFact(invoice),
+  ],
 });
 
 const describeExcess = ({ currency }, { refundedAmount }) =>
@@ -90,9 +80,9 @@ export const buildFailedRefundNotice = (invoice, amount) =>
     ],
   );
 
-export const buildDisputeNotice = (invoice, payment) => {
-  const state = getDisputeState(payment.disputeStatus);
-  return buildOwnerNotice(
+/** @param {keyof DISPUTE_ADVICE} state */
+export const buildDisputeNotice = (invoice, payment, state) => ({
+  ...buildOwnerNotice(
     state === 'open'
       ? `${getClientName(invoice)} disputed a payment on ${invoice.number}`
       : `Dispute ${state} on ${invoice.number}`,
@@ -100,8 +90,16 @@ export const buildDisputeNotice = (invoice, payment) => {
       `${getClientName(invoice)} disputed the ${formatPayment(payment, invoice.currency)} with their bank.`,
       DISPUTE_ADVICE[state],
     ],
-  );
-};
+  ),
+  highlight:
+    state === 'lost'
+      ? buildBalanceFact(invoice)
+      : {
+          label: 'Card payment',
+          value: formatMoney(payment.amount, invoice.currency),
+        },
+  facts: [{ label: 'Invoice', value: invoice.number }],
+});
 
 export const buildDisconnectionNotice = () =>
   buildOwnerNotice('Card payments are off', [

@@ -2,6 +2,7 @@ import { getDepositDue } from '../domain/deposits.js';
 import { formatDate, formatMoney } from '../domain/formatting.js';
 import { getNetAmount, PAYMENT_METHOD_NAMES } from '../domain/payments.js';
 import { isInvoiceOutstanding, STATUS_NAMES } from '../domain/statuses.js';
+import { buildCardOptions } from './cardOptions.js';
 import {
   buildDocumentView,
   buildLineView,
@@ -17,19 +18,6 @@ const buildPaymentRows = (invoice, { payments, company }) =>
       label: `${PAYMENT_METHOD_NAMES[payment.method]} · ${formatInstantDate(payment.paidAt, company)}`,
       value: formatMoney(getNetAmount(payment), invoice.currency),
     }));
-
-const buildPayButtons = invoice => {
-  const depositDue = getDepositDue(invoice);
-  const balance = formatMoney(invoice.balance, invoice.currency);
-  if (depositDue === 0 || depositDue >= invoice.balance) {
-    return [{ portion: 'balance', label: `Pay ${balance} by card` }];
-  }
-  const deposit = formatMoney(depositDue, invoice.currency);
-  return [
-    { portion: 'deposit', label: `Pay ${deposit} deposit` },
-    { portion: 'balance', label: `Pay ${balance} in full` },
-  ];
-};
 
 /** Until staff send a deposit invoice, only its deposit is due. */
 const selectHeadlineAmount = invoice => {
@@ -99,10 +87,9 @@ export const buildInvoiceView = (invoice, context) => {
         text: `${formatMoney(invoice.amountPaid, currency)} of ${formatMoney(invoice.total, currency)} paid`,
       },
     needsPayment: isPayable || status === 'draft',
-    payButtons:
-      isPayable && company.paymentAccountStatus === 'connected'
-        ? buildPayButtons(invoice)
-        : [],
+    ...(isPayable && company.paymentAccountStatus === 'connected'
+      ? buildCardOptions(invoice)
+      : { payButtons: [] }),
     paymentInstructions:
       paymentInstructions || `Contact ${name} to arrange payment.`,
   };

@@ -24,6 +24,13 @@ export const ITEMS_WITH_OPTIONS = [
   },
 ];
 
+/** Returns the fields of a document whose total is `unitPrice`. */
+export const buildSingleLine = unitPrice => ({
+  items: [
+    { description: 'Labor', qty: 1, unit: 'each', unitPrice, isTaxable: false },
+  ],
+});
+
 export const readPage = async (server, document, query = '') =>
   (await server.request.get(`${getPagePath(document)}${query}`)).text;
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../dev/cardProcessor/testCards.js';
+import { buildSingleLine } from '../documents/fixtures.js';
 import { createOwner } from '../support/accounts.js';
 import { createSentInvoice, postVoid } from '../support/documents.js';
 import {
@@ -21,12 +22,6 @@ const loadPage = async url => (await fetch(url)).text();
 
 const loadSuccessPage = ({ id, success_url }) =>
   loadPage(success_url.replace('{CHECKOUT_SESSION_ID}', id));
-
-const buildSingleLine = unitPrice => ({
-  items: [
-    { description: 'Labor', qty: 1, unit: 'each', unitPrice, isTaxable: false },
-  ],
-});
 
 describe('starting a checkout', () => {
   test('charges the balance in cents', async () => {
@@ -89,7 +84,7 @@ describe('starting a checkout', () => {
   );
 
   test.each([
-    ['a minimum that only the processor knows', 'NZD', 0.2, 'amount_too_small'],
+    ['a minimum that only the processor knows', 'JMD', 0.2, 'amount_too_small'],
     [
       'a currency that has no cents at the processor',
       'MGA',

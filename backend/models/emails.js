@@ -29,5 +29,8 @@ export const claimEmail = async (database, id, leaseExpiresAt) => {
 export const postponeEmail = (database, id, nextAttemptAt) =>
   database('emails').where({ id }).update({ nextAttemptAt });
 
+export const markEmailSent = (database, id) =>
+  database('emails').where({ id }).update({ sentAt: getCurrentInstant() });
+
 export const deleteEmail = (database, id) =>
   database('emails').where({ id }).delete();

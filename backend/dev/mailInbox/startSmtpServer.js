@@ -11,6 +11,7 @@ const parseMessage = async (stream, { envelope }) => {
   const mail = await simpleParser(stream);
   return {
     id: randomUUID(),
+    messageId: mail.messageId,
     receivedAt: new Date().toISOString(),
     recipients: envelope.rcptTo.map(({ address }) => address),
     from: mail.from?.value[0],

@@ -6,6 +6,7 @@ import {
   claimEmail,
   deleteEmail,
   findDueEmailIds,
+  markEmailSent,
   postponeEmail,
 } from '../../models/emails.js';
 import { findRecord, updateRecord } from '../../models/records.js';
@@ -60,6 +61,15 @@ const finishDelivery = async (database, email, deliveryStatus) => {
   });
 };
 
+/**
+ * A process that dies before the first statement commits repeats the email, so
+ * that statement does not wait for the company lock.
+ */
+const recordSentEmail = async (database, email) => {
+  await markEmailSent(database, email.id);
+  await finishDelivery(database, email, 'sent');
+};
+
 const handleFailedAttempt = async ({ database, logger }, email, error) => {
   logger.warn({ err: error, emailId: email.id }, 'Email attempt failed');
   const isRetryPeriodOver =
@@ -83,17 +93,16 @@ export const deliverEmail = async (dependencies, { emailId }) => {
   if (!email) {
     return;
   }
-  try {
-    const message = await renderEmail(dependencies, email);
-    await mailer.sendMail({ ...message, id: email.id });
-  } catch (error) {
-    await handleFailedAttempt(dependencies, email, error);
-    return;
+  if (!email.sentAt) {
+    try {
+      const message = await renderEmail(dependencies, email);
+      await mailer.sendMail({ ...message, id: email.id });
+    } catch (error) {
+      await handleFailedAttempt(dependencies, email, error);
+      return;
+    }
   }
-  await retry(
-    () => finishDelivery(database, email, 'sent'),
-    RECORDING_RETRY_OPTIONS,
-  );
+  await retry(() => recordSentEmail(database, email), RECORDING_RETRY_OPTIONS);
 };
 
 /**

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { range, uniq } from 'es-toolkit';
+import { range, uniqBy } from 'es-toolkit';
 import { waitUntil } from '../operations/support/waitUntil.js';
 
 // A shorter run ends before the imagery cache is full.
@@ -75,18 +75,32 @@ const assertChargesRecorded = async ({ cardProcessor, database }) => {
   );
 };
 
+const listEmailSubjects = (inbox, address) =>
+  uniqBy(inbox.listMessages(address), ({ messageId }) => messageId)
+    .map(({ subject }) => subject.split(' from ')[0])
+    .sort();
+
+/** A repeat counts as the same email only if it has the same Message-ID. */
 const assertEmailsDelivered = async ({ database, inbox, jobs }) => {
   for (const { email, proposal, invoice } of jobs) {
-    const subjects = inbox
-      .listMessages(email)
-      .map(({ subject }) => subject.split(' from ')[0]);
-    assert.deepEqual(uniq(subjects).sort(), [
+    assert.deepEqual(listEmailSubjects(inbox, email), [
       `Invoice ${invoice.number}`,
       `Proposal ${proposal.number}`,
+      `Receipt for invoice ${invoice.number}`,
       `Receipt for invoice ${invoice.number}`,
       `You accepted proposal ${proposal.number}`,
     ]);
   }
+  const owner = await database('users').first();
+  assert.deepEqual(
+    listEmailSubjects(inbox, owner.email),
+    jobs
+      .flatMap(({ proposal, invoice }) => [
+        `Oak Ridge HOA accepted ${proposal.number}`,
+        `Oak Ridge HOA paid $477.60 on ${invoice.number}`,
+      ])
+      .sort(),
+  );
   for (const table of ['proposals', 'invoices']) {
     assert.deepEqual(await database(table).distinct('deliveryStatus'), [
       { deliveryStatus: 'sent' },
@@ -131,7 +145,8 @@ export const selectChecks = durationMs => ({
   'Document numbers are unique and consecutive': assertNumbersConsecutive,
   'Balances add up': assertBalancesAddUp,
   'Every card charge is recorded once': assertChargesRecorded,
-  'Every queued email has gone out': assertEmailsDelivered,
+  'Every queued email has gone out, under one Message-ID':
+    assertEmailsDelivered,
   'No request got 500': assertNoInternalErrors,
   'Both servers are running, and exit with 0': assertServersStopCleanly,
   'Every line of output is JSON': assertOutputIsJson,

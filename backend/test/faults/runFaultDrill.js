@@ -44,7 +44,7 @@ const runLoadWithFaults = async (deployment, durationMs) => {
 
 const printFigures = ({ inbox, jobs, memory, outcomeCounts }) => {
   const emails = inbox.listMessages();
-  const uniqueEmails = uniqBy(emails, email => email.recipients + email.text);
+  const uniqueEmails = uniqBy(emails, ({ messageId }) => messageId);
   printLine(`Jobs from new client to paid invoice: ${jobs.length}`);
   printLine(`Responses by status: ${JSON.stringify(outcomeCounts)}`);
   printLine(

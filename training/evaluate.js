@@ -11,8 +11,8 @@ import {
   calculateIou,
   calculateMedian,
   calculatePixelAccuracy,
-  judgeShapes,
   listTurfAreaErrors,
+  scoreShapeLabels,
 } from './evaluation/scores.js';
 import { writeContactSheet } from './evaluation/writeContactSheet.js';
 import { parseOptions, REQUIRED } from './parseOptions.js';
@@ -42,7 +42,7 @@ const turfErrors = listTurfAreaErrors(results);
 const geometries = results.flatMap(({ shapes }) =>
   shapes.map(shape => shape.geometry),
 );
-const judgedShapes = judgeShapes(results);
+const scoredShapes = scoreShapeLabels(results);
 const scores = {
   'Mean IoU': iou.mean.toFixed(3),
   ...Object.fromEntries(
@@ -60,10 +60,10 @@ const scores = {
     ),
   ),
   'Wrong label, marked for review': describeErrorRate(
-    judgedShapes.filter(shape => shape.properties.needsReview),
+    scoredShapes.filter(shape => shape.properties.needsReview),
   ),
   'Wrong label, not marked': describeErrorRate(
-    judgedShapes.filter(shape => !shape.properties.needsReview),
+    scoredShapes.filter(shape => !shape.properties.needsReview),
   ),
 };
 for (const [name, value] of Object.entries(scores)) {

@@ -4,8 +4,10 @@
  * that file exists.
  */
 import { existsSync } from 'node:fs';
+import { sumNumbers } from '../backend/domain/geometry.js';
 import { createRandom } from './data/random.js';
 import { describeNetwork, listParameters } from './network/architecture.js';
+import { assertTrainingOptions } from './optimization/assertTrainingOptions.js';
 import {
   blendWeights,
   createInitialCheckpoint,
@@ -38,12 +40,7 @@ const options = parseOptions({
   precision: 'bfloat16',
   seed: 1,
 });
-
-if (!['bfloat16', 'float32'].includes(options.precision)) {
-  throw new RangeError(
-    `--precision must be bfloat16 or float32, received ${options.precision}`,
-  );
-}
+assertTrainingOptions(options);
 
 const checkpoint = existsSync(options.checkpoint)
   ? readCheckpoint(options.checkpoint)
@@ -88,7 +85,7 @@ const runRound = async () => {
 };
 
 const printProgress = (losses, seconds) => {
-  const meanLoss = losses.reduce((sum, loss) => sum + loss) / losses.length;
+  const meanLoss = sumNumbers(losses) / losses.length;
   const batchesPerSecond = losses.length / seconds;
   const remainingBatchCount =
     (options.stepCount - checkpoint.step) * options.workerCount;

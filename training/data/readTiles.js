@@ -9,6 +9,29 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import {
+  CLASS_COUNT,
+  UNKNOWN,
+} from '../../backend/imagery/segmentation/landCover.js';
+
+const readLabels = async (labelPath, { width, height }) => {
+  const { data: labels, info } = await sharp(labelPath)
+    .extractChannel(0)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  if (info.width !== width || info.height !== height) {
+    throw new RangeError(
+      `${labelPath} must be ${width}x${height} like its image, received ${info.width}x${info.height}`,
+    );
+  }
+  const invalidId = labels.find(id => id >= CLASS_COUNT && id !== UNKNOWN);
+  if (invalidId !== undefined) {
+    throw new RangeError(
+      `${labelPath} must hold class ids below ${CLASS_COUNT} or ${UNKNOWN}, received ${invalidId}`,
+    );
+  }
+  return labels;
+};
 
 const readTile = async (directory, fileName) => {
   const { name } = path.parse(fileName);
@@ -18,10 +41,10 @@ const readTile = async (directory, fileName) => {
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const labels = await sharp(path.join(directory, 'labels', `${name}.png`))
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
+  const labels = await readLabels(
+    path.join(directory, 'labels', `${name}.png`),
+    info,
+  );
   return { name, width: info.width, height: info.height, pixels, labels };
 };
 

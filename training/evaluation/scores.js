@@ -71,9 +71,9 @@ export const listTurfAreaErrors = results =>
 
 /**
  * Returns each shape that has labeled pixels, with `isCorrect` when at least
- * half of them have its class. Ground under labeled canopy cannot be judged.
+ * half of them have its class. Ground under labeled canopy is not scored.
  */
-export const judgeShapes = results =>
+export const scoreShapeLabels = results =>
   results.flatMap(({ shapes, expected }) =>
     shapes.flatMap(shape => {
       const labels = shape.pixelIndexes

@@ -111,12 +111,13 @@ export const describeNetwork = () => {
   return layers;
 };
 
-/** @returns {{ name: string, role: string, shape: number[] }[]} */
+/** @returns {{ name: string, role: string, shape: number[], length: number }[]} */
 export const listParameters = layers =>
   layers.flatMap(layer =>
     Object.entries(layer.parameterShapes).map(([role, shape]) => ({
       name: `${layer.name}.${role}`,
       role,
       shape,
+      length: shape.reduce((product, size) => product * size),
     })),
   );

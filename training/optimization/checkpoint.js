@@ -11,8 +11,7 @@ import { dirname } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { randomNormal } from 'd3-random';
 
-const createInitialValues = ({ role, shape }, random) => {
-  const length = shape.reduce((product, size) => product * size);
+const createInitialValues = ({ role, shape, length }, random) => {
   if (role !== 'kernel') {
     return new Float32Array(length).fill(role === 'scale' ? 1 : 0);
   }
@@ -47,8 +46,15 @@ export const blendWeights = (target, source, fraction) => {
 /** @returns {Checkpoint} */
 export const readCheckpoint = path => deserialize(readFileSync(path));
 
-/** Writes atomically, so that an interrupted run keeps its last checkpoint. */
+/** An interrupted or diverged run keeps its last usable checkpoint. */
 export const writeCheckpoint = (path, checkpoint) => {
+  for (const [name, values] of Object.entries(checkpoint.weights)) {
+    if (!values.every(Number.isFinite)) {
+      throw new RangeError(
+        `Training diverged: ${name} is not finite at step ${checkpoint.step}`,
+      );
+    }
+  }
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(`${path}.partial`, serialize(checkpoint));
   renameSync(`${path}.partial`, path);

@@ -114,8 +114,7 @@ export const createOptimizerState = parameters => {
     firstMoments: {},
     secondMoments: {},
   };
-  for (const { name, shape } of parameters) {
-    const length = shape.reduce((product, size) => product * size);
+  for (const { name, shape, length } of parameters) {
     for (const moments of [state.firstMoments, state.secondMoments]) {
       storeTensor(moments, name, createTensor(shape, new Float32Array(length)));
     }

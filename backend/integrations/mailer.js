@@ -5,7 +5,12 @@ import { ConfigurationError } from '../config/ConfigurationError.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 20_000;
 
-const convertToSingleLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+/** Returns one line without `=?`, which starts an RFC 2047 encoded word. */
+const sanitizeHeaderText = text =>
+  text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replaceAll('=?', '= ?')
+    .trim();
 
 /** Whether the SMTP server refused this recipient or message for good. */
 export const isPermanentRejection = error =>
@@ -32,13 +37,13 @@ export const createMailer = ({ smtpUrl, mailFrom }) => {
      * Attempts with one `id` share a Message-ID, which marks them as duplicates.
      */
     sendMail: ({ id, recipient, sender, subject, html, text }) => {
-      const name = convertToSingleLine(sender.name);
+      const name = sanitizeHeaderText(sender.name);
       return transport.sendMail({
         messageId: id && `<${id}@${fromDomain}>`,
         from: { name, address: fromAddress },
         replyTo: sender.email ? { name, address: sender.email } : undefined,
         to: { name: '', address: recipient },
-        subject: convertToSingleLine(subject),
+        subject: sanitizeHeaderText(subject),
         html,
         text,
         attachDataUrls: true,

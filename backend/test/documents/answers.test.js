@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createOwner } from '../support/accounts.js';
 import { setCurrentTime } from '../support/clock.js';
@@ -132,6 +133,21 @@ describe('accepting', () => {
       expect(proposal).toMatchObject({ total, depositAmount });
     },
   );
+
+  test('counts each of 500 chosen options', async () => {
+    const items = Array.from({ length: 500 }, () => ({
+      ...ITEMS_WITH_OPTIONS.at(-1),
+      id: randomUUID(),
+    }));
+
+    const proposal = await createAcceptedProposal(
+      owner,
+      { items },
+      { selectedItemIds: items.map(({ id }) => id) },
+    );
+
+    expect(proposal.total).toBe(108_000);
+  });
 
   test.each([
     ['201 characters', 'a'.repeat(201)],

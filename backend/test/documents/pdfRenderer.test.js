@@ -53,15 +53,27 @@ test('renders after Chromium is killed', async () => {
 
 test('fetches nothing', async () => {
   const handleRequest = vi.fn((request, response) => response.end());
-  const imageServer = createServer(handleRequest).listen(0, '127.0.0.1');
-  onTestFinished(() => imageServer.close());
-  await once(imageServer, 'listening');
+  const resourceServer = createServer(handleRequest).listen(0, '127.0.0.1');
+  onTestFinished(() => resourceServer.close());
+  await once(resourceServer, 'listening');
+  const url = `http://127.0.0.1:${resourceServer.address().port}`;
 
-  await renderHtml(
-    `<img src="http://127.0.0.1:${imageServer.address().port}/logo.png">`,
-  );
+  await renderHtml(`
+    <link rel="stylesheet" href="${url}/style.css">
+    <script src="${url}/script.js"></script>
+    <img src="${url}/logo.png">
+    <iframe src="${url}/frame.html"></iframe>
+    <p style="background: url(${url}/background.png)">Text</p>`);
 
   expect(handleRequest).not.toHaveBeenCalled();
+});
+
+test('runs no script', async () => {
+  const pdf = await renderHtml(
+    '<p>Static</p><script>document.body.append("Scripted")</script>',
+  );
+
+  expect(await extractPdfText(pdf)).toBe('Static');
 });
 
 test('answers 503 once 16 documents are waiting', async () => {

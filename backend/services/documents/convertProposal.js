@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { getDefaultTermDate } from '../../domain/dates.js';
 import { formatDocumentNumber } from '../../domain/formatting.js';
-import { getCountedLines } from '../../domain/pricing.js';
+import { getInvoicedLines } from '../../domain/optionalLines.js';
 import {
   findRecords,
   getRecord,
@@ -38,11 +38,7 @@ export const insertProposalInvoice = async (write, proposal, { dueDate }) => {
     ...(await createDocumentIdentity(write, 'invoices')),
     proposalId: proposal.id,
     dueDate,
-    items: getCountedLines(proposal.items).map(line => ({
-      ...line,
-      isOptional: false,
-      isSelected: false,
-    })),
+    items: getInvoicedLines(proposal),
   });
   await updateRecord(write, 'proposals', proposal.id, {
     invoiceId: invoice.id,

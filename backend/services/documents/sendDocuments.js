@@ -6,31 +6,18 @@ import { ValidationError } from '../../domain/ValidationError.js';
 import { refreshClientSearchText } from '../../models/clientSearch.js';
 import { assertOwnMedia } from '../../models/media.js';
 import { getRecord, getToday, updateRecord } from '../../models/records.js';
-import { HttpError } from '../../utils/HttpError.js';
 import {
   buildInvoiceEmail,
   buildProposalEmail,
 } from '../../views/emails/documentEmails.js';
 import { queueDocumentEmail } from '../emails/queueEmails.js';
-import { assertVersion } from '../records/editRecords.js';
+import { assertMatchesPreview } from '../records/recordConflicts.js';
 import { addDocumentEntry } from './documentTimeline.js';
 import { formatDocumentTitle, getDocumentType } from './documentTypes.js';
 import { freezeDocument } from './freezeDocument.js';
 import { issueInvoice } from './issueInvoice.js';
 import { assertAwaitingReply, buildStatusChange } from './proposalStatus.js';
 import { supersedeEarlierRevisions } from './revisions.js';
-
-const assertMatchesPreview = (current, { version, expectedTotal }) => {
-  assertVersion(current, version);
-  if (current.total !== expectedTotal) {
-    throw new HttpError(
-      409,
-      'total_changed',
-      `The total is now ${formatMoney(current.total, current.currency)}. Check it before you send.`,
-      { current },
-    );
-  }
-};
 
 const assertDateNotPassed = (write, draft, field) => {
   if (draft[field] < getToday(write)) {

@@ -11,6 +11,7 @@ import { buildReceipt } from '../../views/emails/paymentEmails.js';
 import { addDocumentEntry } from '../documents/documentTimeline.js';
 import { issueInvoice } from '../documents/issueInvoice.js';
 import { queueClientEmail } from '../emails/queueEmails.js';
+import { assertExpectedBalance } from '../records/recordConflicts.js';
 import { addPayment, updateAmountPaid } from './ledger.js';
 
 /** A payment of an earlier day is dated at noon in the company's time zone. */
@@ -23,10 +24,9 @@ const getPaymentInstant = (write, paidOn) =>
 
 /** Records a cash or check payment, and returns the invoice. */
 export const recordManualPayment = async (write, invoiceId, input) => {
-  const issuedInvoice = await issueInvoice(
-    write,
-    await getRecord(write, 'invoices', invoiceId),
-  );
+  const current = await getRecord(write, 'invoices', invoiceId);
+  assertExpectedBalance(current, input);
+  const issuedInvoice = await issueInvoice(write, current);
   const { amount, method, reference, paidOn, shouldEmailReceipt } =
     validateInput(createPaymentSchema(issuedInvoice, getToday(write)), {
       paidOn:

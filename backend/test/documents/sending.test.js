@@ -110,6 +110,16 @@ describe('sending a proposal', () => {
     expect(await readEmails(server, body.recipientEmail)).toHaveLength(1);
   });
 
+  test('resends when expectedSentAt is the last send', async () => {
+    const proposal = await createSentProposal(owner);
+
+    const response = await postSend(owner, proposal, {
+      expectedSentAt: proposal.sentAt,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
   test('resends to another address without changing the history', async () => {
     const proposal = await createSentProposal(owner);
 
@@ -164,6 +174,18 @@ describe('refusing to send a proposal', () => {
     });
 
     expect(response.body.errors[0].field).toBe('snapshotUrl');
+  });
+
+  test('rejects a second send that expects an unsent proposal', async () => {
+    const fields = { expectedSentAt: null };
+    const proposal = await createSentProposal(owner, {}, fields);
+
+    const response = await postSend(owner, proposal, fields);
+
+    expect(response.body).toMatchObject({
+      code: 'already_sent',
+      current: { status: 'sent' },
+    });
   });
 
   test('rejects an answered proposal', async () => {

@@ -82,6 +82,19 @@ describe('recording a payment', () => {
     expect(await listPayments(owner, invoice)).toHaveLength(1);
   });
 
+  test('refuses a second payment that expects the earlier balance', async () => {
+    await postPayment(owner, invoice, { expectedBalance: 777.6 }).expect(201);
+
+    const response = await postPayment(owner, invoice, {
+      expectedBalance: 777.6,
+    });
+
+    expect(response.body).toMatchObject({
+      code: 'balance_changed',
+      current: { balance: 477.6 },
+    });
+  });
+
   test('issues a draft', async () => {
     const response = await postPayment(owner, await createInvoice(owner));
 

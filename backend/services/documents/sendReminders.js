@@ -72,11 +72,13 @@ const sendCompanyReminders = async scope => {
 };
 
 /** An hourly task that queues the due reminders of companies in daytime. */
-export const sendReminders = async ({ database }) => {
+export const sendReminders = async ({ database, logger }) => {
   const now = getCurrentInstant();
   for (const company of await findCompaniesToRemind(database, now)) {
     if (isDaytime(company, now)) {
-      await sendCompanyReminders({ database, company, now });
+      await sendCompanyReminders({ database, company, now }).catch(error =>
+        logger.error({ err: error, companyId: company.id }, 'Reminders failed'),
+      );
     }
   }
 };

@@ -137,6 +137,20 @@ describe('an invoice', () => {
     ]);
   });
 
+  test("gets its reminder when another company's reminders fail", async () => {
+    const otherInvoice = await createSentInvoice(await createOwner(server), {
+      dueDate: '2026-06-05',
+    });
+    await server.dependencies
+      .database('invoices')
+      .where({ id: otherInvoice.id })
+      .update({ frozenDetails: {} });
+
+    await runRemindersAt('2026-06-05T19:00:00Z');
+
+    expect(await readReminders(invoice)).toHaveLength(1);
+  });
+
   test('gets only the latest of the reminders that were missed', async () => {
     await runRemindersAt('2026-06-13T19:00:00Z');
     await runRemindersAt('2026-06-13T20:00:00Z');

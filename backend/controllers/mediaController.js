@@ -8,16 +8,14 @@ export const uploadMedia = async (request, response) => {
     .json({ url: await storeImage(app.locals, scope, file?.buffer) });
 };
 
-export const getMedia = (request, response, next) => {
-  const root = request.app.locals.mediaStore.directory;
-  response.sendFile(
-    request.params.fileName,
-    { root, immutable: true, maxAge: '1y' },
-    error => {
-      if (error) {
-        // The library's message for a missing file holds the directory's path.
-        next(error.status < 500 ? createNotFoundError('image') : error);
-      }
-    },
-  );
+export const getMedia = (request, response) => {
+  response.sendFile(request.params.fileName, {
+    root: request.app.locals.mediaStore.directory,
+    immutable: true,
+    maxAge: '1y',
+  });
 };
+
+/** The message of sendFile's error for a missing file holds the directory's path. */
+export const hideMediaPath = (error, request, response, next) =>
+  next(error.status < 500 ? createNotFoundError('image') : error);

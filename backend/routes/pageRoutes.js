@@ -8,7 +8,7 @@ import {
   showProposalPage,
   showRefusedAnswer,
 } from '../controllers/clientPageController.js';
-import { getMedia } from '../controllers/mediaController.js';
+import { getMedia, hideMediaPath } from '../controllers/mediaController.js';
 import {
   requireValidResetLink,
   resetPassword,
@@ -31,6 +31,7 @@ const loadProposal = loadPublicDocument('proposals');
 const loadInvoice = loadPublicDocument('invoices');
 
 router.get('/media/:fileName', getMedia);
+router.use('/media', hideMediaPath);
 router.use('/assets', express.static(ASSET_DIRECTORY));
 
 router.get('/p/:token', loadProposal, showProposalPage);

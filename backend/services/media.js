@@ -50,9 +50,7 @@ const reencodeImage = async bytes => {
     .catch(rejectUnreadableImage);
   const { width, height, channels } = info;
   const image = sharp(pixels, { raw: { width, height, channels } });
-  const isOpaque = pixels.every(
-    (value, index) => index % channels < channels - 1 || value === 255,
-  );
+  const { isOpaque } = await image.stats();
   const encoder = isOpaque
     ? image.jpeg({ quality: 86, chromaSubsampling: '4:4:4' })
     : image.png();

@@ -1,6 +1,8 @@
+import { connect } from 'node:net';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { deleteMediaFiles } from '../../services/media.js';
+import { waitUntil } from '../operations/support/waitUntil.js';
 import { createOwner } from '../support/accounts.js';
 import { createImage, postImage, uploadImage } from '../support/media.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -103,6 +105,18 @@ test('names the pixel limit', async () => {
   expect(response.body.detail).toBe(
     'That image is larger than the limit of 50 megapixels.',
   );
+});
+
+test('logs no failure for a download that the client abandons', async () => {
+  const { hostname, port } = new URL(server.url);
+  const requestText = `GET ${await uploadImage(owner)} HTTP/1.1\r\nHost: ${hostname}\r\n\r\n`;
+
+  connect(port, hostname).end(requestText).resume();
+  await waitUntil('the request is logged', () =>
+    server.logLines.join().includes('Request aborted'),
+  );
+
+  expect(server.logLines.join()).not.toContain('Request failed');
 });
 
 test('no longer serves a deleted file', async () => {

@@ -17,11 +17,13 @@ const COUNTRY_NAMES = {
   FI: 'Finland',
   FR: 'France',
   DE: 'Germany',
+  GI: 'Gibraltar',
   GR: 'Greece',
   HK: 'Hong Kong',
   HU: 'Hungary',
   IT: 'Italy',
   LV: 'Latvia',
+  LI: 'Liechtenstein',
   LT: 'Lithuania',
   LU: 'Luxembourg',
   MY: 'Malaysia',
@@ -42,7 +44,10 @@ const COUNTRY_NAMES = {
   AE: 'United Arab Emirates',
 };
 
-/** The countries in which a business can open a Stripe account. */
+/**
+ * The countries in which any business can open a Stripe account, except Japan,
+ * whose currency is not in CURRENCY_CODES.
+ */
 export const COUNTRY_OPTIONS = Object.entries(COUNTRY_NAMES).map(
   ([value, label]) => ({ value, label }),
 );

@@ -2,6 +2,7 @@ import { getSearchTerms } from '../domain/search.js';
 import { UNANSWERED_STATUSES } from '../domain/statuses.js';
 import { decodeCursor, encodeCursor } from '../utils/cursors.js';
 import { getToday, presentRows, selectRows } from './records.js';
+import { findMatchingRows } from './recordSearch.js';
 import { RECORD_TYPES } from './recordTypes.js';
 
 const CURSOR_PATTERN = /^[\d:.TZ-]{24} [\da-f-]{36}$/;
@@ -47,16 +48,9 @@ export const findRecordPage = async (
   const { orderColumn = 'createdAt' } = RECORD_TYPES[recordType];
   const query = selectRows(scope, recordType)
     .where(parentIds)
-    .where(group => filterByStatuses(group, scope, recordType, status))
-    .orderBy(orderColumn, 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
+    .where(group => filterByStatuses(group, scope, recordType, status));
   if (recordType === 'clients') {
     query.whereNull('deletedAt');
-  }
-  // Search terms hold no punctuation, and so no LIKE wildcard.
-  for (const term of getSearchTerms(q)) {
-    query.where('searchText', 'like', `%${term}%`);
   }
   if (cursor) {
     query.whereRaw('(??, id) < (?, ?)', [
@@ -65,7 +59,18 @@ export const findRecordPage = async (
     ]);
   }
 
-  const rows = await query;
+  const order = [orderColumn, 'id'].map(column => ({ column, order: 'desc' }));
+  const terms = getSearchTerms(q);
+  // The extra row shows whether another page follows.
+  const rowCount = limit + 1;
+  const rows =
+    terms.length > 0
+      ? await findMatchingRows(scope.database, query, {
+          terms,
+          order,
+          rowCount,
+        })
+      : await query.orderBy(order).limit(rowCount);
   const lastRow = rows[limit - 1];
   return {
     items: presentRows(scope, recordType, rows.slice(0, limit)),

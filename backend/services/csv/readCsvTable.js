@@ -11,7 +11,7 @@ const HEADER_CANDIDATE_COUNT = 30;
 
 /** Makes `E-mail`, `email` and `EMAIL ` the same column name. */
 export const normalizeHeader = header =>
-  normalizeSearchText(header).replaceAll(' ', '');
+  normalizeSearchText(header.normalize('NFKC')).replaceAll(' ', '');
 
 /**
  * Returns the row with the most recognized columns, since a title can look like

@@ -29,7 +29,7 @@ export const parseBooleanCell = (field, text) => {
 };
 
 export const parseUnitCell = (field, text) => {
-  const name = normalizeHeader(text.normalize('NFKC')).replace(/^per/, '');
+  const name = normalizeHeader(text).replace(/^per/, '');
   const unit = UNITS.find(candidate => UNIT_PATTERNS[candidate].test(name));
   if (!unit) {
     throw createCellError(

@@ -92,6 +92,7 @@ export const EXPORT_TABLES = {
       Net: getNetAmount,
       Reversed: (payment, scope) => formatLocalDate(scope, payment.reversedAt),
       'Reversal reason': payment => payment.reversalReason,
+      'Charged back': payment => payment.chargebackAmount,
     },
   },
 };

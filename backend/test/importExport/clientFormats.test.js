@@ -76,11 +76,11 @@ test('reads the Ship to lines of QuickBooks Desktop from the street on', async (
   ]);
 });
 
-test('a plain City column belongs to the street column before it', async () => {
-  await importClients(owner, [
-    'Name,Property Address,City,State,Zip',
-    'Sam Lee,1 Birch Ln,Akron,OH,44301',
-  ]);
+test.each([
+  ['Name,Property Address,City,State,Zip', 'Sam Lee,1 Birch Ln,Akron,OH,44301'],
+  ['Name,City,State,Zip,Property Address', 'Sam Lee,Akron,OH,44301,1 Birch Ln'],
+])('joins the address columns of %s', async (header, row) => {
+  await importClients(owner, [header, row]);
 
   expect(await listValues(owner, 'properties', 'address')).toEqual([
     '1 Birch Ln, Akron, OH 44301',

@@ -162,6 +162,7 @@ test('exports a payment with its invoice and client', async () => {
       Client: 'Oak Ridge HOA',
       Method: 'Cash',
       Net: '300',
+      'Charged back': '0',
     },
   ]);
 });

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 import { createOwner } from '../support/accounts.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -190,6 +191,15 @@ test('a second run changes nothing when two items share a name', async () => {
     updatedCount: 0,
     unchangedCount: 2,
   });
+});
+
+test('refuses the 201st item of one name', async () => {
+  const result = await importPriceItems(owner, [
+    'Name,Price',
+    ...range(201).map(price => `Boulder,${price}`),
+  ]);
+
+  expect(result.errors).toMatchObject([{ row: 202, field: 'name' }]);
 });
 
 test('reads 1.250 as thousands when other prices have a decimal comma', async () => {

@@ -16,6 +16,7 @@ test.each([
   ['UTF-16BE', encodeUtf16(SAMPLE_TEXT).swap16()],
   ['semicolons', SAMPLE_TEXT.replaceAll(',', ';')],
   ['tabs', SAMPLE_TEXT.replaceAll(',', '\t')],
+  ['a full-width header', SAMPLE_TEXT.replace('Notes', 'Ｎｏｔｅｓ：')],
   ['CRLF', SAMPLE_TEXT.replaceAll('\n', '\r\n')],
   ['CR', SAMPLE_TEXT.replaceAll('\n', '\r')],
   ['title rows', `Green Acres, LLC\nAll clients\n\n${SAMPLE_TEXT}`],

@@ -92,19 +92,18 @@ const UNQUALIFIED_PART = new RegExp(
   `^(?:${secondLine}|${city}|${region}|${postcode})$`,
 );
 
+const findStreetKind = name =>
+  STREET_COLUMNS.find(({ pattern }) => pattern.test(name))?.key.split('.')[0];
+
 /**
- * A plain City, State or Zip column belongs to the street column before it:
- * after `propertyaddress`, `city` becomes `servicecity`.
+ * A plain City, State or Zip column belongs to the street column before it, or
+ * else to the first one: after `propertyaddress`, `city` becomes `servicecity`.
  */
 export const qualifyAddressHeaders = names => {
-  let kind = 'general';
-  return names.map(name => {
-    const streetColumn = STREET_COLUMNS.find(({ pattern }) =>
-      pattern.test(name),
-    );
-    if (streetColumn) {
-      [kind] = streetColumn.key.split('.');
-    }
+  const streetKinds = names.map(findStreetKind);
+  let kind = streetKinds.find(Boolean) ?? 'general';
+  return names.map((name, index) => {
+    kind = streetKinds[index] ?? kind;
     return kind !== 'general' && UNQUALIFIED_PART.test(name)
       ? `${kind}${name}`
       : name;

@@ -15,6 +15,9 @@ const NUMBER_COLUMNS = PRICE_ITEM_COLUMNS.filter(
   column => column.parseCell === parseNumberCell,
 );
 
+// Each row is compared with every stored item of its name.
+const MAXIMUM_ITEMS_PER_NAME = 200;
+
 const getNameKey = ({ name = '' }) =>
   collapseSpaces(name).normalize().toLowerCase();
 
@@ -96,15 +99,39 @@ const planEntry = (candidates, fields) => {
     : { outcome: 'created', item: buildItem(NEW_PRICE_ITEM, fields) };
 };
 
+/** Returns the row's entry, and records it in the `group` of its name. */
+const addRowToGroup = (group, fields) => {
+  const entry = planEntry(group.candidates, fields);
+  if (entry.current) {
+    group.candidates = group.candidates.filter(item => item !== entry.current);
+    return entry;
+  }
+  if (group.itemCount >= MAXIMUM_ITEMS_PER_NAME) {
+    throw createCellError(
+      'name',
+      fields.name,
+      `More than ${MAXIMUM_ITEMS_PER_NAME} items would have this name.`,
+    );
+  }
+  group.itemCount += 1;
+  return entry;
+};
+
 /** @returns {Promise<import('../planImport.js').ImportPlan>} */
 export const createPriceItemPlan = async (scope, { rows, delimiter }) => {
-  const items = await findRecords(scope, 'priceItems', {});
-  const candidatesByName = new Map();
-  for (const item of items) {
-    candidatesByName.set(getNameKey(item), [
-      ...(candidatesByName.get(getNameKey(item)) ?? []),
-      item,
-    ]);
+  const groupsByName = new Map();
+  const findOrAddGroup = item => {
+    const nameKey = getNameKey(item);
+    if (!groupsByName.has(nameKey)) {
+      groupsByName.set(nameKey, { candidates: [], itemCount: 0 });
+    }
+    return groupsByName.get(nameKey);
+  };
+
+  for (const item of await findRecords(scope, 'priceItems', {})) {
+    const group = findOrAddGroup(item);
+    group.candidates.push(item);
+    group.itemCount += 1;
   }
   const decimalSeparator = findDecimalSeparator(
     rows.flatMap(({ values }) =>
@@ -121,12 +148,7 @@ export const createPriceItemPlan = async (scope, { rows, delimiter }) => {
       if (entriesByContent.has(content)) {
         return entriesByContent.get(content).rowNumber;
       }
-      const candidates = candidatesByName.get(getNameKey(fields)) ?? [];
-      const entry = planEntry(candidates, fields);
-      candidatesByName.set(
-        getNameKey(fields),
-        candidates.filter(item => item !== entry.current),
-      );
+      const entry = addRowToGroup(findOrAddGroup(fields), fields);
       entriesByContent.set(content, { ...entry, rowNumber });
       return null;
     },

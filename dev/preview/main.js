@@ -3,14 +3,12 @@ import App from '../../App';
 import { name as appName } from '../../app.json';
 import { lockClippedViews } from './lockClippedViews';
 import { createPreviewPlatform } from './platform/createPreviewPlatform';
-import { simulateSafeArea } from './simulateSafeArea';
 
 const platform = createPreviewPlatform({
   apiUrl: import.meta.env.VITE_API_URL ?? 'http://localhost:4000',
 });
 
 lockClippedViews();
-simulateSafeArea(new URLSearchParams(window.location.search).get('insets'));
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-const useDisclosure = (isInitiallyOpen = false) => {
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+const useDisclosure = () => {
+  const [isOpen, setIsOpen] = useState(false);
   return {
     isOpen,
     open: useCallback(() => setIsOpen(true), []),

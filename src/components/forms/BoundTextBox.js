@@ -11,7 +11,6 @@ const BoundTextBox = ({
   hint,
   style,
   returnKeyType = field.hasNextInput ? 'next' : 'done',
-  onFocus,
   onBlur,
   children = null,
   ...inputProps
@@ -37,10 +36,7 @@ const BoundTextBox = ({
         ref={field.inputRef}
         label={label}
         hasError={Boolean(field.error)}
-        onFocus={() => {
-          field.revealField();
-          onFocus?.();
-        }}
+        onFocus={field.revealField}
         onBlur={() => {
           // A field left blank is reported at submit, not while moving through the form.
           if (inputProps.value !== '') {

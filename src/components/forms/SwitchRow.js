@@ -6,7 +6,6 @@ import Animated, {
 import {
   colors,
   durations,
-  opacities,
   radii,
   shadows,
   sizes,
@@ -20,14 +19,7 @@ const THUMB_TRAVEL = spacing.xl;
 const ANIMATION = { duration: durations.toggle };
 
 /** The whole row is the touch target. */
-const SwitchRow = ({
-  label,
-  hint,
-  value,
-  onChange,
-  isDisabled = false,
-  style,
-}) => {
+const SwitchRow = ({ label, hint, value, onChange }) => {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, ANIMATION) },
@@ -40,9 +32,8 @@ const SwitchRow = ({
       label={label}
       accessibilityHint={hint}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <View style={styles.labels}>
         <AppText variant="rowTitle">{label}</AppText>
@@ -52,13 +43,7 @@ const SwitchRow = ({
           </AppText>
         )}
       </View>
-      <View
-        style={[
-          styles.track,
-          value && styles.trackOn,
-          isDisabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.track, value && styles.trackOn]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </Touchable>
@@ -80,7 +65,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   trackOn: { backgroundColor: colors.primary },
-  disabled: { opacity: opacities.disabled },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

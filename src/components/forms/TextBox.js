@@ -16,7 +16,6 @@ const TextBox = ({
   value,
   onChangeText,
   icon,
-  prefix,
   suffix,
   trailing = null,
   hasError = false,
@@ -41,15 +40,6 @@ const TextBox = ({
       style={[Boolean(trailing) && styles.withTrailing, style]}
     >
       {Boolean(icon) && <Icon name={icon} color="textMuted" />}
-      {Boolean(prefix) && (
-        <AppText
-          variant="bodyLarge"
-          color="textSecondary"
-          style={styles.prefix}
-        >
-          {prefix}
-        </AppText>
-      )}
       <TextInput
         aria-label={label}
         value={draft.text}
@@ -80,7 +70,6 @@ const TextBox = ({
 
 const styles = StyleSheet.create({
   withTrailing: { paddingRight: spacing.xxs },
-  prefix: { marginRight: -spacing.xs },
   input: {
     flex: 1,
     alignSelf: 'stretch',

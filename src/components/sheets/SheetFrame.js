@@ -9,14 +9,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
-  contentColumn,
   durations,
   opacities,
   radii,
+  sizes,
   spacing,
 } from '../../constants/theme';
 import useBackHandler from '../../hooks/useBackHandler';
 import KeyboardSafeView from '../screen/KeyboardSafeView';
+import DragIndicator from './DragIndicator';
 import SheetContent from './SheetContent';
 import { SheetPresenceContext } from './SheetPortal';
 
@@ -105,14 +106,20 @@ const SheetBackground = ({ style }) => (
 
 const SheetHandle = () => (
   <View style={styles.handle}>
-    <View style={styles.handleIndicator} />
+    <DragIndicator />
   </View>
 );
 
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  column: { ...contentColumn, flex: 1, pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    pointerEvents: 'box-none',
+  },
   background: {
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
@@ -122,12 +129,6 @@ const styles = StyleSheet.create({
     height: HANDLE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-  },
-  handleIndicator: {
-    width: spacing.xxxl + spacing.xs,
-    height: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
   },
 });
 

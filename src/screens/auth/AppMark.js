@@ -1,5 +1,6 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { colors, radii, shapeColors, sizes } from '../../constants/theme';
+import { getLabelColor } from '../../../backend/domain/labels';
+import { colors, radii } from '../../constants/theme';
 
 const VERTICES = [
   [20, 26],
@@ -8,7 +9,7 @@ const VERTICES = [
   [18, 54],
 ];
 
-const AppMark = ({ size = sizes.appMark }) => (
+const AppMark = ({ size }) => (
   <Svg width={size} height={size} viewBox="0 0 72 72">
     <Rect width="72" height="72" rx={radii.card} fill={colors.card} />
     <G
@@ -17,7 +18,10 @@ const AppMark = ({ size = sizes.appMark }) => (
       strokeLinecap="round"
       strokeLinejoin="round"
     >
-      <Path d={`M${VERTICES.join(' ')}Z`} fill={shapeColors.turf} />
+      <Path
+        d={`M${VERTICES.join(' ')}Z`}
+        fill={getLabelColor({ label: 'turf' })}
+      />
       <Path d="M18 54 40 31" />
       {VERTICES.map(([x, y]) => (
         <Circle

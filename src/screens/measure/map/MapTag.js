@@ -8,8 +8,8 @@ import {
   spacing,
 } from '../../../constants/theme';
 
-const MapTag = ({ text, style }) => (
-  <View style={[styles.tag, style]}>
+const MapTag = ({ text }) => (
+  <View style={styles.tag}>
     <AppText
       variant="captionStrong"
       color="onPrimary"

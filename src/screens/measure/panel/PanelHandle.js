@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../../constants/theme';
+import DragIndicator from '../../../components/sheets/DragIndicator';
+import { spacing } from '../../../constants/theme';
 
 const SWIPE_MIN_POINTS = 12;
 const HIT_SLOP = { top: spacing.xxl };
@@ -27,7 +28,7 @@ const PanelHandle = ({ isExpanded, onExpandedChange }) => {
       onResponderRelease={endTouch}
       style={styles.handle}
     >
-      <View style={styles.indicator} />
+      <DragIndicator />
     </View>
   );
 };
@@ -37,12 +38,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     paddingVertical: spacing.sm,
     alignItems: 'center',
-  },
-  indicator: {
-    width: spacing.xxxl + spacing.xs,
-    height: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
   },
 });
 

@@ -1,5 +1,3 @@
-import { getLabelColor, STANDARD_LABELS } from '../../backend/domain/labels';
-
 export const colors = {
   primary: '#047857',
   primaryDark: '#064E3B',
@@ -34,13 +32,6 @@ export const tones = {
   danger: { background: '#FEE2E2', text: '#991B1B' },
   tint: { background: colors.tint, text: colors.primaryText },
   muted: { background: colors.disabled, text: colors.textLabel },
-};
-
-export const shapeColors = {
-  ...Object.fromEntries(
-    STANDARD_LABELS.map(({ label, color }) => [label, color]),
-  ),
-  line: getLabelColor({ kind: 'length' }),
 };
 
 export const brandColorPresets = {
@@ -117,6 +108,7 @@ export const sizes = {
   thumbnailLarge: 64,
   appMark: 72,
   illustration: 112,
+  launchIcon: 120,
   createButton: 54,
   headerOverlap: 36,
   contentMaxWidth: 640,
@@ -137,13 +129,6 @@ export const durations = {
   pulse: 900,
   toast: 3000,
   toastWithAction: 7000,
-};
-
-/** Centers content in a readable column on tablets and in landscape. */
-export const contentColumn = {
-  alignSelf: 'center',
-  width: '100%',
-  maxWidth: sizes.contentMaxWidth,
 };
 
 /** `color` is a key of `colors` or any color string. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import AppMark from './AppMark';
 
 /** Continues the native launch screen while the session is read. */
@@ -10,7 +10,7 @@ const LaunchScreen = () => (
     aria-label="Opening Yardmark"
     style={styles.screen}
   >
-    <AppMark />
+    <AppMark size={sizes.launchIcon} />
   </View>
 );
 

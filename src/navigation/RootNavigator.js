@@ -8,6 +8,7 @@ import SheetHost from '../components/sheets/SheetHost';
 import { colors } from '../constants/theme';
 import LaunchScreen from '../screens/auth/LaunchScreen';
 import { useSession } from '../store';
+import RecordLoadGate from './RecordLoadGate';
 import { SCREENS_BY_SESSION_STATUS } from './routes';
 
 const RootStack = createStackNavigator();
@@ -29,6 +30,13 @@ const NAVIGATION_THEME = {
   },
 };
 
+const renderScreenLayout = ({ route, children }) =>
+  route.name === 'Home' ? (
+    children
+  ) : (
+    <RecordLoadGate title="Opening…">{children}</RecordLoadGate>
+  );
+
 const RootNavigator = () => {
   const { status } = useSession();
   const isMotionReduced = useReducedMotion();
@@ -48,6 +56,7 @@ const RootNavigator = () => {
           <RootStack.Navigator
             // On Android a map that is attached again redraws outdated outlines.
             detachInactiveScreens={false}
+            screenLayout={renderScreenLayout}
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,

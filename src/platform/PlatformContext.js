@@ -17,6 +17,7 @@ import { createContext, useContext } from 'react';
  *   Atomic up to 999 entries; more are written in batches, in insertion order.
  * @property {(keys: string[]) => Promise<void>} removeMany
  * @property {() => Promise<string[]>} getAllKeys
+ * @property {() => Promise<void>} clear
  */
 
 /**
@@ -35,6 +36,7 @@ import { createContext, useContext } from 'react';
  * @property {() => Promise<LocalFile | null>} pickCsvFile Null when canceled.
  * @property {(file: LocalFile) => Promise<FormData>} createFormData One part, named `file`.
  * @property {(file: LocalFile) => Promise<ArrayBuffer>} readBytes
+ * @property {(file: LocalFile, byteCount: number) => Promise<string>} readAsciiPrefix
  * @property {(content: { name: string, type: string, base64: string }) => Promise<LocalFile>} saveBase64
  * @property {(request: DownloadRequest) => Promise<{ status: number, file: LocalFile | null }>} downloadFile
  *   `file` is null unless `status` is 200. Rejects on a timeout or a network error.
@@ -70,7 +72,8 @@ import { createContext, useContext } from 'react';
  * @typedef {object} Platform
  * @property {string} apiUrl Without a trailing slash.
  * @property {() => string} createId Returns a UUID.
- * @property {KeyValueStorage} storage
+ * @property {KeyValueStorage} storage The app's main database.
+ * @property {(databaseName: string) => KeyValueStorage} openStorage
  * @property {{ readToken: () => Promise<string | null>, saveToken: (token: string) => Promise<void>, clearToken: () => Promise<void> }} keychain
  * @property {{ subscribeToConnection: (listener: (isConnected: boolean) => void) => () => void }} network
  *   Reports the current state, then each change. Returns the unsubscribe function.

@@ -11,13 +11,14 @@ import { location } from './location';
 import NativeMap from './map/NativeMap';
 import { network } from './network';
 import { share } from './share';
-import { storage } from './storage';
+import { openStorage } from './storage';
 
 /** @returns {import('./PlatformContext').Platform} */
 export const createNativePlatform = () => ({
   apiUrl: resolveApiUrl(API_URL),
   createId,
-  storage,
+  storage: openStorage('yardmark'),
+  openStorage,
   keychain,
   network,
   location,

@@ -1,43 +1,39 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { splitIntoBatches } from '../utils/batches';
 
 // AsyncStorage binds one SQL variable per key, and SQLite allows 999 variables
 // per statement up to Android 11.
 const MAX_BATCH_SIZE = 999;
 
-const database = createAsyncStorage('yardmark');
+/** @returns {import('./PlatformContext').KeyValueStorage} */
+export const openStorage = databaseName => {
+  const database = createAsyncStorage(databaseName);
+  return {
+    getItem: key => database.getItem(key),
+    setItem: (key, value) => database.setItem(key, value),
+    removeItem: key => database.removeItem(key),
+    getAllKeys: () => database.getAllKeys(),
+    clear: () => database.clear(),
 
-const splitIntoBatches = items => {
-  const batches = [];
-  for (let index = 0; index < items.length; index += MAX_BATCH_SIZE) {
-    batches.push(items.slice(index, index + MAX_BATCH_SIZE));
-  }
-  return batches;
-};
+    async getMany(keys) {
+      const values = {};
+      for (const batch of splitIntoBatches(keys, MAX_BATCH_SIZE)) {
+        Object.assign(values, await database.getMany(batch));
+      }
+      return values;
+    },
 
-/** @type {import('./PlatformContext').KeyValueStorage} */
-export const storage = {
-  getItem: key => database.getItem(key),
-  setItem: (key, value) => database.setItem(key, value),
-  removeItem: key => database.removeItem(key),
-  getAllKeys: () => database.getAllKeys(),
+    async setMany(valuesByKey) {
+      const entries = Object.entries(valuesByKey);
+      for (const batch of splitIntoBatches(entries, MAX_BATCH_SIZE)) {
+        await database.setMany(Object.fromEntries(batch));
+      }
+    },
 
-  async getMany(keys) {
-    const values = {};
-    for (const batch of splitIntoBatches(keys)) {
-      Object.assign(values, await database.getMany(batch));
-    }
-    return values;
-  },
-
-  async setMany(entries) {
-    for (const batch of splitIntoBatches(Object.entries(entries))) {
-      await database.setMany(Object.fromEntries(batch));
-    }
-  },
-
-  async removeMany(keys) {
-    for (const batch of splitIntoBatches(keys)) {
-      await database.removeMany(batch);
-    }
-  },
+    async removeMany(keys) {
+      for (const batch of splitIntoBatches(keys, MAX_BATCH_SIZE)) {
+        await database.removeMany(batch);
+      }
+    },
+  };
 };

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { saveSessionUser } from './sessionStorage.js';
+import { saveSessionUser } from './storage/sessionStorage.js';
 
 const omitCounters = ({
   changeSequence,

@@ -12,7 +12,7 @@ import { createSyncActions } from './actions/syncActions.js';
 
 const createInitialState = () => ({
   session: { status: 'loading', user: null, signOutReason: null },
-  // Resolves once the stored session has been read.
+  // A promise while the stored session and its records are read, then null.
   sessionRestore: null,
   token: null,
   company: null,
@@ -21,6 +21,8 @@ const createInitialState = () => ({
   // The replica is mutable. Incrementing viewRevision reruns the selectors.
   replica: null,
   viewRevision: 0,
+  // True while only the records of the Clients tab have been read from disk.
+  isLoadingRecords: false,
   editCount: 0,
   queries: {},
 
@@ -63,6 +65,10 @@ export const createAppStore = (platform, axiosConfig) => {
     ...createSettingsCommands(context, runCommand),
   };
 
-  store.setState({ sessionRestore: restoreSession() });
+  store.setState({
+    sessionRestore: restoreSession().then(() =>
+      store.setState({ sessionRestore: null }),
+    ),
+  });
   return { store, actions, api };
 };

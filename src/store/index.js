@@ -7,6 +7,7 @@ export {
 } from './hooks/recordHooks';
 export {
   useCompany,
+  useIsLoadingRecords,
   useIsOwner,
   useSession,
   useToday,

@@ -1,31 +1,30 @@
-import { getRequiredChildren } from './records/recordTypes.js';
+import { QUERY_PREFIX } from './actions/queryActions.js';
+import { OUTBOX_PREFIX } from './outbox/outbox.js';
+import { getRequiredChildren, RECORD_TYPES } from './records/recordTypes.js';
+import { TOMBSTONE_PREFIX } from './records/serverRecords.js';
 import { createReplica } from './replica.js';
-import { createUserStorage } from './userStorage.js';
+import { migrateStorage } from './storage/migrateStorage.js';
+import { createUserStorage } from './storage/userStorage.js';
 
-const QUERY_PREFIX = 'queries/';
+const FIRST_SCREEN_TYPES = ['clients', 'properties'];
+
+const REMAINING_TYPES = Object.keys(RECORD_TYPES).filter(
+  type => !FIRST_SCREEN_TYPES.includes(type),
+);
 
 const filterByPrefix = (keys, prefix) =>
   keys.filter(key => key.startsWith(prefix));
 
-const loadRecords = async (replica, keys) => {
-  const { serverRecords, outbox, storage } = replica;
-  const tombstoneKeys = filterByPrefix(keys, 'tombstones/');
-  const outboxKeys = filterByPrefix(keys, 'outbox/');
-  await serverRecords.readEagerRecords(filterByPrefix(keys, 'records/'));
+/** Only pending changes need the tombstones of an earlier run. */
+const loadOutbox = async ({ serverRecords, outbox, storage }, keys) => {
+  const tombstoneKeys = filterByPrefix(keys, TOMBSTONE_PREFIX);
+  const outboxKeys = filterByPrefix(keys, OUTBOX_PREFIX);
   if (outboxKeys.length === 0) {
     tombstoneKeys.forEach(storage.removeValue);
     return;
   }
   await serverRecords.loadTombstones(tombstoneKeys);
   await outbox.loadChanges(outboxKeys);
-  await Promise.all(
-    outbox
-      .getChanges()
-      .map(({ type, lastValue }) =>
-        serverRecords.loadChildren(...getRequiredChildren(type, lastValue)),
-      ),
-  );
-  replica.refreshView(outbox.getChanges());
 };
 
 const readQueries = async (storage, keys) => {
@@ -39,28 +38,56 @@ const readQueries = async (storage, keys) => {
   );
 };
 
-/** Reads the data of the session's user from disk into the store. */
+/**
+ * Reads what the Clients tab needs from disk into the store. The replica must
+ * not be edited or synced until `loadRemainingRecords` has finished.
+ */
 export const openReplica = async context => {
   const { store, platform } = context;
   const userId = store.getState().session.user.id;
-  const storage = createUserStorage(platform.storage, userId);
-  const [keys, [company, progress]] = await Promise.all([
-    storage.listKeys(),
-    storage.readValues(['company', 'sync']),
-  ]);
+  const storage = createUserStorage(platform, userId);
+  const [company, progress] = await storage.readValues(['company', 'sync']);
   if (!company) {
     throw new Error(`No company is stored for userId ${userId}`);
+  }
+  await migrateStorage(storage);
+  if (!progress) {
+    // A sync without a cursor would not report the deletion of these records.
+    storage.clearRecords();
+    await storage.flushWrites();
   }
   store.setState({ company, changeSequence: company.changeSequence });
 
   const replica = createReplica(context, storage);
-  await loadRecords(replica, keys);
+  const keys = await storage.listKeys();
   const queries = await readQueries(storage, keys);
+  await loadOutbox(replica, keys);
+  await replica.serverRecords.loadTypes(FIRST_SCREEN_TYPES);
+  replica.refreshView(
+    replica.outbox
+      .getChanges()
+      .filter(({ type }) => FIRST_SCREEN_TYPES.includes(type)),
+  );
   store.setState({
     replica,
     queries,
     cursor: null,
     isFirstSync: true,
+    isLoadingRecords: true,
     ...progress,
   });
+};
+
+export const loadRemainingRecords = async store => {
+  const { serverRecords, outbox, refreshView } = store.getState().replica;
+  await serverRecords.loadTypes(REMAINING_TYPES);
+  await Promise.all(
+    outbox
+      .getChanges()
+      .map(({ type, lastValue }) =>
+        serverRecords.loadChildren(...getRequiredChildren(type, lastValue)),
+      ),
+  );
+  refreshView(outbox.getChanges());
+  store.setState({ isLoadingRecords: false });
 };

@@ -10,7 +10,7 @@ import { pushChanges } from './sync/pushChanges.js';
  * One user's copy of their company's data. Signing out closes its storage,
  * after which it neither writes nor sends anything.
  *
- * @param {import('./userStorage').UserStorage} storage
+ * @param {import('./storage/userStorage').UserStorage} storage
  */
 export const createReplica = (context, storage) => {
   const { store } = context;

@@ -1,8 +1,11 @@
 import { ValidationError } from '../../backend/domain/ValidationError';
 import { ApiError } from '../services/ApiError';
+import { SaveError } from '../store/SaveError';
 
 const hasUserMessage = error =>
-  error instanceof ApiError || error instanceof ValidationError;
+  [ApiError, SaveError, ValidationError].some(
+    ErrorClass => error instanceof ErrorClass,
+  );
 
 export const getErrorMessage = error =>
   hasUserMessage(error) ? error.message : 'Something went wrong. Try again.';

@@ -1,10 +1,17 @@
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createAppStore } from '../../src/store/createAppStore.js';
-import { saveSession } from '../../src/store/sessionStorage.js';
+import { saveSession } from '../../src/store/storage/sessionStorage.js';
 import { createHeadlessPlatform } from '../support/createHeadlessPlatform.js';
 import { sendWithFaults } from './networkFaults.mjs';
 
 const CRASH_PROBABILITY_PER_WRITE = 0.01;
+const STORAGE_WRITES = [
+  'setItem',
+  'setMany',
+  'removeItem',
+  'removeMany',
+  'clear',
+];
 
 /** One run of the app. Once killed, it reaches neither the disk nor the server. */
 const launchApp = (platform, schedule) => {
@@ -45,12 +52,9 @@ const launchApp = (platform, schedule) => {
 
   const guardedPlatform = {
     ...platform,
-    storage: guardWrites(platform.storage, [
-      'setItem',
-      'setMany',
-      'removeItem',
-      'removeMany',
-    ]),
+    storage: guardWrites(platform.storage, STORAGE_WRITES),
+    openStorage: name =>
+      guardWrites(platform.openStorage(name), STORAGE_WRITES),
     keychain: guardWrites(platform.keychain, ['saveToken', 'clearToken']),
   };
   return Object.assign(

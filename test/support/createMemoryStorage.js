@@ -22,6 +22,9 @@ export const createMemoryStorage = (initialEntries = {}) => {
     async removeItem(key) {
       values.delete(key);
     },
+    async clear() {
+      values.clear();
+    },
     async removeMany(keys) {
       keys.forEach(key => values.delete(key));
     },

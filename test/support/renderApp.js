@@ -2,7 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 import { startFakeServer } from '../../dev/fakeServer/startFakeServer';
 import HomeTabs from '../../src/navigation/HomeTabs';
-import { saveSession } from '../../src/store/sessionStorage';
+import { saveSession } from '../../src/store/storage/sessionStorage';
 import { createFakePlatform } from './createFakePlatform';
 
 const TAB_NAMES = ['Clients', 'Jobs', 'Invoices', 'Settings'];

@@ -5,7 +5,7 @@ import { files } from './files';
 import { imageCache } from './imageCache';
 import { location } from './location';
 import { network } from './network';
-import { storage } from './storage';
+import { openStorage } from './storage';
 
 const TOKEN_KEY = 'yardmark.token';
 
@@ -28,7 +28,8 @@ const saveToDownloads = async file => {
 export const createPreviewPlatform = ({ apiUrl }) => ({
   apiUrl,
   createId: () => createUuid(),
-  storage,
+  storage: openStorage('yardmark'),
+  openStorage,
   keychain,
   network,
   location,

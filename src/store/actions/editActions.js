@@ -1,6 +1,7 @@
 import { isSameInput, mergeRecord } from '../merge/mergeRecord.js';
 import { getRecordDefaults } from '../records/recordDefaults.js';
 import { getRequiredChildren, pickInput } from '../records/recordTypes.js';
+import { SaveError } from '../SaveError.js';
 
 /** Schedules a sync, and resolves once the outbox is on disk. */
 export const commitOutbox = store => {
@@ -74,12 +75,12 @@ export const createEditActions = ({ store, platform }) => {
 
   /** Returns a promise if the record cannot be edited until the disk is read. */
   const findPendingRead = (type, id, fields) => {
-    const { replica, session, sessionRestore } = store.getState();
-    if (session.status === 'loading') {
+    const { replica, sessionRestore } = store.getState();
+    if (sessionRestore) {
       return sessionRestore;
     }
     if (!replica?.isOpen()) {
-      throw new Error('You’re signed out. Sign in to save this.');
+      throw new SaveError('You’re signed out. Sign in to save this.');
     }
     const children = getRequiredChildren(type, {
       ...replica.view.getRecord(type, id),

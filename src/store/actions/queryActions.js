@@ -1,5 +1,7 @@
 import { createSingleFlight } from '../sync/createSingleFlight.js';
 
+export const QUERY_PREFIX = 'queries/';
+
 export const createQueryActions = ({ store, api }) => {
   const fetchersByReplica = new WeakMap();
 
@@ -16,7 +18,7 @@ export const createQueryActions = ({ store, api }) => {
     try {
       const query = { data: await fetchData(api), fetchedAt: Date.now() };
       updateQuery(replica, key, { ...query, error: null, isFetching: false });
-      replica.storage.setValue(`queries/${key}`, query);
+      replica.storage.setValue(QUERY_PREFIX + key, query);
       await replica.storage.flushWrites();
     } catch (error) {
       updateQuery(replica, key, { error, isFetching: false });

@@ -1,5 +1,9 @@
-import { openReplica } from '../openReplica.js';
-import { clearSession, readSession, saveSession } from '../sessionStorage.js';
+import { loadRemainingRecords, openReplica } from '../openReplica.js';
+import {
+  clearSession,
+  readSession,
+  saveSession,
+} from '../storage/sessionStorage.js';
 
 export const createSessionActions = context => {
   const { store, platform, api } = context;
@@ -11,13 +15,18 @@ export const createSessionActions = context => {
   const enterSession = async ({ token, user }) => {
     store.setState({ token, replica: null, queries: {} });
     setSession({ user });
-    if (user.companyId) {
-      await openReplica(context);
+    if (!user.companyId) {
+      setSession({ status: 'needsCompany', signOutReason: null });
+      return;
     }
-    setSession({
-      status: user.companyId ? 'signedIn' : 'needsCompany',
-      signOutReason: null,
-    });
+    await openReplica(context);
+    setSession({ status: 'signedIn', signOutReason: null });
+    try {
+      await loadRemainingRecords(store);
+    } catch (error) {
+      await endSession({ keepsData: true });
+      throw error;
+    }
   };
 
   const startSession = async ({ token, user }, knownCompany) => {
@@ -41,7 +50,12 @@ export const createSessionActions = context => {
   // the signed-in screens still render while they animate away.
   const endSession = ({ signOutReason = null, keepsData }) => {
     sessionCleanup = cleanUpSession(store.getState().replica, keepsData);
-    store.setState({ token: null, syncError: null, isServerReachable: true });
+    store.setState({
+      token: null,
+      isLoadingRecords: false,
+      syncError: null,
+      isServerReachable: true,
+    });
     setSession({ status: 'signedOut', signOutReason });
     return sessionCleanup;
   };

@@ -1,8 +1,8 @@
 export const createSyncActions = ({ store, api }) => {
   /** Sends the outbox, then reads the server's changes. Never rejects. */
   const syncRecords = async () => {
-    const { replica, hasNetwork } = store.getState();
-    if (!replica?.isOpen() || !hasNetwork) {
+    const { replica, isLoadingRecords, hasNetwork } = store.getState();
+    if (!replica?.isOpen() || isLoadingRecords || !hasNetwork) {
       return;
     }
     let syncError;

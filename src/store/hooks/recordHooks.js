@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { NO_RECORDS } from '../records/recordTable';
 import { useActions, useStoreState } from './storeContext';
 
@@ -35,6 +35,7 @@ export const useRecords = type => {
 /** Reads a parent's records from disk, and returns true until they are in. */
 const useChildLoading = (type, parentId) => {
   const { loadChildren } = useActions();
+  const [readError, setReadError] = useState(null);
   const isLoading = useStoreState(
     ({ replica }) =>
       Boolean(replica) &&
@@ -42,9 +43,13 @@ const useChildLoading = (type, parentId) => {
   );
   useEffect(() => {
     if (isLoading) {
-      loadChildren(type, parentId);
+      loadChildren(type, parentId).catch(setReadError);
     }
   }, [isLoading, loadChildren, type, parentId]);
+  if (readError) {
+    // CrashBoundary offers another try.
+    throw readError;
+  }
   return isLoading;
 };
 

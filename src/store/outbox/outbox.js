@@ -26,6 +26,8 @@ import { isSameInput, mergeRecord } from '../merge/mergeRecord.js';
  * @property {string} updatedAt
  */
 
+export const OUTBOX_PREFIX = 'outbox/';
+
 /** Coalesces `edit` with the last one, unless the record changed in between. */
 const appendEdit = (type, edits, edit) => {
   const lastEdit = edits.at(-1);
@@ -57,7 +59,7 @@ const rebaseEdits = ({ type, attempt, edits }, savedRecord) => {
  * Updates memory at once and queues the disk write. Callers await
  * `storage.flushWrites()`.
  *
- * @param {import('../userStorage').UserStorage} storage
+ * @param {import('../storage/userStorage').UserStorage} storage
  * @param {(references: { type: string, id: string }[]) => void} onChange
  */
 export const createOutbox = (storage, onChange) => {
@@ -66,7 +68,7 @@ export const createOutbox = (storage, onChange) => {
 
   const updateChange = (change, fields) => {
     const updated = { ...change, ...fields };
-    const key = `outbox/${change.id}`;
+    const key = OUTBOX_PREFIX + change.id;
     if (updated.attempt || updated.edits.length > 0) {
       changesById.set(change.id, updated);
       storage.setValue(key, updated);

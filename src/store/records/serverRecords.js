@@ -1,7 +1,9 @@
-import { createRecordReader, getRecordKey } from './recordStorage.js';
+import { createRecordReader, getRecordKey } from './recordReader.js';
 import { mapRecordTypes } from './recordTypes.js';
 
-const getTombstoneKey = id => `tombstones/${id}`;
+export const TOMBSTONE_PREFIX = 'tombstones/';
+
+const getTombstoneKey = id => TOMBSTONE_PREFIX + id;
 
 const getReference = ({ type, id, record }) => ({ type, id: id ?? record.id });
 
@@ -10,7 +12,7 @@ const getReference = ({ type, id, record }) => ({ type, id: id ?? record.id });
  * tombstone, which stops a late response from restoring it and keeps its last
  * copy for the pending changes that depend on it.
  *
- * @param {import('../userStorage').UserStorage} storage
+ * @param {import('../storage/userStorage').UserStorage} storage
  * @param {(references: { type: string, id: string }[]) => void} onChange
  */
 export const createServerRecords = (storage, onChange) => {
@@ -18,9 +20,11 @@ export const createServerRecords = (storage, onChange) => {
   const tombstonesById = new Map();
 
   const reader = createRecordReader(storage, entries => {
-    entries.forEach(({ type, record }) =>
-      recordsByType[type].set(record.id, record),
-    );
+    for (const { type, record } of entries) {
+      recordsByType[type].set(record.id, record);
+      // An interrupted flush can leave both, and the next sync repeats it.
+      tombstonesById.delete(record.id);
+    }
     onChange(entries.map(getReference));
   });
 
@@ -37,7 +41,7 @@ export const createServerRecords = (storage, onChange) => {
 
   const applyRecord = ({ type, record }) => {
     recordsByType[type].set(record.id, record);
-    storage.setValue(getRecordKey(type, record), record);
+    storage.records[type].setValue(getRecordKey(type, record), record);
     if (tombstonesById.delete(record.id)) {
       storage.removeValue(getTombstoneKey(record.id));
     }
@@ -56,7 +60,7 @@ export const createServerRecords = (storage, onChange) => {
     storage.setValue(getTombstoneKey(id), tombstone);
     if (record) {
       recordsByType[type].delete(id);
-      storage.removeValue(getRecordKey(type, record));
+      storage.records[type].removeValue(getRecordKey(type, record));
     }
   };
 
@@ -101,10 +105,9 @@ export const createServerRecords = (storage, onChange) => {
   };
 
   const loadTombstones = async keys => {
-    const tombstones = await storage.readValues(keys);
-    tombstones
-      .filter(({ type, id }) => !getRecord(type, id))
-      .forEach(tombstone => tombstonesById.set(tombstone.id, tombstone));
+    for (const tombstone of await storage.readValues(keys)) {
+      tombstonesById.set(tombstone.id, tombstone);
+    }
   };
 
   const removeAllRecords = async () => {
@@ -117,8 +120,9 @@ export const createServerRecords = (storage, onChange) => {
     reader.forgetUnreadKeys();
     tombstonesById.clear();
     Object.values(recordsByType).forEach(recordsById => recordsById.clear());
+    storage.clearRecords();
     keys
-      .filter(key => /^(records|tombstones)\//.test(key))
+      .filter(key => key.startsWith(TOMBSTONE_PREFIX))
       .forEach(storage.removeValue);
     onChange(references);
     await storage.flushWrites();

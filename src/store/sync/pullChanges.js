@@ -28,10 +28,7 @@ const fetchNextPage = async ({ replica, api, store }) => {
   }
 };
 
-/**
- * Reads `GET /sync` to its end. The first page is stored in one write with its
- * cursor, because a sync without a cursor reports no earlier deletions.
- */
+/** Reads `GET /sync` to its end. */
 export const pullChanges = async context => {
   const { replica, store } = context;
   let hasMore = true;

@@ -3,8 +3,9 @@ const POLL_INTERVAL_MS = 15_000;
 const RETRY_INTERVAL_MS = 5_000;
 
 /**
- * Syncs on sign-in, foreground, reconnect and shortly after an edit, and polls
- * while the app is visible. Returns the function that stops it.
+ * Syncs once the stored records are read, on foreground, on reconnect and
+ * shortly after an edit, and polls while the app is visible. Returns the
+ * function that stops it.
  *
  * @param {import('react-native').AppStateStatic} appState
  */
@@ -29,7 +30,7 @@ export const startSyncTriggers = ({ store, actions }, appState) => {
 
   const unsubscribeFromStore = store.subscribe((state, previous) => {
     if (
-      state.session.status !== previous.session.status ||
+      (previous.isLoadingRecords && !state.isLoadingRecords) ||
       (state.hasNetwork && !previous.hasNetwork)
     ) {
       runSync();

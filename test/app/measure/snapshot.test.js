@@ -13,7 +13,7 @@ import ProposalSnapshot from '../../../src/components/imagery/ProposalSnapshot';
 import useProposalSnapshot from '../../../src/components/imagery/useProposalSnapshot';
 import { PlatformContext } from '../../../src/platform/PlatformContext';
 import { StoreProvider, useSession } from '../../../src/store';
-import { saveSession } from '../../../src/store/sessionStorage';
+import { saveSession } from '../../../src/store/storage/sessionStorage';
 import { createFakePlatform } from '../../support/createFakePlatform';
 import { pressButton } from '../../support/interactions';
 import { createBox } from '../../support/measureGeometry';

@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { storage } from '../../../src/platform/storage';
+import { openStorage } from '../../../src/platform/storage';
 
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { createMemoryStorage } = require('../../support/createMemoryStorage');
@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   return { createAsyncStorage: () => memoryStorage };
 });
 
+const storage = openStorage('yardmark');
 const database = createAsyncStorage();
 const keys = Array.from({ length: 2000 }, (value, index) => `client:${index}`);
 const entries = Object.fromEntries(keys.map(key => [key, `value of ${key}`]));

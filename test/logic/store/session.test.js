@@ -68,7 +68,7 @@ test('a removed member’s phone is cleared at its next contact', async () => {
 
   await phone.syncRecords();
 
-  expect(await platform.storage.getAllKeys()).toEqual([]);
+  expect(await platform.listStoredKeys()).toEqual([]);
 });
 
 test('signing out with everything synced leaves nothing on the phone', async () => {
@@ -76,7 +76,7 @@ test('signing out with everything synced leaves nothing on the phone', async () 
 
   await phone.signOut();
 
-  expect(await platform.storage.getAllKeys()).toEqual([]);
+  expect(await platform.listStoredKeys()).toEqual([]);
   expect(await platform.keychain.readToken()).toBeNull();
 });
 
@@ -97,7 +97,7 @@ test('a sync response that arrives after sign-out is not stored', async () => {
 
   await phone.syncRecords();
 
-  expect(await platform.storage.getAllKeys()).toEqual([]);
+  expect(await platform.listStoredKeys()).toEqual([]);
 });
 
 test('a push stops when the user signs out', async () => {

@@ -1,19 +1,17 @@
+import { FORMAT_VERSION } from './migrateStorage.js';
 import { createUserStorage } from './userStorage.js';
-
-/** Identifies the layout in docs/offline.md, for a later release's migration. */
-const FORMAT_VERSION = 1;
 
 const USER_KEY = 'sessionUser';
 
 /** Keeps the user's stored data only if it belongs to `company`. */
 const prepareUserStorage = async (platform, user, company) => {
-  const storage = createUserStorage(platform.storage, user.id);
+  const storage = createUserStorage(platform, user.id);
   const [storedCompany] = await storage.readValues(['company']);
   if (!company || storedCompany?.id !== company.id) {
     await storage.removeAllValues();
+    storage.setValue('formatVersion', FORMAT_VERSION);
   }
   if (company) {
-    storage.setValue('formatVersion', FORMAT_VERSION);
     storage.setValue('company', company);
     await storage.flushWrites();
   }

@@ -1,0 +1,7 @@
+export const splitIntoBatches = (items, batchSize) => {
+  const batches = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+};

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, opacities, radii, shadows, sizes } from '../constants/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -15,19 +15,25 @@ const IconButton = ({
   icon,
   variant = 'plain',
   isDisabled = false,
+  isWorking = false,
   style,
   ...touchableProps
 }) => (
   <Touchable
-    isDisabled={isDisabled}
+    aria-busy={isWorking}
+    isDisabled={isDisabled || isWorking}
     style={[styles.button, styles[variant], style]}
     {...touchableProps}
   >
-    <Icon
-      name={icon}
-      color={ICON_COLORS[variant]}
-      style={isDisabled && styles.disabled}
-    />
+    {isWorking ? (
+      <ActivityIndicator aria-hidden color={colors[ICON_COLORS[variant]]} />
+    ) : (
+      <Icon
+        name={icon}
+        color={ICON_COLORS[variant]}
+        style={isDisabled && styles.disabled}
+      />
+    )}
   </Touchable>
 );
 

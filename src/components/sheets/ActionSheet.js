@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import useAsyncAction from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../store';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import Sheet from './Sheet';
 
 /** `actions` are `{ label, icon, onPress, hint?, isDestructive?, needsConnection? }`; falsy entries are skipped. */
-const ActionSheet = ({ isVisible, onClose, title, actions }) => {
+const ActionSheet = ({
+  isVisible,
+  onClose,
+  title,
+  actions,
+  onSelect = action => action.onPress(),
+}) => {
   const isOnline = useIsOnline();
-  const { runAction } = useAsyncAction(action => action.onPress());
 
   const renderAction = action => {
     const isBlockedOffline = Boolean(action.needsConnection) && !isOnline;
@@ -30,7 +34,7 @@ const ActionSheet = ({ isVisible, onClose, title, actions }) => {
         style={styles.action}
         onPress={() => {
           onClose();
-          runAction(action);
+          onSelect(action);
         }}
       />
     );

@@ -34,6 +34,10 @@ const OpenFormSheet = ({
   });
 
   const requestClose = async () => {
+    // A pending submit cannot be discarded, and reports its failure in the sheet.
+    if (form.isSubmitting) {
+      return;
+    }
     if (!form.dirty || (await requestConfirmation(DISCARD_CONFIRMATION))) {
       onClose();
     }
@@ -43,7 +47,7 @@ const OpenFormSheet = ({
     <SheetFrame
       title={title}
       headerAction={resolveProp(headerAction, form)}
-      isDraggable={!form.dirty}
+      isDraggable={!form.dirty && !form.isSubmitting}
       onClose={requestClose}
       footer={
         <Button

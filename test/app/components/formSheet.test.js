@@ -112,6 +112,15 @@ test('closes after the user agrees to discard typed input', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('stays open while its submit is pending', async () => {
+  onSubmit.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
 test('starts from the initial values when it opens again', async () => {
   await fillField('Reference', '1042');
 

@@ -52,6 +52,7 @@ const InviteCodeSheet = ({ invite, onClose, onRevoked }) => {
           icon="trash-can-outline"
           label="Revoke invite"
           variant="danger"
+          isWorking={revocation.isWorking}
           onPress={revocation.runAction}
         />
       }

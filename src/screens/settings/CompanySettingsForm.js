@@ -9,7 +9,12 @@ import useUnsavedGuard from '../../hooks/useUnsavedGuard';
 import { useActions, useCompany } from '../../store';
 
 /** A screen that edits the company's `fieldNames` and saves those that changed. */
-const CompanySettingsForm = ({ title, fieldNames, children }) => {
+const CompanySettingsForm = ({
+  title,
+  fieldNames,
+  isSaveDisabled = false,
+  children,
+}) => {
   const navigation = useNavigation();
   const showToast = useToast();
   const { updateCompany } = useActions();
@@ -23,8 +28,11 @@ const CompanySettingsForm = ({ title, fieldNames, children }) => {
       await updateCompany(Object.fromEntries(changes));
       showToast(`${title} saved`);
     }
-    allowLeaving();
-    navigation.goBack();
+    // The user can open another screen while the request is pending.
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
   };
 
   const form = useForm({
@@ -45,6 +53,7 @@ const CompanySettingsForm = ({ title, fieldNames, children }) => {
           needsConnection
           label="Save"
           onPress={form.submitForm}
+          isDisabled={isSaveDisabled}
           isWorking={form.isSubmitting}
         />
       }

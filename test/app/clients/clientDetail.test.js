@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { holdRequests } from '../../support/holdRequests';
 import {
   fillField,
   pressButton,
@@ -7,7 +8,7 @@ import {
   setConnected,
 } from '../../support/interactions';
 import { createRectangle } from '../../support/measureResult';
-import { renderApp } from '../../support/renderApp';
+import { getOpenRoutes, navigateTo, renderApp } from '../../support/renderApp';
 
 const openClient = ({ fields, seedChildren } = {}) =>
   renderApp({
@@ -168,6 +169,20 @@ test('removes a deleted client from the list', async () => {
   await pressButton('Delete client');
 
   expect(await screen.findByText('Add your first client')).toBeOnTheScreen();
+});
+
+test('a slow deletion leaves a screen opened meanwhile in place', async () => {
+  const { server } = await openClient();
+  const releaseRequests = holdRequests(server, 'DELETE /clients/:id');
+  await requestDeletion();
+  await pressButton('Delete client');
+  await pressButton('Back');
+  await navigateTo('ClientForm');
+
+  releaseRequests();
+  await screen.findByText('Client deleted');
+
+  expect(getOpenRoutes().at(-1).name).toBe('ClientForm');
 });
 
 test('needs a connection to delete a client', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeFile } from '../../support/createFakePlatform';
+import { holdRequests } from '../../support/holdRequests';
 import {
   fillField,
   pressButton,
@@ -7,7 +8,7 @@ import {
   selectOption,
   setConnected,
 } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { getOpenRoutes, navigateTo, renderApp } from '../../support/renderApp';
 
 const LOGO_FILE = createFakeFile({
   name: 'logo.png',
@@ -67,6 +68,16 @@ test('saves an uploaded logo', async () => {
   expect(server.getCompany().logoUrl).toBe('/media/new.png');
 });
 
+test('does not save while the logo is uploading', async () => {
+  const { server, platform } = await renderApp({ route: 'Branding' });
+  holdRequests(server, 'POST /media');
+  platform.files.pickImage.mockResolvedValue(LOGO_FILE);
+
+  await pressButton('Upload logo');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('keeps the previous logo when the server rejects the image', async () => {
   const { server, platform } = await renderApp({
     route: 'Branding',
@@ -111,6 +122,21 @@ test('shows the saved tax rate in Settings', async () => {
   await saveSettings();
 
   expect(await screen.findByText('7.25%')).toBeOnTheScreen();
+});
+
+test('a slow save leaves a screen opened meanwhile in place', async () => {
+  const { server } = await renderApp({ route: 'Tax' });
+  const releaseRequests = holdRequests(server, 'PATCH /company');
+  await fillField('Tax rate', '5');
+  await pressButton('Save');
+  await pressButton('Back');
+  await pressButton('Discard');
+  await navigateTo('Account');
+
+  releaseRequests();
+  await screen.findByText('Tax saved');
+
+  expect(getOpenRoutes().at(-1).name).toBe('Account');
 });
 
 test('rejects a tax rate above 30', async () => {

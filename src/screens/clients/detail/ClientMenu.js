@@ -25,8 +25,11 @@ const ClientMenu = ({ client }) => {
     });
     if (isConfirmed) {
       await deleteClient(clientId);
-      navigation.popToTop();
       showToast('Client deleted');
+      // The user can open another screen while the request is pending.
+      if (navigation.isFocused()) {
+        navigation.popToTop();
+      }
     }
   };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   Card,
   EmailField,
@@ -32,13 +33,18 @@ const FIELD_NAMES = [
 const BrandingScreen = () => {
   const company = useCompany();
   const isOwner = useIsOwner();
+  const [isLogoUploading, setIsLogoUploading] = useState(false);
 
   if (!isOwner) {
     return <BrandingSummary title={TITLE} company={company} />;
   }
   return (
-    <CompanySettingsForm title={TITLE} fieldNames={FIELD_NAMES}>
-      <LogoField />
+    <CompanySettingsForm
+      title={TITLE}
+      fieldNames={FIELD_NAMES}
+      isSaveDisabled={isLogoUploading}
+    >
+      <LogoField onUploadingChange={setIsLogoUploading} />
       <Card>
         <BrandColorField />
       </Card>

@@ -13,7 +13,7 @@ const getUploadMessage = error =>
     : (error.errors?.[0]?.message ?? getErrorMessage(error));
 
 /** Previews the form's branding, with buttons that change its `logoUrl`. */
-const LogoField = () => {
+const LogoField = ({ onUploadingChange }) => {
   const api = useApi();
   const { files } = usePlatform();
   const { values, initialValues, setFieldValue } = useFormikContext();
@@ -28,11 +28,14 @@ const LogoField = () => {
     try {
       const file = await files.pickImage();
       if (file) {
+        onUploadingChange(true);
         const { url } = await api.uploadMedia(file);
         setFieldValue('logoUrl', url);
       }
     } catch (error) {
       setUploadError(error);
+    } finally {
+      onUploadingChange(false);
     }
   };
 

@@ -185,6 +185,19 @@ describe('another address for a measured property', () => {
       { address: SECOND_ADDRESS },
     ]);
   });
+
+  test('keeps its location when its address is edited after Keep both', async () => {
+    const { server } = await selectSecondAddress();
+    await pressButton('Keep both');
+
+    await fillField('Property address', '1420 Maple Ave, Unit 2');
+    await pressButton('Save client');
+
+    await expectServerRecords(server, 'properties', [
+      { address: '1420 Maple Ave, Unit 2', lat: 40 },
+      { address: SECOND_ADDRESS },
+    ]);
+  });
 });
 
 test('deletes a removed property after confirmation', async () => {

@@ -7,7 +7,7 @@ import { splitAddress } from '../../../utils/text';
 import { hasLocationChanged } from './clientFormValues';
 
 /** Warns that shapes keep their coordinates when `row` gets another location. */
-const MovedPropertyNotice = ({ row }) => {
+const MovedPropertyNotice = ({ row, onRestored }) => {
   const { createId } = usePlatform();
   const { values, initialValues, setFieldValue } = useFormikContext();
   const { measurements } = useMeasurements(row.id);
@@ -21,11 +21,13 @@ const MovedPropertyNotice = ({ row }) => {
     return null;
   }
 
-  const keepBothProperties = () =>
+  const keepBothProperties = () => {
     setFieldValue('properties', [
       ...values.properties.map(other => (other === row ? savedRow : other)),
       { ...row, id: createId(), isSaved: false },
     ]);
+    onRestored();
+  };
 
   return (
     <Notice

@@ -91,7 +91,7 @@ const PropertyAddressField = ({ index, label, near, autoFocus, onRemove }) => {
           />
         </View>
       )}
-      <MovedPropertyNotice row={row} />
+      <MovedPropertyNotice row={row} onRestored={() => setSelectedStreet('')} />
     </BoundTextBox>
   );
 };

@@ -2,6 +2,7 @@ import {
   CachesDirectoryPath,
   copyFile,
   pickFile,
+  read,
   readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -50,6 +51,9 @@ const readBytes = async file => {
   return Uint8Array.from(text, character => character.charCodeAt(0)).buffer;
 };
 
+const readAsciiPrefix = (file, byteCount) =>
+  read(file.uri, byteCount, 0, 'ascii');
+
 const saveBase64 = async ({ name, type, base64 }) => {
   const { path, file } = describeCacheFile({ name, type });
   await writeFile(path, base64, 'base64');
@@ -73,6 +77,7 @@ export const files = {
   pickCsvFile,
   createFormData,
   readBytes,
+  readAsciiPrefix,
   saveBase64,
   downloadFile,
 };

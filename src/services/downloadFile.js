@@ -9,12 +9,8 @@ const MESSAGES_BY_STATUS = {
   503: 'The server is busy. Try again in a moment.',
 };
 
-const containsHtml = async (file, platform) => {
-  const bytes = new Uint8Array(await platform.files.readBytes(file));
-  return /^\s*</.test(
-    String.fromCharCode(...bytes.slice(0, SNIFFED_BYTE_COUNT)),
-  );
-};
+const containsHtml = async (file, { files }) =>
+  /^\s*</.test(await files.readAsciiPrefix(file, SNIFFED_BYTE_COUNT));
 
 /**
  * Downloads an authenticated route to a file.

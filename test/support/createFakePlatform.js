@@ -17,6 +17,8 @@ const createFakeFiles = () => ({
   pickImage: jest.fn(async () => null),
   pickCsvFile: jest.fn(async () => null),
   readBytes: async file => readFakeFile(file).buffer,
+  readAsciiPrefix: async (file, byteCount) =>
+    Buffer.from(readFakeFile(file)).toString('ascii', 0, byteCount),
   createFormData: async file => {
     const formData = new FormData();
     const blob = new Blob([readFakeFile(file)], { type: file.type });

@@ -24,6 +24,8 @@ export const files = {
   pickImage: () => pickFile('image/*'),
   pickCsvFile: () => pickFile('.csv,text/csv,text/plain'),
   readBytes: async file => (await readBlob(file.uri)).arrayBuffer(),
+  readAsciiPrefix: async (file, byteCount) =>
+    (await readBlob(file.uri)).slice(0, byteCount).text(),
 
   async createFormData(file) {
     const formData = new FormData();

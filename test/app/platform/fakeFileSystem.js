@@ -23,6 +23,9 @@ export const exists = async path => fileContents.has(path);
 export const readFile = async (uri, encoding) =>
   getContent(uri).toString(encoding === 'ascii' ? 'latin1' : encoding);
 
+export const read = async (uri, length, position, encoding) =>
+  getContent(uri).toString(encoding, position, position + length);
+
 export const writeFile = async (path, content, encoding) => {
   fileContents.set(path, Buffer.from(content, encoding));
 };

@@ -52,6 +52,14 @@ describe('pickCsvFile', () => {
 });
 
 describe('local files', () => {
+  test('readAsciiPrefix returns only the first bytes', async () => {
+    fileContents.set('/caches/P-0001.pdf', Buffer.from('%PDF-1.7'));
+
+    expect(
+      await files.readAsciiPrefix({ uri: 'file:///caches/P-0001.pdf' }, 4),
+    ).toBe('%PDF');
+  });
+
   test('readBytes preserves bytes that are not valid UTF-8', async () => {
     const file = await files.saveBase64({
       name: 'clients.csv',

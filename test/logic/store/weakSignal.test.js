@@ -5,7 +5,7 @@ const createFiles = (status, content) => ({
     status,
     file: status === 200 ? { uri: 'file:///a', name, type } : null,
   }),
-  readBytes: async () => Uint8Array.from(Buffer.from(content)).buffer,
+  readAsciiPrefix: async () => content,
 });
 
 test.each([200, 401, 403, 404, 409, 422, 511])(

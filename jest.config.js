@@ -33,6 +33,9 @@ const createPhoneProject = platform => ({
 
 module.exports = {
   testTimeout: 180000,
+  // Freeing a larger heap takes longer than the 500 ms that Jest gives a worker
+  // to exit, which Jest reports as a leaked handle.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedOptions,

@@ -47,10 +47,27 @@ export const createZeroDefaultSchema = options =>
     .transform((value, input) => (input === null ? 0 : value))
     .default(0);
 
+/** yup throws a TypeError on an input key that objects inherit, such as `constructor`. */
+const omitInheritedKeys = (schema, value) => {
+  if (!schema || typeof value !== 'object' || value === null) {
+    return value;
+  }
+  if (Array.isArray(value)) {
+    return value.map(element => omitInheritedKeys(schema.innerType, element));
+  }
+  return Object.fromEntries(
+    Object.keys(value)
+      .filter(key => !(key in Object.prototype))
+      .map(key => [key, omitInheritedKeys(schema.fields?.[key], value[key])]),
+  );
+};
+
 /** Returns `input` trimmed and defaulted, or throws a ValidationError. */
 export const validateInput = (schema, input) => {
   try {
-    return schema.validateSync(input, { abortEarly: false });
+    return schema.validateSync(omitInheritedKeys(schema, input), {
+      abortEarly: false,
+    });
   } catch (error) {
     if (SchemaError.isError(error)) {
       const messageByField = new Map(

@@ -19,6 +19,15 @@ const convertPointerToField = pointer =>
     .replace(/\/(\d+)/g, '[$1]')
     .replaceAll('/', '.');
 
+const formatViolationMessage = message => {
+  if (message.startsWith('must have required property')) {
+    return 'This is required.';
+  }
+  return message.startsWith('must')
+    ? `This ${message.replace('NOT', 'not')}.`
+    : message;
+};
+
 const describeContractViolation = ({ errors }) => {
   if (errors[0].path === '/params/id') {
     return {
@@ -30,9 +39,7 @@ const describeContractViolation = ({ errors }) => {
   return describeFieldErrors(
     errors.map(({ path, message }) => ({
       field: convertPointerToField(path),
-      message: message.startsWith('must have required property')
-        ? 'This is required.'
-        : `This ${message.replace('NOT', 'not')}.`,
+      message: formatViolationMessage(message),
     })),
   );
 };

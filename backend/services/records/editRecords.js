@@ -22,8 +22,6 @@ import { assertVersion } from './recordConflicts.js';
  *   Replaces the plain deletion of the row.
  */
 
-export { assertVersion };
-
 /**
  * Returns the record that `input[field]` refers to. A record never moves to
  * another parent, and a soft-deleted client takes no new records.

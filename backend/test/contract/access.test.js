@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import { beforeAll, describe, expect, test } from 'vitest';
 import routes from '../../routes/index.js';
-import { createEstimator, createOwner } from '../support/accounts.js';
+import {
+  createEstimator,
+  createOwner,
+  createUser,
+} from '../support/accounts.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { OPERATIONS, resolveReference } from './operations.js';
 import {
@@ -15,14 +19,16 @@ const server = setUpTestServer();
 let owner;
 let estimator;
 let otherOwner;
+let newUser;
 
 beforeAll(async () => {
   owner = await createOwner(server);
   estimator = await createEstimator(owner);
   otherOwner = await createOwner(server);
+  newUser = await createUser(server);
 });
 
-const selectOperations = predicate =>
+const selectOperations = (predicate = () => true) =>
   OPERATIONS.filter(operation => !operation.isPublic && predicate(operation));
 
 const listRoutes = router =>
@@ -42,14 +48,23 @@ test('the routes are exactly the operations in openapi.yaml', () => {
 });
 
 describe('with no token', () => {
-  test.each(selectOperations(() => true))(
-    '$operationId answers 401',
-    async operation => {
-      const sample = await createSampleRequest(owner, operation);
+  test.each(selectOperations())('$operationId answers 401', async operation => {
+    const sample = await createSampleRequest(owner, operation);
 
-      expect((await sendSampleRequest({ server }, sample)).status).toBe(401);
-    },
-  );
+    expect((await sendSampleRequest({ server }, sample)).status).toBe(401);
+  });
+});
+
+describe('with no company', () => {
+  test.each(
+    selectOperations(
+      ({ tags, isJoining }) => !tags.includes('Account') && !isJoining,
+    ),
+  )('$operationId answers 403', async operation => {
+    const sample = await createSampleRequest(owner, operation);
+
+    expect((await sendSampleRequest(newUser, sample)).status).toBe(403);
+  });
 });
 
 describe('as an estimator', () => {
@@ -78,15 +93,24 @@ describe('as an estimator', () => {
 });
 
 describe('as another company', () => {
-  const bodyReferences = selectOperations(
-    ({ requestBody }) => requestBody?.content['application/json'],
-  ).flatMap(operation =>
-    Object.entries(
-      resolveReference(operation.requestBody.content['application/json'].schema)
-        .properties,
-    )
+  const getBodyProperties = ({ requestBody }) => {
+    const schema = requestBody?.content['application/json']?.schema;
+    return schema ? resolveReference(schema).properties : {};
+  };
+
+  const bodyReferences = selectOperations().flatMap(operation =>
+    Object.entries(getBodyProperties(operation))
       .filter(([, schema]) => schema.format === 'uuid')
       .map(([field]) => ({ ...operation, field })),
+  );
+
+  const queryReferences = selectOperations().flatMap(operation =>
+    operation.parameters
+      .filter(
+        parameter =>
+          parameter.in === 'query' && parameter.schema.format === 'uuid',
+      )
+      .map(({ name }) => ({ ...operation, field: name })),
   );
 
   test.each(selectOperations(({ path }) => path.includes('{id}')))(
@@ -133,4 +157,36 @@ describe('as another company', () => {
 
     expect(response.text).not.toContain(id);
   });
+
+  test.each(queryReferences)(
+    '$operationId finds nothing by an id in $field',
+    async ({ path, field }) => {
+      await createSampleRecord(owner, path.slice(1));
+      const [record] = (await owner.get(path)).body.items;
+
+      const response = await otherOwner.get(
+        `${path}?${field}=${record[field]}`,
+      );
+
+      expect(response.body.items).toEqual([]);
+    },
+  );
+
+  test.each(selectOperations(operation => getBodyProperties(operation).items))(
+    "$operationId drops an id in a line's measurementIds",
+    async operation => {
+      const sample = await createSampleRequest(otherOwner, operation);
+      const measurementIds = [await createSampleRecord(owner, 'measurements')];
+      const items = [{ ...sample.body.items[0], measurementIds }];
+
+      const response = await sendSampleRequest(otherOwner, {
+        ...sample,
+        body: { ...sample.body, items },
+      });
+
+      expect(response.body.items).toMatchObject([
+        { qty: 5000, measurementIds: [] },
+      ]);
+    },
+  );
 });

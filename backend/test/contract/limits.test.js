@@ -5,10 +5,11 @@ import {
   createProperty,
   putNewRecord,
   SAMPLE_ITEMS,
+  SAMPLE_SHAPE_FIELDS,
 } from '../support/records.js';
 import { runDirectWrite } from '../support/runDirectWrite.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
-import { createRectangle, getPosition } from '../support/shapes.js';
+import { getPosition } from '../support/shapes.js';
 
 const server = setUpTestServer();
 let owner;
@@ -51,6 +52,12 @@ test('refuses an infinite page size', async () => {
   expect((await owner.get('/clients?limit=1e400')).status).toBe(422);
 });
 
+test('names an unknown query parameter', async () => {
+  expect((await owner.get('/clients?color=red')).body.detail).toBe(
+    "Unknown query parameter 'color'",
+  );
+});
+
 test('refuses a document with 501 lines', async () => {
   const response = await putNewRecord(owner, 'invoices', {
     clientId: property.clientId,
@@ -77,13 +84,7 @@ test('refuses a line with 5,001 vertices', async () => {
 });
 
 test("refuses a property's 2,001st shape", async () => {
-  const shape = {
-    propertyId: property.id,
-    label: 'turf',
-    kind: 'area',
-    value: 100,
-    geometry: createRectangle({ width: 10, height: 10 }),
-  };
+  const shape = { ...SAMPLE_SHAPE_FIELDS, propertyId: property.id };
   await runDirectWrite(owner, write =>
     insertRecords(write, 'measurements', Array(2_000).fill(shape)),
   );

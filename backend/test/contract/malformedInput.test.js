@@ -1,7 +1,8 @@
+import { isPlainObject, mapValues } from 'es-toolkit';
 import { cloneDeep, set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createOwner } from '../support/accounts.js';
+import { createOwner, createUser } from '../support/accounts.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { OPERATIONS, resolveReference } from './operations.js';
 import { createSampleRequest, sendSampleRequest } from './sampleRequests.js';
@@ -58,6 +59,9 @@ const JSON_VALUES = [
   { toString: 1 },
 ];
 
+// Every object inherits these names, which code can mistake for its own.
+const INHERITED_NAMES = ['__proto__', 'constructor', 'toString'];
+
 const server = setUpTestServer();
 
 /** Returns `path` and the path of everything that its schema nests. */
@@ -109,26 +113,83 @@ const generateMutations = operation =>
     return sampledValues.map(value => ({ path, value }));
   });
 
+/** Returns a sample request and a user for whom it passes the access checks. */
+const prepareRequest = async (owner, operation) => ({
+  sample: await createSampleRequest(owner, operation),
+  sender: operation.isJoining ? await createUser(server) : owner,
+});
+
+// A sample that is refused early would keep its mutations from the later code.
+test.each(OPERATIONS.filter(({ method }) => method === 'put'))(
+  '$operationId accepts the unchanged sample',
+  async operation => {
+    const { sample, sender } = await prepareRequest(
+      await createOwner(server),
+      operation,
+    );
+
+    expect((await sendSampleRequest(sender, sample)).status).toBe(200);
+  },
+);
+
 test.each(OPERATIONS.filter(operation => listTargets(operation).length > 0))(
   '$operationId answers no malformed field with 500',
   async operation => {
     const owner = await createOwner(server);
-    let sample = await createSampleRequest(owner, operation);
+    let request = await prepareRequest(owner, operation);
     const failedMutations = [];
 
     for (const mutation of generateMutations(operation)) {
       const response = await sendSampleRequest(
-        owner,
-        set(cloneDeep(sample), mutation.path, mutation.value),
+        request.sender,
+        set(cloneDeep(request.sample), mutation.path, mutation.value),
       );
       if (response.status === 500) {
         failedMutations.push(mutation);
       }
       if (response.status < 400 && operation.method !== 'get') {
-        sample = await createSampleRequest(owner, operation);
+        request = await prepareRequest(owner, operation);
       }
     }
 
     expect(failedMutations).toEqual([]);
   },
 );
+
+/** Returns a copy in which every object also has `name` as a key. */
+const addKey = (value, name) => {
+  if (Array.isArray(value)) {
+    return value.map(element => addKey(element, name));
+  }
+  return isPlainObject(value)
+    ? { ...mapValues(value, child => addKey(child, name)), [name]: 'x' }
+    : value;
+};
+
+// As text, because supertest misreads an object that has these keys.
+const BODY_SERIALIZERS = {
+  'application/json': JSON.stringify,
+  'application/x-www-form-urlencoded': body =>
+    String(new URLSearchParams(body)),
+};
+
+test.each(
+  OPERATIONS.filter(({ requestBody }) =>
+    Object.keys(BODY_SERIALIZERS).some(type => requestBody?.content[type]),
+  ),
+)('$operationId answers no undeclared field with 500', async operation => {
+  const owner = await createOwner(server);
+  const statuses = [];
+
+  for (const name of INHERITED_NAMES) {
+    const { sample, sender } = await prepareRequest(owner, operation);
+    const body = BODY_SERIALIZERS[sample.contentType](
+      addKey(sample.body, name),
+    );
+    statuses.push(
+      (await sendSampleRequest(sender, { ...sample, body })).status,
+    );
+  }
+
+  expect(statuses).not.toContain(500);
+});

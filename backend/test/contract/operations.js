@@ -5,6 +5,9 @@ const contract = parse(
   readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'),
 );
 
+// Only a user without a company can succeed at these.
+const JOINING_OPERATION_IDS = ['createCompany', 'acceptInvite'];
+
 export const resolveReference = node =>
   node.$ref
     ? node.$ref
@@ -22,6 +25,7 @@ export const OPERATIONS = Object.entries(contract.paths).flatMap(
       path,
       parameters: (operation.parameters ?? []).map(resolveReference),
       isPublic: operation.security?.length === 0,
+      isJoining: JOINING_OPERATION_IDS.includes(operation.operationId),
       isOwnerOnly: operation['x-required-role'] === 'owner',
     })),
 );

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { createPasswordReset } from '../../models/passwordResets.js';
 import {
   createEstimator,
+  createUser,
   getSuccessBody,
   TEST_PASSWORD,
 } from '../support/accounts.js';
@@ -76,7 +78,14 @@ const COMMAND_SAMPLES = {
   signUp: () => ({ body: createCredentials() }),
   signIn: () => ({ body: createCredentials() }),
   requestPasswordReset: () => ({ body: createCredentials() }),
-  resetPassword: () => ({ body: { password: TEST_PASSWORD } }),
+  resetPassword: async ({ server }) => {
+    const { user } = await createUser(server);
+    const token = await createPasswordReset(
+      server.dependencies.database,
+      user.id,
+    );
+    return { params: { token }, body: { password: TEST_PASSWORD } };
+  },
   updateAccount: () => ({ body: { displayName: 'Dana' } }),
   changePassword: () => ({
     body: { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD },
@@ -145,17 +154,21 @@ const createPathParams = async (owner, path) => {
   };
 };
 
+/** Edits a new record with its own fields, since a record cannot change parent. */
+const createEditSample = async (owner, resource) => {
+  const body = await RECORD_BODY_BUILDERS[resource](owner);
+  const { id, version } = await getSuccessBody(
+    putNewRecord(owner, resource, body),
+  );
+  return { params: { id }, body: { ...body, version } };
+};
+
 /** Returns a well-formed request on new records of the owner's company. */
 export const createSampleRequest = async (owner, operation) => {
   const { method, path, operationId, requestBody } = operation;
   const sample =
     method === 'put'
-      ? {
-          body: {
-            ...(await RECORD_BODY_BUILDERS[path.split('/')[1]](owner)),
-            version: 1,
-          },
-        }
+      ? await createEditSample(owner, path.split('/')[1])
       : await COMMAND_SAMPLES[operationId]?.(owner);
   if (requestBody && !sample) {
     throw new Error(`COMMAND_SAMPLES has no entry for ${operationId}`);
@@ -163,7 +176,7 @@ export const createSampleRequest = async (owner, operation) => {
   return {
     method,
     path,
-    params: await createPathParams(owner, path),
+    params: sample?.params ?? (await createPathParams(owner, path)),
     query: {},
     contentType: Object.keys(requestBody?.content ?? {})[0],
     ...sample,

@@ -14,6 +14,14 @@ export const SAMPLE_ITEMS = [
   },
 ];
 
+/** A measurement's stored fields, but for `propertyId`. */
+export const SAMPLE_SHAPE_FIELDS = {
+  label: 'turf',
+  kind: 'area',
+  value: 100,
+  geometry: createRectangle({ width: 10, height: 10 }),
+};
+
 /** Returns the pending response of a PUT with a new id. */
 export const putNewRecord = (api, resource, body) =>
   api.put(`/${resource}/${randomUUID()}`, body);

@@ -23,13 +23,15 @@ export const isValidTimeZone = timeZone => {
 
 /** A phone whose system does not list `timeZone` uses its own zone. */
 const getDateFormat = timeZone => {
-  if (!dateFormatByTimeZone.has(timeZone)) {
+  // Zone names ignore case, so the key must too for the cache to stay bounded.
+  const key = timeZone?.toLowerCase();
+  if (!dateFormatByTimeZone.has(key)) {
     dateFormatByTimeZone.set(
-      timeZone,
+      key,
       createDateFormat(isValidTimeZone(timeZone) ? timeZone : undefined),
     );
   }
-  return dateFormatByTimeZone.get(timeZone);
+  return dateFormatByTimeZone.get(key);
 };
 
 /**

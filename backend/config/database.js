@@ -1,8 +1,13 @@
+import { readdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { camelCase, mapKeys, memoize } from 'es-toolkit';
 import knex from 'knex';
 import pg from 'pg';
 import { ConfigurationError } from './ConfigurationError.js';
+
+const MIGRATION_DIRECTORY = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -58,9 +63,7 @@ export const createDatabase = (databaseUrl, logger) =>
     log: logger && createKnexLogger(logger),
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 10_000,
-    migrations: {
-      directory: fileURLToPath(new URL('../migrations', import.meta.url)),
-    },
+    migrations: { directory: MIGRATION_DIRECTORY },
     // Without this, a failed query's message would hold its bound values.
     compileSqlOnError: false,
     wrapIdentifier: (identifier, quoteIdentifier) =>
@@ -94,7 +97,18 @@ export const assertDatabaseReachable = async databaseUrl => {
 };
 
 export const assertDatabaseMigrated = async database => {
-  const [, pendingMigrations] = await database.migrate.list();
+  const [appliedMigrations, pendingMigrations] = await database.migrate.list({
+    disableMigrationsListValidation: true,
+  });
+  const fileNames = await readdir(MIGRATION_DIRECTORY);
+  const unknownMigration = appliedMigrations.find(
+    ({ name }) => !fileNames.includes(name),
+  );
+  if (unknownMigration) {
+    throw new ConfigurationError(
+      `The database has the migration ${unknownMigration.name}, which this code lacks; deploy the newer code.`,
+    );
+  }
   if (pendingMigrations.length > 0) {
     throw new ConfigurationError(
       `The database lacks ${pendingMigrations.length} migration(s); run "npm run migrate".`,

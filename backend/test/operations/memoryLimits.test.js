@@ -1,13 +1,17 @@
 import { gzipSync } from 'node:zlib';
 import { range, uniq } from 'es-toolkit';
+import { get } from 'es-toolkit/compat';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { insertRecords } from '../../models/records.js';
+import { runCompanyWrite } from '../../services/companyWrite.js';
 import { postCsv } from '../importExport/support.js';
-import { createOwner } from '../support/accounts.js';
+import { createOwner, postSignIn } from '../support/accounts.js';
 import { createImage, postImage } from '../support/media.js';
 import {
   createProperty,
   putNewRecord,
   SAMPLE_ITEMS,
+  SAMPLE_SHAPE_FIELDS,
 } from '../support/records.js';
 import { createRectangle } from '../support/shapes.js';
 import { setUpDeployment } from './support/setUpDeployment.js';
@@ -26,11 +30,13 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-/** Returns the distinct statuses other than 503, which is "busy". */
-const sendConcurrently = async (count, sendRequest) => {
+/** Returns the distinct `field` values of the responses other than 503, "busy". */
+const sendConcurrently = async (count, sendRequest, field = 'status') => {
   const responses = await Promise.all(range(count).map(() => sendRequest()));
-  return uniq(responses.map(({ status }) => status)).filter(
-    status => status !== 503,
+  return uniq(
+    responses
+      .filter(({ status }) => status !== 503)
+      .map(response => get(response, field)),
   );
 };
 
@@ -83,6 +89,48 @@ test('names the limit that each extreme input exceeds', async () => {
       '50 acres',
     ].map(limit => expect.stringContaining(limit)),
   );
+  await expectServerRecovered();
+});
+
+test('names the limit to 100 shapes at once on a full property', async () => {
+  const shape = {
+    ...SAMPLE_SHAPE_FIELDS,
+    propertyId: (await createProperty(owner)).id,
+  };
+  await runCompanyWrite(
+    { database: deployment.database, company: owner.company },
+    write => insertRecords(write, 'measurements', Array(2_000).fill(shape)),
+  );
+  const putShape = () => putNewRecord(owner, 'measurements', shape);
+
+  expect(await sendConcurrently(100, putShape, 'body.detail')).toEqual([
+    'A property can have up to 2,000 shapes.',
+  ]);
+  await expectServerRecovered();
+});
+
+test('names the limit to 100 sign-ins at once after ten failures', async () => {
+  const postWrongPassword = () => postSignIn(server, owner.user.email, 'wrong');
+  await sendConcurrently(10, postWrongPassword);
+
+  expect(await sendConcurrently(100, postWrongPassword, 'body.detail')).toEqual(
+    ['The limit is 10 failed attempts in 15 minutes. Try again later.'],
+  );
+  await expectServerRecovered();
+});
+
+test("names the limit to 100 emails at once after the day's 2,000", async () => {
+  const postInvite = () =>
+    owner.post('/invites', { email: 'crew@example.com' });
+  await postInvite().expect(201);
+  await deployment
+    .database('rateLimits')
+    .whereLike('key', `emails:${owner.company.id}:%`)
+    .update({ hitCount: 2_000 });
+
+  expect(await sendConcurrently(100, postInvite, 'body.detail')).toEqual([
+    'The limit is 2,000 emails a day. Try again tomorrow.',
+  ]);
   await expectServerRecovered();
 });
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { insertRecords } from '../../models/records.js';
 import { advanceRestoredCompanies } from '../../models/restores.js';
-import { runCompanyWrite } from '../../services/companyWrite.js';
 import { createOwner, getSuccessBody } from '../support/accounts.js';
 import { createClient, createInvoice } from '../support/records.js';
+import { runDirectWrite } from '../support/runDirectWrite.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = setUpTestServer();
@@ -44,9 +44,8 @@ test('refuses a cursor from between two restores of one backup', async () => {
 
 test('pages through restored records and continues with new ones', async () => {
   const owner = await createOwner(server);
-  await runCompanyWrite(
-    { ...server.dependencies, company: owner.company },
-    write => insertRecords(write, 'clients', Array(500).fill({ name: 'Old' })),
+  await runDirectWrite(owner, write =>
+    insertRecords(write, 'clients', Array(500).fill({ name: 'Old' })),
   );
   await advanceRestoredCompanies(server.dependencies.database, 100);
   const firstPage = await getSuccessBody(requestSync(owner));

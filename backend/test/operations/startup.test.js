@@ -78,6 +78,18 @@ test('reports an unmigrated database in one sentence', async () => {
   );
 });
 
+test('reports a database that is newer than the code in one sentence', async () => {
+  const migration = { name: '20990101000000_add_crews.js' };
+  await deployment.database('knexMigrations').insert(migration);
+  onTestFinished(async () => {
+    await deployment.database('knexMigrations').where(migration).delete();
+  });
+
+  expect(await readStartFailure()).toBe(
+    'The database has the migration 20990101000000_add_crews.js, which this code lacks; deploy the newer code.\n',
+  );
+});
+
 test('reports an unwritable media directory in one sentence', async () => {
   expect(await readStartFailure({ MEDIA_DIRECTORY: '/dev/null/media' })).toBe(
     'Cannot write to /dev/null/media (ENOTDIR); correct its permissions or MEDIA_DIRECTORY.\n',

@@ -31,6 +31,17 @@ const openFirstInvoice = async (page, owner) => {
   await pressButton(page, /INV-0001/);
 };
 
+const recordCash = async (page, amount) => {
+  await pressButton(page, 'Record payment');
+  await fillField(page, 'Amount', amount);
+  await pressButton(page, 'Save payment');
+};
+
+const dropResponse = async route => {
+  await route.fetch();
+  await route.abort();
+};
+
 test('acceptance check 9: $300 in cash leaves $477.60 on a converted invoice', async ({
   page,
   owner,
@@ -40,12 +51,30 @@ test('acceptance check 9: $300 in cash leaves $477.60 on a converted invoice', a
   await openJob(page, proposal);
 
   await pressButton(page, 'Convert to invoice');
-  await pressButton(page, 'Record payment');
-  await fillField(page, 'Amount', '300');
-  await pressButton(page, 'Save payment');
+  await recordCash(page, '300');
 
   await expect(findVisibleText(page, 'Partially paid')).toBeVisible();
   await expect(findVisibleText(page, '$477.60')).toBeVisible();
+});
+
+test('a payment entered again after a lost response and a restart is recorded once', async ({
+  page,
+  owner,
+}) => {
+  await createSentInvoice(owner);
+  await openFirstInvoice(page, owner);
+  await page.route('**/invoices/*/payments', dropResponse, { times: 1 });
+  await recordCash(page, '300');
+  await expect(findVisibleText(page, 'Retry')).toBeVisible();
+  await page.reload();
+  await pressButton(page, 'Invoices');
+  await pressButton(page, /INV-0001/);
+  await expect(findVisibleText(page, '$300.00 cash')).toBeVisible();
+
+  await recordCash(page, '300');
+
+  await expect(page.getByText('was already recorded')).toBeVisible();
+  expect((await owner.get('/payments')).body.items).toHaveLength(1);
 });
 
 test('acceptance check 10: the client pays by card from the emailed link', async ({

@@ -4,7 +4,7 @@ export { default as DocumentItems } from './DocumentItems';
 export { default as MissingDocumentScreen } from './MissingDocumentScreen';
 export { default as NotesCard } from './NotesCard';
 export { default as SendSheet } from './SendSheet';
-export { default as useDocumentAtOpening } from './useDocumentAtOpening';
+export { default as useValueAtOpening } from './useValueAtOpening';
 export { default as usePdfDownload } from './usePdfDownload';
 export { default as DraftEditor } from './editor/DraftEditor';
 export { default as DraftTotal } from './editor/DraftTotal';

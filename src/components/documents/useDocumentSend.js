@@ -4,7 +4,7 @@ import { ApiError } from '../../services/ApiError';
 import { useActions } from '../../store';
 import { formatTimeAgo } from '../../utils/relativeTime';
 import { DOCUMENT_TYPES } from './documentTypes';
-import useDocumentAtOpening from './useDocumentAtOpening';
+import useValueAtOpening from './useValueAtOpening';
 
 const CHANGED_DOCUMENT_CODES = [
   'already_sent',
@@ -24,7 +24,7 @@ const describeChange = (noun, { code, current }) =>
 const useDocumentSend = ({ type, document, isSheetOpen, uploadSnapshot }) => {
   const { noun, dateField } = DOCUMENT_TYPES[type];
   const { saveRecord, sendDocument } = useActions();
-  const [previewed, setPreviewed] = useDocumentAtOpening(document, isSheetOpen);
+  const [previewed, setPreviewed] = useValueAtOpening(document, isSheetOpen);
   const uploadRef = useRef(null);
 
   // A retry must repeat the same body to reuse its Idempotency-Key.

@@ -104,7 +104,7 @@ describe('after the response to a payment is lost', () => {
 
   test('entering it again after a restart, before it has synced, is refused', async () => {
     const app = await renderInvoice();
-    app.server.overrideRoute('GET /sync', { status: 500 });
+    app.server.overrideRoute('GET *', { status: 500 });
     await recordWithLostResponse(app);
     screen.unmount();
     await launchApp(app.platform);
@@ -116,17 +116,33 @@ describe('after the response to a payment is lost', () => {
     expect(app.server.getRecords('payments')).toHaveLength(1);
   });
 
-  test('an identical payment is recorded once the first one shows', async () => {
+  test('an identical payment is recorded on a second press', async () => {
     await recordWithLostResponse(await renderInvoice());
     await pressButton('Close');
     await pressButton('Discard');
     await expectText('$300.00 of $777.60 paid');
 
     await recordAmount('300');
+    await expectText(/^A \$300\.00 cash payment was already recorded/);
+    await pressButton('Save payment');
 
     await expectText('$600.00 of $777.60 paid');
   });
 });
+
+test.each([
+  ['an old one', { createdAt: '2020-04-02T17:00:00.000Z' }],
+  ['a reversed one', { reversedAt: '2020-04-02T17:00:00.000Z' }],
+])(
+  'records at once a payment of the same amount as %s',
+  async (_name, payment) => {
+    await renderInvoice({ payment });
+
+    await recordAmount('300');
+
+    await expectText('$300.00 cash payment recorded');
+  },
+);
 
 test('records a payment beside a teammate’s unseen one only on a second press', async () => {
   const { server, seeded } = await renderInvoice();

@@ -29,9 +29,12 @@ const PackageEditorScreen = ({ navigation, route }) => {
     useRecord('lineItemTemplates', route.params?.templateId),
   );
 
+  // The user can leave the screen while a request is pending.
   const leaveEditor = () => {
-    allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
   };
 
   const form = useForm({

@@ -6,6 +6,7 @@ import {
   isMeasuredPackageLine,
 } from '../../../backend/domain/packages';
 import { Button, Card, FieldFrame, ListRow } from '../../components';
+import { findPackageLineErrors } from '../../components/documents/lineSheet/lineForm';
 import LineSheet from '../../components/documents/lineSheet/LineSheet';
 import PriceListSheet from '../../components/documents/services/PriceListSheet';
 import { formatServiceRate } from '../../components/documents/services/priceListText';
@@ -34,6 +35,15 @@ const PackageLinesField = () => {
         : [...items, { ...line, id: createId() }],
     );
 
+  const addService = priceItem => {
+    const line = createPackageLine(priceItem);
+    if (findPackageLineErrors(line).length > 0) {
+      setEditedLine(line);
+    } else {
+      saveLine(line);
+    }
+  };
+
   return (
     <FieldFrame ref={frameRef} error={error}>
       <Card variant="rows">
@@ -56,7 +66,7 @@ const PackageLinesField = () => {
       <PriceListSheet
         isVisible={priceListSheet.isOpen}
         hasPackages={false}
-        onSelect={priceItem => saveLine(createPackageLine(priceItem))}
+        onSelect={addService}
         onSelectCustom={description =>
           setEditedLine(createCustomLine({ description }))
         }

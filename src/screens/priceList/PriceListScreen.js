@@ -9,7 +9,7 @@ import {
   Screen,
   SearchField,
 } from '../../components';
-import { searchEntries } from '../../components/documents/services/priceListText';
+import { searchEntries } from '../../components/documents/services/searchEntries';
 import { useActions, useIsOwner, useRecords } from '../../store';
 import OwnerOnlyNotice from '../settings/OwnerOnlyNotice';
 import PriceItemSheet from './PriceItemSheet';

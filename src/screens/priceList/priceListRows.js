@@ -1,6 +1,5 @@
 import {
   formatMoney,
-  formatNumber,
   formatQuantity,
 } from '../../../backend/domain/formatting';
 import {
@@ -13,22 +12,18 @@ import {
   comparePriceListEntries,
   isPackage,
 } from '../../../backend/domain/serviceOffers';
+import { formatRuleFields } from '../../components/documents/services/priceListText';
 
-const RULE_SUFFIXES = {
-  depthInches: ' in deep',
-  spacingInches: ' in apart',
-  coverageSquareFeet: ' sq ft coverage',
-  wastePct: '% waste',
-};
+// The density is left out, so that the facts fit beside the price.
+const getListedRuleFields = item => [
+  ...getConversionFields(item).filter(field => field !== 'tonsPerCubicYard'),
+  'wastePct',
+];
 
 const listServiceFacts = item => [
   !item.active && 'Not offered',
   item.unit === 'visit' && formatQuantity(item.defaultQty, 'visit'),
-  ...[...getConversionFields(item), 'wastePct']
-    .filter(field => RULE_SUFFIXES[field] && item.quantityRule?.[field] > 0)
-    .map(
-      field => formatNumber(item.quantityRule[field]) + RULE_SUFFIXES[field],
-    ),
+  ...formatRuleFields(item.quantityRule, getListedRuleFields(item)),
   item.quantityRule?.measurementBasis === 'perimeter' && 'Around the edge',
   !item.isTaxable && 'No tax',
 ];

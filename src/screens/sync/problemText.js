@@ -12,15 +12,8 @@ import {
 } from '../../../backend/domain/geometry';
 import { getLabelName } from '../../../backend/domain/labels';
 import { getUnitName } from '../../../backend/domain/units';
-
-const RULE_PARTS = {
-  depthInches: ' in deep',
-  wastePct: '% waste',
-  tonsPerCubicYard: ' tons per yd³',
-  spacingInches: ' in apart',
-  coverageSquareFeet: ' sq ft coverage',
-  roundingIncrement: ' rounding',
-};
+import { formatVisitRate } from '../../../backend/domain/visitPricing';
+import { formatRuleFields } from '../../components/documents/services/priceListText';
 
 const formatText = text => text;
 
@@ -32,17 +25,10 @@ const formatGeometry = geometry =>
     value: measureGeometry(geometry),
   });
 
-const formatRule = rule =>
-  Object.entries(RULE_PARTS)
-    .filter(([field]) => rule[field])
-    .map(([field, suffix]) => formatNumber(rule[field]) + suffix)
-    .join(', ') || 'As measured';
+const formatRule = rule => formatRuleFields(rule).join(', ') || 'As measured';
 
-const formatVisitPricing = (
-  { pricePerRateArea, rateAreaSquareFeet, minimumCharge },
-  currency,
-) =>
-  `${formatUnitPrice(pricePerRateArea, currency)} per ${formatQuantity(rateAreaSquareFeet, 'sqft')}, ${formatMoney(minimumCharge, currency)} minimum`;
+const formatVisitPricing = (visitPricing, currency) =>
+  `${formatVisitRate(visitPricing, currency)}, ${formatMoney(visitPricing.minimumCharge, currency)} minimum`;
 
 const formatLineQuantity = (qty, currency, line) =>
   formatQuantity(qty, line.unit) +

@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { expectServerRecords } from '../../support/expectServerRecords';
+import { holdRequests } from '../../support/holdRequests';
 import {
   fillField,
   pressButton,
   pressControl,
   setConnected,
 } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { getOpenRoutes, renderApp } from '../../support/renderApp';
 import { expectText, seedPriceList } from './estimateFixtures';
 
 const renderPriceList = options =>
@@ -14,6 +15,22 @@ const renderPriceList = options =>
 
 const searchPriceList = query =>
   fillField('Search services and packages', query);
+
+const addService = async name => {
+  await pressButton('Add service');
+  await fillField('Name', name);
+  await fillField('Price', '150');
+  await pressButton('Save');
+};
+
+const saveSodPackage = async () => {
+  await pressButton('Add package');
+  await fillField('Package name', 'New lawn');
+  await pressControl('radio', 'Turf');
+  await pressButton('Add item');
+  await pressButton(/^Sod/);
+  await pressButton('Save package');
+};
 
 const expectStoredItem = (server, name, expected) =>
   waitFor(() =>
@@ -40,14 +57,37 @@ test('finds services by the name of their group', async () => {
 test('adds a service from a name and a price', async () => {
   const { server } = await renderPriceList();
 
-  await pressButton('Add service');
-  await fillField('Name', 'Stump grinding');
-  await fillField('Price', '150');
-  await pressButton('Save');
+  await addService('Stump grinding');
 
   await expectStoredItem(server, 'Stump grinding', [
     { unit: 'each', unitPrice: 150 },
   ]);
+});
+
+test('adds a service once when its price is corrected after a lost response', async () => {
+  const { server } = await renderPriceList();
+  server.overrideRoute('PUT /price-items/:id', {
+    dropsResponse: true,
+    times: 1,
+  });
+  await addService('Stump grinding');
+  await expectText('Retry');
+
+  await fillField('Price', '175');
+  await pressButton('Save');
+
+  await expectText('Stump grinding saved');
+  await expectStoredItem(server, 'Stump grinding', [{ unitPrice: 175 }]);
+});
+
+test('keeps the first new service when a second is added', async () => {
+  const { server } = await renderPriceList();
+  await addService('Stump grinding');
+
+  await addService('Hedge trimming');
+
+  await expectText('Hedge trimming saved');
+  await expectStoredItem(server, 'Stump grinding', [{ unitPrice: 150 }]);
 });
 
 test('edits a quantity rule under More options', async () => {
@@ -105,12 +145,7 @@ test('needs a connection to save a service', async () => {
 test('builds a package from services', async () => {
   const { server } = await renderPriceList();
 
-  await pressButton('Add package');
-  await fillField('Package name', 'New lawn');
-  await pressControl('radio', 'Turf');
-  await pressButton('Add item');
-  await pressButton(/^Sod/);
-  await pressButton('Save package');
+  await saveSodPackage();
 
   await expectServerRecords(server, 'lineItemTemplates', [
     {
@@ -121,6 +156,38 @@ test('builds a package from services', async () => {
       ],
     },
   ]);
+});
+
+test('stays on the price list when a package is saved after its editor was left', async () => {
+  const { server } = await renderPriceList();
+  const releaseRequests = holdRequests(server, 'PUT /line-item-templates/:id');
+  await saveSodPackage();
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  releaseRequests();
+
+  await expectText('New lawn saved');
+  expect(getOpenRoutes().at(-1).name).toBe('PriceList');
+});
+
+test('asks for the depth of a measured package item that has none', async () => {
+  await renderPriceList({
+    seed: server =>
+      server.seedRecord('priceItems', {
+        name: 'Compost',
+        unit: 'yd3',
+        unitPrice: 60,
+        label: 'bed',
+      }),
+  });
+  await pressButton('Add package');
+  await pressButton('Add item');
+
+  await pressButton(/^Compost/);
+  await pressButton('Add');
+
+  await expectText('Enter a depth.');
 });
 
 test('refuses a package without items', async () => {

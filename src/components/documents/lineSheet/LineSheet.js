@@ -67,7 +67,7 @@ const LineSheet = ({
       headerAction={isNew ? null : renderActions}
       initialValues={line}
       schema={lineItemSchema}
-      validate={values => findQuantityErrors(values, measurements)}
+      validate={values => findQuantityErrors(type, values, measurements)}
       submitLabel={formatSubmitLabel}
       onSubmit={values => onSave(priceFormValues(values, measurements))}
     >

@@ -1,7 +1,9 @@
 import { setIn } from 'formik';
 import { priceLineWithShapes } from '../../../../backend/domain/lineBuilding';
 import { findLineErrors } from '../../../../backend/domain/lineItems';
+import { isMeasuredPackageLine } from '../../../../backend/domain/packages';
 import { lineItemSchema } from '../../../../backend/domain/pricingSchemas';
+import { findQuantityRuleErrors } from '../../../../backend/domain/quantities';
 
 const pricingSchema = lineItemSchema.omit(['description']);
 
@@ -20,10 +22,18 @@ export const priceFormValues = (values, measurements) => {
     : null;
 };
 
-/** Returns Formik errors for a line that has no valid quantity. */
-export const findQuantityErrors = (values, measurements) => {
+/** A package is offered only if every measured line can convert shapes to its unit. */
+export const findPackageLineErrors = line => [
+  ...(isMeasuredPackageLine(line) ? findQuantityRuleErrors(line) : []),
+  ...findLineErrors(line),
+];
+
+/** Returns Formik errors for a line that has no valid quantity. `type` is the record type that holds it. */
+export const findQuantityErrors = (type, values, measurements) => {
   const line = priceFormValues(values, measurements);
-  return (line ? findLineErrors(line) : []).reduce(
+  const findErrors =
+    type === 'lineItemTemplates' ? findPackageLineErrors : findLineErrors;
+  return (line ? findErrors(line) : []).reduce(
     (errors, { field, message }) => setIn(errors, field, message),
     {},
   );

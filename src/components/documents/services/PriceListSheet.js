@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { isPackage } from '../../../../backend/domain/serviceOffers';
 import { useCompany } from '../../../store';
@@ -6,8 +6,10 @@ import AppText from '../../AppText';
 import Button from '../../Button';
 import SearchField from '../../SearchField';
 import Stack from '../../Stack';
-import Sheet from '../../sheets/Sheet';
-import { describeEntry, searchEntries } from './priceListText';
+import SheetFrame from '../../sheets/SheetFrame';
+import SheetPortal from '../../sheets/SheetPortal';
+import { describeEntry } from './priceListText';
+import { searchEntries } from './searchEntries';
 import ServiceRow from './ServiceRow';
 import usePriceListEntries from './usePriceListEntries';
 
@@ -22,9 +24,9 @@ const getFootnote = (matchCount, query) => {
   return matchCount > MAX_RESULT_COUNT ? 'Search to find the rest.' : '';
 };
 
-/** Picks a price item or package. `onSelectCustom` receives the search text as a description. */
-const PriceListSheet = ({
-  isVisible,
+// `query` is held inside the portal. From outside it would reach the input one
+// render late, and the native input would revert each keystroke meanwhile.
+const OpenPriceListSheet = ({
   hasPackages = true,
   onSelect,
   onSelectCustom,
@@ -38,17 +40,14 @@ const PriceListSheet = ({
     entry => hasPackages || !isPackage(entry),
   );
 
-  useEffect(() => setQuery(''), [isVisible]);
-
   const closeAndSelect = (selectValue, value) => {
     onClose();
     selectValue(value);
   };
 
   return (
-    <Sheet
+    <SheetFrame
       title="Price list"
-      isVisible={isVisible}
       onClose={onClose}
       footer={
         <Button
@@ -81,8 +80,15 @@ const PriceListSheet = ({
           {getFootnote(matches.length, query.trim())}
         </AppText>
       </Stack>
-    </Sheet>
+    </SheetFrame>
   );
 };
+
+/** Picks a price item or package. `onSelectCustom` receives the search text as a description. */
+const PriceListSheet = ({ isVisible, ...sheetProps }) => (
+  <SheetPortal isVisible={isVisible}>
+    <OpenPriceListSheet {...sheetProps} />
+  </SheetPortal>
+);
 
 export default PriceListSheet;

@@ -1,16 +1,26 @@
 import {
   formatCount,
+  formatNumber,
   formatUnitPrice,
 } from '../../../../backend/domain/formatting';
-import {
-  buildSearchText,
-  getSearchTerms,
-  matchesSearchTerms,
-} from '../../../../backend/domain/search';
-import { getLabelName } from '../../../../backend/domain/labels';
 import { isPackage } from '../../../../backend/domain/serviceOffers';
 import { getUnitName } from '../../../../backend/domain/units';
 import { formatVisitRate } from '../../../../backend/domain/visitPricing';
+
+const RULE_SUFFIXES = {
+  depthInches: ' in deep',
+  wastePct: '% waste',
+  tonsPerCubicYard: ' tons per yd³',
+  spacingInches: ' in apart',
+  coverageSquareFeet: ' sq ft coverage',
+  roundingIncrement: ' rounding',
+};
+
+/** Formats those of `fields` that a `quantityRule` sets: `['3 in deep', '10% waste']`. */
+export const formatRuleFields = (rule, fields = Object.keys(RULE_SUFFIXES)) =>
+  fields
+    .filter(field => rule?.[field] > 0)
+    .map(field => formatNumber(rule[field]) + RULE_SUFFIXES[field]);
 
 /** Formats the price of a price item or line: `$95.00 per yd³`, `$85.00 each`. */
 export const formatServiceRate = (
@@ -29,12 +39,3 @@ export const describeEntry = (entry, currency) =>
   isPackage(entry)
     ? formatPackageSize(entry.items)
     : formatServiceRate(entry, currency);
-
-export const searchEntries = (entries, query) => {
-  const terms = getSearchTerms(query);
-  return terms.length === 0
-    ? entries
-    : entries.filter(({ name, label }) =>
-        matchesSearchTerms(buildSearchText([name, getLabelName(label)]), terms),
-      );
-};

@@ -46,7 +46,7 @@ const runImport = async (scope, importer, bytes, isDryRun) => {
   } = countBy(entries, entry => entry.outcome);
   return {
     columns: upload.columns,
-    rowCount: upload.rows.length,
+    rowCount: upload.rows.length + upload.ignoredRows.length,
     createdCount: created,
     updatedCount: updated,
     unchangedCount: unchanged,

@@ -76,3 +76,9 @@ test('counts every ignored row and describes the first 200', async () => {
 
   expect([result.ignoredCount, result.ignoredRows.length]).toEqual([250, 200]);
 });
+
+test('the row count includes ignored rows', async () => {
+  const result = await importClients(owner, ['Name', 'Sam Lee', 'Total']);
+
+  expect(result.rowCount).toBe(2);
+});

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { expectServerRecords } from '../../support/expectServerRecords';
+import { holdRequests } from '../../support/holdRequests';
 import {
   fillField,
   pressButton,
   setConnected,
 } from '../../support/interactions';
-import { navigateTo, renderApp } from '../../support/renderApp';
+import { getOpenRoutes, navigateTo, renderApp } from '../../support/renderApp';
 import {
   expectText,
   renderProposal,
@@ -70,6 +71,19 @@ test('converts an accepted proposal and opens the invoice', async () => {
   await pressButton('Convert to invoice');
 
   await expectText('INV-0001');
+});
+
+test('opens no invoice once the user has left during the conversion', async () => {
+  const { server } = await renderDetail('accepted');
+  const releaseRequests = holdRequests(server, 'POST /proposals/:id/invoice');
+  await pressButton('Convert to invoice');
+  await pressButton('Back');
+
+  releaseRequests();
+  await navigateTo('Invoices');
+
+  await screen.findByRole('button', { name: /INV-0001/ });
+  expect(getOpenRoutes().map(({ name }) => name)).toEqual(['Home']);
 });
 
 test('needs a connection to convert', async () => {

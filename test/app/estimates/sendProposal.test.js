@@ -6,7 +6,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
-import { expectText, renderProposal } from './estimateFixtures';
+import { expectText, renderProposal, SAMPLE_ITEMS } from './estimateFixtures';
 
 const SEND_ROUTE = 'POST /proposals/:id/send';
 
@@ -53,6 +53,22 @@ describe('preview', () => {
 
     await expectText('Beds 640 sq ft');
     expect(screen.queryByText(/^Turf/)).toBeNull();
+  });
+
+  test('blocks Send while the discount exceeds the lines', async () => {
+    await renderPreview({ fields: { discount: 800 } });
+
+    await expectText('The discount can be at most $720.00.');
+    await expectText('Overseeding');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('names a line that has no quantity', async () => {
+    await renderPreview({
+      fields: { items: [{ ...SAMPLE_ITEMS[0], qty: 0 }] },
+    });
+
+    await expectText('Overseeding: Enter a quantity above 0.');
   });
 
   test('shares the downloaded PDF', async () => {

@@ -22,8 +22,15 @@ const useProposalActions = proposal => {
   );
   const link = api.resolveUrl(`/p/${proposal.publicToken}`);
 
+  // The user can leave the screen while a request is pending.
+  const openIfFocused = (routeName, params) => {
+    if (navigation.isFocused()) {
+      navigation.push(routeName, params);
+    }
+  };
+
   const openBuilder = ({ id }) =>
-    navigation.push('EstimateBuilder', { proposalId: id });
+    openIfFocused('EstimateBuilder', { proposalId: id });
 
   const copyLink = async () => {
     await clipboard.copyText(link);
@@ -33,7 +40,7 @@ const useProposalActions = proposal => {
   // Converting again returns the same invoice, which fetches one that sync left out.
   const openInvoice = async () => {
     const { id } = invoice ?? (await convertProposal(proposal.id));
-    navigation.navigate('InvoiceDetail', { invoiceId: id });
+    openIfFocused('InvoiceDetail', { invoiceId: id });
   };
 
   return {

@@ -5,6 +5,7 @@ import {
   getPricedShapes,
 } from '../../../../backend/domain/documentDetails';
 import { formatDocumentNumber } from '../../../../backend/domain/formatting';
+import { findPricingErrors } from '../../../../backend/domain/pricing';
 import { Button, Screen, SkeletonRows } from '../../../components';
 import { SendSheet } from '../../../components/documents';
 import ProposalSnapshot from '../../../components/imagery/ProposalSnapshot';
@@ -12,6 +13,7 @@ import useProposalSnapshot from '../../../components/imagery/useProposalSnapshot
 import useDisclosure from '../../../hooks/useDisclosure';
 import { useCompany, useMeasurements } from '../../../store';
 import PreviewMenu from './PreviewMenu';
+import PricingErrorNotice from './PricingErrorNotice';
 import ProposalDocument from './ProposalDocument';
 import SentSnapshot from './SentSnapshot';
 import SnapshotFrame from './SnapshotFrame';
@@ -51,6 +53,8 @@ const ProposalPreview = ({ proposal, client, property }) => {
     buildDocumentDetails({ company, client, property, pricedShapes });
   const isDraft = proposal.status === 'draft';
   const uploadSnapshot = isDraft ? snapshot.uploadSnapshot : undefined;
+  // A shape edit can leave a line without a quantity, or the discount too large.
+  const [pricingError] = isDraft ? findPricingErrors(proposal) : [];
 
   const snapshotNode = isDraft ? (
     <SnapshotFrame labelTotals={details.labelTotals}>
@@ -74,12 +78,15 @@ const ProposalPreview = ({ proposal, client, property }) => {
             label="Send"
             icon="send"
             needsConnection
-            isDisabled={isLoading}
+            isDisabled={isLoading || Boolean(pricingError)}
             onPress={sendSheet.open}
           />
         )
       }
     >
+      {pricingError && (
+        <PricingErrorNotice proposal={proposal} error={pricingError} />
+      )}
       {isLoading ? (
         <SkeletonRows count={4} />
       ) : (

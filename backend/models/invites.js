@@ -21,6 +21,9 @@ export const findInvites = scope =>
 export const deleteInvite = ({ database, company }, id) =>
   database('invites').where({ id, companyId: company.id }).delete();
 
+export const deleteAllInvites = ({ database, company }) =>
+  database('invites').where({ companyId: company.id }).delete();
+
 /** Deletes a valid invite and returns it, else undefined. */
 export const consumeInvite = async (scope, inviteCode) => {
   const [invite] = await selectValidInvites(scope)

@@ -7,7 +7,7 @@ import { deleteUser, findMembers, insertUser } from '../../models/users.js';
 import { HttpError } from '../../utils/HttpError.js';
 import { runCompanyWrite } from '../companyWrite.js';
 import { findUserByCredentials, hashPassword } from './passwords.js';
-import { assertNotLastOwner } from './team.js';
+import { endOwnership, getMember } from './team.js';
 
 export const registerUser = async (
   database,
@@ -48,7 +48,7 @@ export const removeAccount = async scope => {
   await runCompanyWrite(scope, async write => {
     const members = await findMembers(write);
     if (members.some(member => member.id !== write.user.id)) {
-      await assertNotLastOwner(write, write.user.id);
+      await endOwnership(write, await getMember(write, write.user.id));
       await deleteUser(write.database, write.user.id);
       return;
     }

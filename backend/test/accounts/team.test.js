@@ -49,6 +49,28 @@ describe('invites', () => {
     expect((await acceptAsNewUser(invite.inviteCode)).status).toBe(422);
   });
 
+  test.each([
+    ['removed', path => owner.delete(path)],
+    ['demoted', path => owner.patch(path, { role: 'estimator' })],
+  ])('refuses a code that a %s owner could see', async (_, endOwnership) => {
+    const path = `/members/${(await createEstimator(owner)).user.id}`;
+    await owner.patch(path, { role: 'owner' });
+    const { inviteCode } = await createInvite();
+
+    await endOwnership(path);
+
+    expect((await acceptAsNewUser(inviteCode)).status).toBe(422);
+  });
+
+  test('accepts a code after an estimator is removed', async () => {
+    const estimator = await createEstimator(owner);
+    const { inviteCode } = await createInvite();
+
+    await owner.delete(`/members/${estimator.user.id}`);
+
+    expect((await acceptAsNewUser(inviteCode)).status).toBe(200);
+  });
+
   test('refuses a code after seven days', async () => {
     const { inviteCode } = await createInvite();
     setCurrentTime(getInstantAfter({ days: 7, minutes: 1 }));

@@ -1836,6 +1836,7 @@ components:
     Limit:
       name: limit
       in: query
+      description: A page of very large records can be shorter; follow `nextCursor`.
       schema: { type: integer, minimum: 1, maximum: 500, default: 50 }
     Search:
       name: q

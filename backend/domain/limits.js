@@ -9,6 +9,7 @@ export const LIMITS = {
   verticesPerShape: 5_000,
   shapesPerProperty: 2_000,
   linesPerDocument: 500,
+  linkedShapeBytes: 10 * MEGABYTE,
   autoMeasureAcres: 50,
   failedSignIns: 10,
   passwordResetsPerEmail: 5,

@@ -1,5 +1,6 @@
 import { getInstantAfter } from '../utils/instants.js';
 import { selectRows } from './records.js';
+import { buildByteCountSql } from './recordSizes.js';
 import { RECORD_TYPES } from './recordTypes.js';
 
 const SYNCED_TABLES = [...Object.keys(RECORD_TYPES), 'deletions'];
@@ -21,23 +22,6 @@ const FIRST_SYNC_CONDITIONS = {
   activities: 'at > :since',
   deletions: 'false',
 };
-
-/** The columns that can hold more than a few hundred bytes. */
-const LARGE_COLUMNS = {
-  clients: ['notes'],
-  properties: ['boundary'],
-  measurements: ['geometry'],
-  lineItemTemplates: ['items'],
-  proposals: ['items', 'notes', 'frozen_details'],
-  invoices: ['items', 'notes', 'frozen_details'],
-  activities: ['text'],
-};
-
-// pg_column_size gives a value's compressed size without reading the value.
-const buildByteCountSql = table =>
-  LARGE_COLUMNS[table]
-    ?.map(column => `coalesce(pg_column_size(${column}), 0)`)
-    .join(' + ') ?? '0';
 
 const isFirstSync = range => range.afterSequence <= range.firstSyncSequence;
 

@@ -1,11 +1,14 @@
+import { keyBy } from 'es-toolkit';
 import { getSearchTerms } from '../domain/search.js';
 import { UNANSWERED_STATUSES } from '../domain/statuses.js';
 import { decodeCursor, encodeCursor } from '../utils/cursors.js';
-import { getToday, presentRows, selectRows } from './records.js';
+import { findRecordsByIds, getToday, selectRows } from './records.js';
 import { findMatchingRows } from './recordSearch.js';
+import { buildByteCountSql, takeWithinByteBudget } from './recordSizes.js';
 import { RECORD_TYPES } from './recordTypes.js';
 
 const CURSOR_PATTERN = /^[\d:.TZ-]{24} [\da-f-]{36}$/;
+const PAGE_BYTE_BUDGET = 4 * 1024 * 1024;
 const UNPAID_STATUSES = ['sent', 'partially_paid'];
 
 const filterByProposalStatus = (query, status, today) => {
@@ -39,14 +42,16 @@ const filterByStatuses = (query, scope, recordType, statuses) => {
   }
 };
 
-/** Returns a page, newest first. `parentIds` are filters such as `clientId`. */
-export const findRecordPage = async (
-  scope,
-  recordType,
-  { cursor, limit, status = [], q = '', ...parentIds },
-) => {
+/** Returns `{ id, instant, byteCount }` for the first `rowCount` records of a list. */
+const findListKeys = (scope, recordType, filters, rowCount) => {
+  const { cursor, status = [], q = '', ...parentIds } = filters;
+  const { database } = scope;
   const { orderColumn = 'createdAt' } = RECORD_TYPES[recordType];
   const query = selectRows(scope, recordType)
+    .select('id', {
+      instant: orderColumn,
+      byteCount: database.raw(buildByteCountSql(recordType)),
+    })
     .where(parentIds)
     .where(group => filterByStatuses(group, scope, recordType, status));
   if (recordType === 'clients') {
@@ -59,24 +64,34 @@ export const findRecordPage = async (
     ]);
   }
 
-  const order = [orderColumn, 'id'].map(column => ({ column, order: 'desc' }));
+  const order = ['instant', 'id'].map(column => ({ column, order: 'desc' }));
   const terms = getSearchTerms(q);
-  // The extra row shows whether another page follows.
-  const rowCount = limit + 1;
-  const rows =
-    terms.length > 0
-      ? await findMatchingRows(scope.database, query, {
-          terms,
-          order,
-          rowCount,
-        })
-      : await query.orderBy(order).limit(rowCount);
-  const lastRow = rows[limit - 1];
+  return terms.length > 0
+    ? findMatchingRows(database, query, { terms, order, rowCount })
+    : query.orderBy(order).limit(rowCount);
+};
+
+/** Returns a page, newest first. Very large records make it shorter than `limit`. */
+export const findRecordPage = async (
+  scope,
+  recordType,
+  { limit, ...filters },
+) => {
+  // The extra key shows whether another page follows.
+  const keys = await findListKeys(scope, recordType, filters, limit + 1);
+  const pageKeys = takeWithinByteBudget(keys.slice(0, limit), PAGE_BYTE_BUDGET);
+  const ids = pageKeys.map(({ id }) => id);
+  const recordsById = keyBy(
+    await findRecordsByIds(scope, recordType, ids),
+    ({ id }) => id,
+  );
+  const lastKey = pageKeys.at(-1);
   return {
-    items: presentRows(scope, recordType, rows.slice(0, limit)),
+    // A record can be deleted between the two queries.
+    items: ids.map(id => recordsById[id]).filter(Boolean),
     nextCursor:
-      rows.length > limit
-        ? encodeCursor([lastRow[orderColumn], lastRow.id])
+      keys.length > pageKeys.length
+        ? encodeCursor([lastKey.instant, lastKey.id])
         : null,
   };
 };

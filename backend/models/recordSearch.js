@@ -21,9 +21,9 @@ const selectIndexedMatches = (candidates, terms) => {
  * it reads a whole table in order for a rare term. So common terms are looked
  * up in the first rows, and all others in the search indexes.
  *
- * @param {import('knex').Knex.QueryBuilder} candidates
+ * @param {import('knex').Knex.QueryBuilder} candidates Selects the columns of `order`.
  * @param {{ terms: string[], order: object[], rowCount: number }} search
- *   `order` is an argument of knex's `orderBy`, and includes `id`.
+ *   `order` is an argument of knex's `orderBy`.
  */
 export const findMatchingRows = async (
   database,
@@ -32,6 +32,7 @@ export const findMatchingRows = async (
 ) => {
   const firstRows = candidates
     .clone()
+    .select('searchText')
     .orderBy(order)
     .limit(rowCount * SCANNED_ROWS_PER_RESULT);
   const firstMatches = await database(firstRows.as('firstRows'))
@@ -41,14 +42,9 @@ export const findMatchingRows = async (
   if (firstMatches.length === rowCount) {
     return firstMatches;
   }
-  const matches = selectIndexedMatches(candidates, terms).select(
-    order.map(({ column }) => column),
-  );
-  const matchingIds = database
-    .withMaterialized('matches', matches)
+  return database
+    .withMaterialized('matches', selectIndexedMatches(candidates, terms))
     .from('matches')
-    .select('id')
     .orderBy(order)
     .limit(rowCount);
-  return candidates.clone().whereIn('id', matchingIds).orderBy(order);
 };

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import { findChangeKeys } from '../models/changes.js';
 import { findCompany } from '../models/companies.js';
 import { findRecordsByIds } from '../models/records.js';
+import { takeWithinByteBudget } from '../models/recordSizes.js';
 import { RECORD_TYPES } from '../models/recordTypes.js';
 import { decodeCursor, encodeCursor } from '../utils/cursors.js';
 import { HttpError } from '../utils/HttpError.js';
@@ -38,18 +39,6 @@ const readPosition = (cursor, company) => {
   };
 };
 
-/** Includes the key that exceeds the budget, so that a page is never empty. */
-const takeWithinByteBudget = keys => {
-  let byteCount = 0;
-  for (const [index, key] of keys.entries()) {
-    byteCount += key.byteCount;
-    if (byteCount > PAGE_BYTE_BUDGET) {
-      return keys.slice(0, index + 1);
-    }
-  }
-  return keys;
-};
-
 const loadRecords = async (scope, keys) => {
   const records = {};
   for (const recordType of Object.keys(RECORD_TYPES)) {
@@ -78,7 +67,7 @@ export const readSyncPage = async (scope, cursor) => {
           lastSequence: company.changeSequence,
           limit: PAGE_SIZE,
         });
-  const keys = takeWithinByteBudget(candidateKeys);
+  const keys = takeWithinByteBudget(candidateKeys, PAGE_BYTE_BUDGET);
   const [deletedKeys, changedKeys] = partition(keys, key => key.isDeletion);
   const hasMore =
     keys.length === PAGE_SIZE || keys.length < candidateKeys.length;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { keyBy, pick, uniq } from 'es-toolkit';
 import { LINE_INPUT_FIELDS } from '../../domain/inputFields.js';
+import { LIMITS } from '../../domain/limits.js';
 import { getLinkedShapeIds } from '../../domain/lineItems.js';
 import {
   calculateTotals,
@@ -17,6 +18,7 @@ import {
   getRecord,
   updateRecord,
 } from '../../models/records.js';
+import { sumStoredBytes } from '../../models/recordSizes.js';
 import { runGeometryTask } from '../geometry/geometryPool.js';
 
 // An invoice made from a proposal keeps the accepted amounts, even as a draft.
@@ -33,11 +35,16 @@ export const readLineInput = line => ({
 
 /** Returns the shapes of the document's property that its lines link to. */
 export const findLinkedShapes = async (scope, document) => {
-  const shapes = await findRecordsByIds(
-    scope,
-    'measurements',
-    getLinkedShapeIds(document),
-  );
+  const ids = getLinkedShapeIds(document);
+  if (
+    (await sumStoredBytes(scope, 'measurements', ids)) > LIMITS.linkedShapeBytes
+  ) {
+    throw new ValidationError(
+      'items',
+      'The outlines of these shapes pass the limit of 10 MB. Use fewer or simpler shapes.',
+    );
+  }
+  const shapes = await findRecordsByIds(scope, 'measurements', ids);
   return shapes.filter(shape => shape.propertyId === document.propertyId);
 };
 

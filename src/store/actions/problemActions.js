@@ -1,9 +1,6 @@
+import { getLinkedShapeIds } from '../../../backend/domain/lineItems.js';
 import { isSameInput } from '../merge/mergeRecord.js';
-import {
-  getLinkedShapeIds,
-  getParentIds,
-  pickInput,
-} from '../records/recordTypes.js';
+import { getParentIds, pickInput } from '../records/recordTypes.js';
 import { commitOutbox } from './editActions.js';
 
 /** Returns the changes that cannot sync unless the record `id` is created. */

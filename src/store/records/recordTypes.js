@@ -67,9 +67,6 @@ export const pickFields = (source, fields) =>
 export const pickInput = (type, record) =>
   record ? pickFields(record, RECORD_TYPES[type].inputFields) : null;
 
-export const getLinkedShapeIds = record =>
-  (record.items ?? []).flatMap(line => line.measurementIds ?? []);
-
 /**
  * Returns the lazy `[type, parentId]` that must be in memory to edit `record`:
  * a note's timeline, or the shapes of a shape's or a draft's property.

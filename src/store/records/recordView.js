@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import { getLinkedShapeIds } from '../../../backend/domain/lineItems.js';
 import { resolveChange } from '../outbox/resolveChange.js';
 import {
   deriveDraft,
@@ -9,7 +10,6 @@ import {
 import { createRecordTable } from './recordTable.js';
 import {
   DOCUMENT_TYPES,
-  getLinkedShapeIds,
   isFrozenDocument,
   mapRecordTypes,
 } from './recordTypes.js';

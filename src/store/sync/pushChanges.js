@@ -1,9 +1,6 @@
+import { getLinkedShapeIds } from '../../../backend/domain/lineItems.js';
 import { isSameInput } from '../merge/mergeRecord.js';
-import {
-  getLinkedShapeIds,
-  getParentIds,
-  pickInput,
-} from '../records/recordTypes.js';
+import { getParentIds, pickInput } from '../records/recordTypes.js';
 import { sendAttempt } from './sendAttempt.js';
 
 /** Returns the pending creation of a record that `pendingChange` refers to. */

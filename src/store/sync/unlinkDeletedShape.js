@@ -1,10 +1,7 @@
+import { getLinkedShapeIds } from '../../../backend/domain/lineItems.js';
 import { dropDeletedLinks } from '../merge/mergeLines.js';
 import { hasLivePricing } from '../records/recordDefaults.js';
-import {
-  DOCUMENT_TYPES,
-  getLinkedShapeIds,
-  pickInput,
-} from '../records/recordTypes.js';
+import { DOCUMENT_TYPES, pickInput } from '../records/recordTypes.js';
 
 /**
  * Deleting a shape makes the server unlink it from drafts. The stored drafts

@@ -23,7 +23,17 @@ const formatValue = (value, currency) => {
   const text = currency
     ? formatUnitPrice(value, currency)
     : formatNumber(value, MAX_DECIMAL_COUNT);
-  return text.replace(/,/g, '').replace('.', getLocaleDecimalSeparator());
+  return text
+    .replace(/,/g, '')
+    .replace(/\.(?=\d+$)/, getLocaleDecimalSeparator());
+};
+
+/** Accepts the symbol that formatValue shows, which depends on the phone's locale data. */
+const parseText = (text, currency) => {
+  const [symbol] = formatValue(0, currency).split('0');
+  return parseNumberInput(
+    text.startsWith(symbol) ? text.slice(symbol.length) : text,
+  );
 };
 
 /**
@@ -34,10 +44,11 @@ const NumberField = ({ name, currency, onChange, ...textBoxProps }) => {
   const field = useFormField(name, validateNumber);
   const [typedText, setTypedText] = useState(null);
   const isTypedTextCurrent =
-    typedText !== null && Object.is(parseNumberInput(typedText), field.value);
+    typedText !== null &&
+    Object.is(parseText(typedText, currency), field.value);
 
   const changeText = text => {
-    const value = parseNumberInput(text);
+    const value = parseText(text, currency);
     setTypedText(text);
     field.setValue(value);
     onChange?.(value);

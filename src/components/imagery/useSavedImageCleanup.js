@@ -3,16 +3,16 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useSession } from '../../store';
 import { deleteSavedImages } from './savedImages';
 
-/** Deletes the saved aerial images when the user is removed from the company. */
+/** Deletes the saved aerial images on sign-out, unless the session only expired. */
 const useSavedImageCleanup = () => {
   const platform = usePlatform();
-  const { signOutReason } = useSession();
+  const { status, signOutReason } = useSession();
 
   useEffect(() => {
-    if (signOutReason === 'membership_ended') {
+    if (status === 'signedOut' && signOutReason !== 'expired') {
       deleteSavedImages(platform);
     }
-  }, [platform, signOutReason]);
+  }, [platform, status, signOutReason]);
 };
 
 export default useSavedImageCleanup;

@@ -44,7 +44,7 @@ const MeasureScreen = ({ navigation, route }) => {
     );
   }
   if (isLoading) {
-    return <MeasureSkeleton />;
+    return <MeasureSkeleton onBack={() => navigation.goBack()} />;
   }
 
   const site = {

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import { TotalsSkeleton } from './panel/EmptyTotals';
+import MapButton from './controls/MapButton';
+import MapControls from './controls/MapControls';
 import PanelFrame from './panel/PanelFrame';
+import TotalsSkeleton from './panel/TotalsSkeleton';
 
-const MeasureSkeleton = () => (
-  <View
-    accessible
-    role="progressbar"
-    aria-label="Loading"
-    style={styles.screen}
-  >
+const MeasureSkeleton = ({ onBack }) => (
+  <View style={styles.screen}>
+    <MapControls
+      header={<MapButton icon="arrow-left" label="Back" onPress={onBack} />}
+    />
     <PanelFrame>
       <TotalsSkeleton />
     </PanelFrame>

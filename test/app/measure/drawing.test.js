@@ -47,6 +47,21 @@ test('acceptance check 5: a crossing polygon is blocked and not saved', async ()
   expect(await screen.findByText('Nothing measured yet')).toBeOnTheScreen();
 });
 
+test('says that a shape was not saved when the disk is full', async () => {
+  const { platform } = await openMeasure();
+  await pressButton('Area');
+  await tapMap(...getCorners());
+  jest
+    .spyOn(platform.storage, 'setMany')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await pressButton('Finish');
+
+  expect(
+    await screen.findByText(/^Couldn’t save on this phone/),
+  ).toBeOnTheScreen();
+});
+
 test('plays a haptic tap for each vertex', async () => {
   const { platform } = await openMeasure();
   await pressButton('Line');

@@ -9,9 +9,9 @@ import {
 } from '../../support/interactions';
 import { createBox } from '../../support/measureGeometry';
 import { animateCamera } from '../../support/reactNativeMapsMock';
-import { launchApp, navigateTo } from '../../support/renderApp';
+import { getOpenRoutes, launchApp, navigateTo } from '../../support/renderApp';
 import { fireMapEvent, getMapView, queryMapElements } from './mapEvents';
-import { openMeasure } from './openMeasure';
+import { LAWN, openMeasure } from './openMeasure';
 
 const UNLOCATED_PROPERTY = { address: '88 Birch', lat: null, lng: null };
 const NO_COVERAGE = {
@@ -162,6 +162,34 @@ describe('the map', () => {
       /^file:/,
     );
   });
+
+  test('deletes the saved aerial image on sign-out', async () => {
+    const { imageCache } = (await openMeasure()).platform;
+    await waitFor(() => expect(imageCache.getImageUri).toHaveBeenCalled());
+    await navigateTo('Settings');
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    await waitFor(() =>
+      expect(imageCache.deleteImage).toHaveBeenCalledTimes(1),
+    );
+  });
+});
+
+test('can be left while the shapes are being read', async () => {
+  const { platform, account, seeded } = await openMeasure({ shapes: [LAWN] });
+  screen.unmount();
+  await launchApp(platform);
+  jest
+    .spyOn(platform.openStorage(`measurements-${account.user.id}`), 'getMany')
+    .mockReturnValue(new Promise(() => {}));
+  await navigateTo('Measure', seeded);
+  await screen.findByRole('progressbar', { name: 'Loading' });
+
+  await pressButton('Back');
+
+  expect(getOpenRoutes().at(-1).name).toBe('Home');
 });
 
 test('explains a property that no longer exists', async () => {

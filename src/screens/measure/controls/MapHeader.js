@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, Row, Stack } from '../../../components';
+import { AppText, Row, Stack } from '../../../components';
 import { fontScaleLimits, sizes, spacing } from '../../../constants/theme';
 import { splitAddress } from '../../../utils/text';
+import MapButton from './MapButton';
 import useHistoryButtons from './useHistoryButtons';
-
-const MapButton = props => (
-  <IconButton variant="floating" style={styles.button} {...props} />
-);
 
 /** Redo appears below Undo, so that repeated presses on Undo never land on it. */
 const HistoryButtons = () => {
@@ -51,8 +48,7 @@ const MapHeader = ({ address, hasHistoryButtons, locator, onOpenOptions }) => {
         icon="crosshairs-gps"
         label="Here"
         accessibilityHint="Centers the map on your location"
-        aria-busy={locator.isFindingUser}
-        isDisabled={locator.isFindingUser}
+        isWorking={locator.isFindingUser}
         onPress={() => locator.showUserPosition()}
       />
     </Row>
@@ -67,7 +63,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  button: { width: sizes.touchTarget, height: sizes.touchTarget },
 });
 
 export default MapHeader;

@@ -17,6 +17,12 @@ const NO_IMAGERY_PROBLEM = {
   message: 'No aerial photo to auto-measure here. Draw the areas instead.',
 };
 
+const IMAGERY_GAP_PROBLEM = {
+  variant: 'warning',
+  icon: 'image-off-outline',
+  message: 'The aerial photo covers only part of this lot. Draw the rest.',
+};
+
 const EMPTY_RESULT_PROBLEM = {
   variant: 'warning',
   icon: 'vector-polygon',
@@ -37,7 +43,7 @@ const describeFailure = error =>
 const buildRequest = ({ lat, lng, boundary, boundarySource }) =>
   boundarySource === 'user' ? { lat, lng, boundary } : { lat, lng };
 
-/** `problem` describes why the last run added no shapes. */
+/** `problem` describes why the last run added no shapes, or too few. */
 const useAutoMeasure = (property, { onMeasured }) => {
   const api = useApi();
   const isOnline = useIsOnline();
@@ -63,7 +69,7 @@ const useAutoMeasure = (property, { onMeasured }) => {
       result,
       linkedIds: getLinkedShapeIds(proposals),
     });
-    endRun();
+    endRun(result.hasImageryGap ? IMAGERY_GAP_PROBLEM : null);
     onMeasured();
   });
 

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import useToast from '../../../hooks/useToast';
 import { useActions, useChildRecords } from '../../../store';
+import { getErrorMessage } from '../../../utils/errors';
 import { addShapeLinks, getLinkedLineIds, isDraft } from '../editor/lineLinks';
 
 /**
@@ -45,7 +46,7 @@ const useChangeSaver = propertyId => {
       lot && saveRecord('properties', { id: propertyId, ...lot.after }),
       ...shapes.map(saveShape),
       ...saveLinks(shapes.filter(({ before }) => before === null)),
-    ]).catch(error => showToast(error.message, { variant: 'error' }));
+    ]).catch(error => showToast(getErrorMessage(error), { variant: 'error' }));
 };
 
 export default useChangeSaver;

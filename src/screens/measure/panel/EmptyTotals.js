@@ -1,21 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Avatar, Row, Skeleton, Stack } from '../../../components';
+import { AppText, Avatar, Stack } from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
 import { useIsOnline } from '../../../store';
 import useMeasureLayout from '../hooks/useMeasureLayout';
-
-const SKELETON_WIDTHS = ['30%', '34%', '46%', '38%'];
-
-export const TotalsSkeleton = () => (
-  <Stack gap={spacing.sm} style={styles.skeleton}>
-    {SKELETON_WIDTHS.map(width => (
-      <Row key={width} justify="space-between">
-        <Skeleton width={width} height={spacing.lg} />
-        <Skeleton width="28%" height={spacing.lg} />
-      </Row>
-    ))}
-  </Stack>
-);
 
 const EmptyTotals = () => {
   const { isPanelCompact } = useMeasureLayout();
@@ -36,7 +23,6 @@ const EmptyTotals = () => {
 };
 
 const styles = StyleSheet.create({
-  skeleton: { flexGrow: 1, justifyContent: 'space-evenly' },
   empty: { flexGrow: 1, justifyContent: 'center' },
 });
 

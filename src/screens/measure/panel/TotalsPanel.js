@@ -12,13 +12,14 @@ import { sizes, spacing } from '../../../constants/theme';
 import useBackHandler from '../../../hooks/useBackHandler';
 import { useEditorDispatch, useEditorState } from '../EditorContext';
 import useMeasureLayout from '../hooks/useMeasureLayout';
-import EmptyTotals, { TotalsSkeleton } from './EmptyTotals';
+import EmptyTotals from './EmptyTotals';
 import LotNotice from './LotNotice';
 import PanelFrame from './PanelFrame';
 import PanelHandle from './PanelHandle';
 import ShapeRow from './ShapeRow';
 import TotalRow from './TotalRow';
 import { buildTotalRows } from './totalRows';
+import TotalsSkeleton from './TotalsSkeleton';
 
 // The rows that fit in the collapsed panel with a notice or a hint below them.
 const MAX_SHORT_LIST_ROW_COUNT = 3;

@@ -1,31 +1,21 @@
 import { getDateInZone } from '../../../backend/domain/dates.js';
 import {
-  createAcceptedProposal,
   createSentInvoice,
   createSentProposal,
   postSend,
 } from '../../../backend/test/support/documents.js';
 import {
-  connectPaymentAccount,
-  postPayment,
-} from '../../../backend/test/support/payments.js';
-import {
   pressButton,
   signIn,
   test,
 } from '../../../test/e2e/support/fixtures.mjs';
-import { waitForEmail } from '../../../test/e2e/support/inbox.mjs';
 import { openJob } from '../../../test/e2e/support/proposals.mjs';
 import {
   captureScreen,
   captureWebPage,
   waitForText,
 } from '../support/capture.mjs';
-import {
-  captureClientPage,
-  captureEmail,
-  capturePdf,
-} from '../support/captureDocuments.mjs';
+import { captureClientPage, capturePdf } from '../support/captureDocuments.mjs';
 import { findDemoDocument } from '../support/scenes.mjs';
 
 // These zones are 26 hours apart, so a date in the first has passed in the second.
@@ -77,34 +67,4 @@ test('closed documents', async ({ page, server, owner }) => {
 
   await page.goto(`${server.url}/p/unknown`);
   await captureWebPage(page, 'unknown-link');
-});
-
-test('emails', async ({ page, server, owner }) => {
-  await connectPaymentAccount(owner);
-  const proposal = await createAcceptedProposal(owner, { depositPct: 25 });
-  await captureClientPage(page, server, proposal, 'proposal-deposit-due');
-  const { recipientEmail, clientId } = proposal;
-  const invoice = await createSentInvoice(owner, { clientId });
-  await postPayment(owner, invoice, { shouldEmailReceipt: true });
-  await owner.post('/invites', { email: recipientEmail });
-  await owner.post('/auth/password-resets', { email: owner.user.email });
-
-  for (const [name, address, subjectPattern] of [
-    ['proposal', recipientEmail, /^Proposal/],
-    ['acceptance', recipientEmail, /^You accepted/],
-    ['invoice', recipientEmail, /^Invoice/],
-    ['receipt', recipientEmail, /^Receipt/],
-    ['invite', recipientEmail, /^Join/],
-    ['owner-notice', owner.user.email, /accepted/],
-    ['password-reset', owner.user.email, /^Reset/],
-  ]) {
-    await captureEmail(
-      page,
-      await waitForEmail(server, address, subjectPattern),
-      name,
-    );
-  }
-  await page.getByRole('link', { name: 'Choose a new password' }).click();
-  await waitForText(page, 'Save password');
-  await captureWebPage(page, 'password-reset');
 });

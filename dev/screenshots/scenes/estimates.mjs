@@ -1,7 +1,18 @@
+import {
+  createMeasurement,
+  createProperty,
+  createProposal,
+} from '../../../backend/test/support/records.js';
+import { createRectangle } from '../../../backend/test/support/shapes.js';
 import { placeRectangle } from '../../../test/e2e/support/drawing.mjs';
-import { pressButton, test } from '../../../test/e2e/support/fixtures.mjs';
+import {
+  pressButton,
+  signIn,
+  test,
+} from '../../../test/e2e/support/fixtures.mjs';
 import {
   fillField,
+  openJob,
   startEstimate,
 } from '../../../test/e2e/support/proposals.mjs';
 import {
@@ -10,6 +21,7 @@ import {
   captureScreen,
   captureScrollEnd,
   captureSheet,
+  waitForText,
 } from '../support/capture.mjs';
 import {
   confirmDraftDeletion,
@@ -18,6 +30,22 @@ import {
   openUnmeasuredLot,
   signInToDemoCompany,
 } from '../support/scenes.mjs';
+
+/** Returns a draft of 10,000 sq ft of sod, and the shape that it is priced from. */
+const createSodDraft = async (owner, fields) => {
+  const property = await createProperty(owner);
+  const shape = await createMeasurement(owner, { propertyId: property.id });
+  const items = [
+    {
+      description: 'Sod, installed',
+      unit: 'sqft',
+      unitPrice: 1.75,
+      measurementIds: [shape.id],
+    },
+  ];
+  const draft = await createProposal(owner, { property, items, ...fields });
+  return { draft, shape };
+};
 
 test('estimate builder', async ({ page }) => {
   await signInToDemoCompany(page);
@@ -64,4 +92,34 @@ test('a first estimate', async ({ page, owner }) => {
   await page.goto('');
   await pressButton(page, 'Jobs');
   await captureAfterPress(page, /not delivered/, 'jobs-undelivered');
+});
+
+test('a discount above the lines', async ({ page, owner }) => {
+  const { draft, shape } = await createSodDraft(owner, { discount: 1000 });
+  const geometry = createRectangle({ width: 20, height: 20 });
+  await owner
+    .put(`/measurements/${shape.id}`, { ...shape, geometry })
+    .expect(200);
+  await signIn(page, owner);
+  await openJob(page, draft);
+  await waitForText(page, 'The discount can be at most');
+  await captureScreen(page, 'estimate-discount-warning');
+  await captureAfterPress(page, 'Preview', 'estimate-discount-preview');
+});
+
+test('a failed snapshot', async ({ page, owner }) => {
+  const { draft } = await createSodDraft(owner);
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.toDataURL = () => '';
+  });
+  await signIn(page, owner);
+  await openJob(page, draft);
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Send');
+  await captureAfterPress(
+    page,
+    /^Send · /,
+    'estimate-snapshot-failed',
+    'Send without the picture',
+  );
 });

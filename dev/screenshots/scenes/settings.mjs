@@ -1,4 +1,5 @@
 import { createEstimator } from '../../../backend/test/support/accounts.js';
+import { createOnboardingUrl } from '../../../backend/test/support/payments.js';
 import {
   pressButton,
   signIn,
@@ -12,6 +13,7 @@ import {
   captureSheet,
   closeSheet,
   waitForText,
+  waitUntilToastCloses,
 } from '../support/capture.mjs';
 import { signInToDemoCompany } from '../support/scenes.mjs';
 
@@ -93,5 +95,45 @@ test('invitations and imports', async ({ page, owner }) => {
     'Import 1 client',
     'settings-import-summary',
     'View clients',
+  );
+});
+
+test('card payments that need details', async ({ page, owner }) => {
+  await createOnboardingUrl(owner);
+  await signIn(page, owner);
+  await captureAfterPress(
+    page,
+    'Settings',
+    'settings-needs-details',
+    'Needs details',
+  );
+  await captureAfterPress(
+    page,
+    /^Card payments/,
+    'settings-card-payments-needs-details',
+    'Continue setup',
+  );
+});
+
+test('an owner steps down', async ({ page, owner }) => {
+  await createEstimator(owner);
+  await signIn(page, owner);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Team/);
+  await pressButton(page, /^Manage/);
+  await pressButton(page, /^Make owner/);
+  await waitForText(page, 'is now an owner');
+  await waitUntilToastCloses(page);
+  await captureAfterPress(
+    page,
+    `Manage ${owner.user.displayName}`,
+    'settings-step-down-menu',
+  );
+  await captureAfterPress(page, /^Step down to/, 'settings-step-down');
+  await captureAfterPress(
+    page,
+    'Step down',
+    'settings-stepped-down',
+    'Only an owner',
   );
 });

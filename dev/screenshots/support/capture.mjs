@@ -15,6 +15,12 @@ export const DEVICES = {
 
 const PHONES = [DEVICES.phone, DEVICES.smallPhone, DEVICES.largePhone];
 
+const WEB_DEVICES_BY_DIRECTORY = {
+  'web-desktop': DEVICES.desktop,
+  'web-small-phone': DEVICES.smallPhone,
+  'web-phone': DEVICES.phone,
+};
+
 export const getOutputPath = (directoryName, name) =>
   fileURLToPath(
     new URL(
@@ -55,17 +61,18 @@ export const captureScreen = async (page, name, devices = PHONES) => {
   await emulateDevice(page, DEVICES.phone);
 };
 
-/** Captures a web page or an email on a phone and a desktop, at its full length. */
+/** Captures a web page or an email on a desktop and two phones, at its full length. */
 export const captureWebPage = async (page, name) => {
-  for (const deviceName of ['desktop', 'phone']) {
-    const { width, height } = DEVICES[deviceName];
+  for (const [directoryName, { width, height }] of Object.entries(
+    WEB_DEVICES_BY_DIRECTORY,
+  )) {
     await page.setViewportSize({ width, height });
     // A viewport as tall as the page keeps a sticky footer below the content.
     await emulateDevice(page, {
       width,
       height: await page.evaluate(() => document.documentElement.scrollHeight),
     });
-    await page.screenshot({ path: getOutputPath(`web-${deviceName}`, name) });
+    await page.screenshot({ path: getOutputPath(directoryName, name) });
   }
 };
 
@@ -108,3 +115,6 @@ export const captureScrollEnd = async (page, name) => {
 
 export const waitForText = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+export const waitUntilToastCloses = page =>
+  expect(page.getByRole('status')).toBeHidden();

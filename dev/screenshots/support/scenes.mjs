@@ -5,13 +5,12 @@ import {
   createProperty,
 } from '../../../backend/test/support/records.js';
 import {
-  expect,
   findDemoPlace,
-  findVisibleText,
   pressButton,
   signIn,
 } from '../../../test/e2e/support/fixtures.mjs';
 import { startEstimate } from '../../../test/e2e/support/proposals.mjs';
+import { waitForText, waitUntilToastCloses } from './capture.mjs';
 
 const findLogin = role => TEST_LOGINS.find(login => login.role === role);
 
@@ -61,8 +60,8 @@ export const copyDemoEstimate = async page => {
   await pressButton(page, /Cedar Court Residence.*Viewed/);
   await pressButton(page, 'More actions');
   await pressButton(page, 'Copy to a new estimate');
-  await expect(findVisibleText(page, /^Estimate P-/)).toBeVisible();
-  await expect(page.getByRole('status')).toBeHidden();
+  await waitForText(page, /^Estimate P-/);
+  await waitUntilToastCloses(page);
 };
 
 export const confirmDraftDeletion = page =>

@@ -2860,4 +2860,7 @@ components:
           type: string
           enum: [user, parcel, estimated, null]
           nullable: true
+        hasImageryGap:
+          type: boolean
+          description: True when the imagery covers only part of the lot, so that areas are missing.
         imageryMetadata: { $ref: '#/components/schemas/ImageryMetadata' }

@@ -1,5 +1,7 @@
 import { buildFeatures } from '../polygons/buildFeatures.js';
 import { buildShapes } from '../polygons/buildShapes.js';
+import { visitPolygonPixels } from '../polygons/raster/rasterizePolygons.js';
+import { UNKNOWN } from '../segmentation/landCover.js';
 import { segmentImage } from '../segmentation/segmentImage.js';
 import { estimateBoundary } from './estimateBoundary.js';
 import {
@@ -7,6 +9,19 @@ import {
   convertPositionToPoint,
   convertRingsToGeometry,
 } from './imageFrame.js';
+
+/** The fraction of a lot that may lack imagery without `hasImageryGap`. */
+const TOLERATED_GAP_FRACTION = 0.01;
+
+const hasImageryGap = ({ classes }, lotRings) => {
+  let pixelCount = 0;
+  let unknownCount = 0;
+  visitPolygonPixels(classes, lotRings, index => {
+    pixelCount += 1;
+    unknownCount += classes.values[index] === UNKNOWN ? 1 : 0;
+  });
+  return unknownCount > pixelCount * TOLERATED_GAP_FRACTION;
+};
 
 /**
  * Runs the CPU-bound part of auto-measure, from pixels to GeoJSON.
@@ -26,9 +41,10 @@ export const analyzeLot = async (runModel, { image, frame, pin, boundary }) => {
       frame,
       estimateBoundary(segmentation, convertPositionToPoint(frame, pin)),
     );
-  const shapes = buildShapes(
-    segmentation,
-    convertGeometryToRings(frame, lotBoundary),
-  );
-  return { features: buildFeatures(frame, shapes), boundary: lotBoundary };
+  const lotRings = convertGeometryToRings(frame, lotBoundary);
+  return {
+    features: buildFeatures(frame, buildShapes(segmentation, lotRings)),
+    boundary: lotBoundary,
+    hasImageryGap: hasImageryGap(segmentation, lotRings),
+  };
 };

@@ -134,6 +134,27 @@ describe('result', () => {
     ).toEqual(METADATA);
   });
 
+  test.each([
+    [1, false],
+    [0.5, true],
+  ])(
+    'with imagery on a fraction %d of the lot, hasImageryGap is %s',
+    async (coveredFraction, expected) => {
+      const readImage = async request => {
+        const image = await readWhiteImage(request);
+        image.pixels.fill(0, image.pixels.length * coveredFraction);
+        return image;
+      };
+
+      const result = await createLawnMeasurer({
+        parcel: PARCEL,
+        readImage,
+      }).measureLot(PIN);
+
+      expect(result.hasImageryGap).toBe(expected);
+    },
+  );
+
   test('still holds the parcel when there is no imagery', async () => {
     const result = await createLawnMeasurer({
       parcel: PARCEL,

@@ -60,6 +60,16 @@ test('says how much turf is assumed under trees', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says when part of the lot has no aerial photo', async () => {
+  await runAutoMeasure({ measureResult: { ...RESULT, hasImageryGap: true } });
+
+  expect(
+    await screen.findByText(
+      'The aerial photo covers only part of this lot. Draw the rest.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('relabels an unsure shape with one tap', async () => {
   const { server } = await runAutoMeasure({
     measureResult: createLawnResult({ needsReview: true }),

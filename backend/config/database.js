@@ -30,8 +30,9 @@ const SESSION_OPTIONS = [
 
 const convertToCamelCase = memoize(camelCase);
 
-const convertToSnakeCase = identifier =>
-  identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+export const convertToSnakeCase = memoize(identifier =>
+  identifier.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+);
 
 const convertRowKeys = row =>
   row?.constructor === Object

@@ -1,9 +1,20 @@
+import { convertToSnakeCase } from '../config/database.js';
 import { getCurrentInstant, getInstantAfter } from '../utils/instants.js';
 import { createRandomToken, hashText } from '../utils/tokens.js';
 import { USER_COLUMNS } from './users.js';
 
 const IDLE_LIFETIME_DAYS = 90;
 const DAY_MS = 86_400_000;
+
+// Every request runs this, and building and planning it take longer than running
+// it. So it is plain SQL, and findSession prepares it.
+const FIND_SESSION_SQL = `
+  select expires_at as "expiresAt", time_zone as "timeZone",
+    ${USER_COLUMNS.map(name => `users.${convertToSnakeCase(name)} as "${name}"`).join(', ')}
+  from sessions
+  left join users on users.id = sessions.user_id
+  left join companies on companies.id = users.company_id
+  where token_hash = ? and expires_at > ?`;
 
 /** Returns the bearer token. Only its hash is stored. */
 export const createSession = async (database, userId) => {
@@ -19,17 +30,10 @@ export const createSession = async (database, userId) => {
 /** `user` is null for a removed member, and `company` before one is joined. */
 export const findSession = async (database, token) => {
   const tokenHash = hashText(token);
-  const row = await database('sessions')
-    .leftJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('companies', 'companies.id', 'users.companyId')
-    .where({ tokenHash })
-    .where('expiresAt', '>', getCurrentInstant())
-    .first(
-      'expiresAt',
-      'timeZone',
-      ...USER_COLUMNS.map(name => `users.${name}`),
-    )
-    // A prepared statement: planning the joins takes longer than running them.
+  const {
+    rows: [row],
+  } = await database
+    .raw(FIND_SESSION_SQL, [tokenHash, getCurrentInstant()])
     .options({ name: 'find_session' });
   if (!row) {
     return null;

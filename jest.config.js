@@ -4,7 +4,6 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
-  '@shopify/flash-list',
   '@dr.pogodin',
   'uuid',
 ];
@@ -24,10 +23,7 @@ const createPhoneProject = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/test/app/**/*.test.js'],
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.js'],
 });
 

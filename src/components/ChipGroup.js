@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import Chip from './Chip';
@@ -59,4 +60,4 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
 });
 
-export default ChipGroup;
+export default memo(ChipGroup);

@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { resolveColor, sizes } from '../constants/theme';
 
 /** Decorative: the surrounding control carries the accessible label. */
@@ -12,4 +13,4 @@ const Icon = ({ name, size = sizes.icon, color = 'text', style }) => (
   />
 );
 
-export default Icon;
+export default memo(Icon);

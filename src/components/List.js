@@ -1,60 +1,73 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useContext } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { colors, spacing } from '../constants/theme';
 import useRefreshControl from '../hooks/useRefreshControl';
+import ListCell from './ListCell';
 import Stack from './Stack';
 import { ScreenContext } from './screen/ScreenContext';
 
 const getRecordId = record => record.id;
 
-// New rows arrive at the top of most lists and must scroll into view.
-const CONTENT_POSITION = { disabled: true };
+const getIndexKey = (record, index) => String(index);
 
-/** The virtualized body of a `<Screen isScrollable={false}>`. */
+// In list heights. Every keystroke of a search renders the whole window.
+const SCROLLING_WINDOW_SIZE = 7;
+const TYPING_WINDOW_SIZE = 1;
+
+/**
+ * The virtualized body of a `<Screen isScrollable={false}>`. It is not a
+ * FlashList, whose version 2.3 throws when its data shrinks during a layout.
+ *
+ * A list with a `query` scrolls to its top when that changes. It reuses its rows
+ * for the new matches, so they must not hold state.
+ */
 const List = ({
   data,
   renderItem,
   variant = 'cards',
+  query,
   header = null,
   footer = null,
   emptyState = null,
   onRefresh,
   isLoadingMore = false,
-  ...listProps
+  onEndReached,
 }) => {
   const { contentPadding, onScroll } = useContext(ScreenContext);
   const refreshControl = useRefreshControl(onRefresh);
-  const lastIndex = data.length - 1;
+  const listRef = useRef(null);
+  const [scrolledQuery, setScrolledQuery] = useState(null);
+  const isTyping = Boolean(query) && query !== scrolledQuery;
 
-  const renderCell = useCallback(
-    info =>
-      variant === 'grouped' ? (
-        <View
-          style={[
-            styles.groupedCell,
-            info.index === 0 && styles.firstCell,
-            info.index === lastIndex && styles.lastCell,
-          ]}
-        >
-          <View style={info.index > 0 && styles.divided}>
-            {renderItem(info)}
-          </View>
-        </View>
-      ) : (
-        <View style={styles.spaced}>{renderItem(info)}</View>
-      ),
-    [variant, renderItem, lastIndex],
-  );
+  const handleScroll = event => {
+    onScroll(event);
+    if (isTyping && event.nativeEvent.contentOffset.y > 0) {
+      setScrolledQuery(query);
+    }
+  };
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
-    <FlashList
+    <FlatList
+      ref={listRef}
       tabIndex={0}
       data={data}
-      renderItem={renderCell}
-      keyExtractor={getRecordId}
+      renderItem={({ item, index }) => (
+        <ListCell
+          item={item}
+          renderItem={renderItem}
+          variant={variant}
+          isFirst={index === 0}
+          isLast={index === data.length - 1}
+        />
+      )}
+      keyExtractor={query === undefined ? getRecordId : getIndexKey}
+      windowSize={isTyping ? TYPING_WINDOW_SIZE : SCROLLING_WINDOW_SIZE}
       ListHeaderComponent={
-        header ? <Stack style={styles.spaced}>{header}</Stack> : null
+        header ? <Stack style={styles.header}>{header}</Stack> : null
       }
       ListEmptyComponent={emptyState}
       ListFooterComponent={
@@ -72,28 +85,18 @@ const List = ({
         contentPadding,
         data.length === 0 && styles.empty,
       ]}
-      maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onScroll={onScroll}
-      {...listProps}
+      onScroll={handleScroll}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  spaced: { paddingBottom: spacing.md },
-  groupedCell: { paddingHorizontal: spacing.lg, backgroundColor: colors.card },
-  firstCell: {
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastCell: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-  divided: { borderTopWidth: sizes.hairline, borderTopColor: colors.divider },
+  header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
   empty: { flexGrow: 1 },
 });

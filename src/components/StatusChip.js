@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { STATUS_NAMES } from '../../backend/domain/statuses';
 import Badge from './Badge';
 
@@ -19,4 +20,4 @@ const StatusChip = ({ status, style }) => (
   />
 );
 
-export default StatusChip;
+export default memo(StatusChip);

@@ -21,7 +21,7 @@ const createInitialState = () => ({
   // The replica is mutable. Incrementing viewRevision reruns the selectors.
   replica: null,
   viewRevision: 0,
-  // True while only the records of the Clients tab have been read from disk.
+  // True while only the clients have been read from disk.
   isLoadingRecords: false,
   editCount: 0,
   queries: {},

@@ -6,12 +6,6 @@ import { createReplica } from './replica.js';
 import { migrateStorage } from './storage/migrateStorage.js';
 import { createUserStorage } from './storage/userStorage.js';
 
-const FIRST_SCREEN_TYPES = ['clients', 'properties'];
-
-const REMAINING_TYPES = Object.keys(RECORD_TYPES).filter(
-  type => !FIRST_SCREEN_TYPES.includes(type),
-);
-
 const filterByPrefix = (keys, prefix) =>
   keys.filter(key => key.startsWith(prefix));
 
@@ -39,8 +33,8 @@ const readQueries = async (storage, keys) => {
 };
 
 /**
- * Reads what the Clients tab needs from disk into the store. The replica must
- * not be edited or synced until `loadRemainingRecords` has finished.
+ * Reads the outbox and the clients, which the first screen lists. The replica
+ * must not be edited or synced until `loadRemainingRecords` has finished.
  */
 export const openReplica = async context => {
   const { store, platform } = context;
@@ -62,11 +56,9 @@ export const openReplica = async context => {
   const keys = await storage.listKeys();
   const queries = await readQueries(storage, keys);
   await loadOutbox(replica, keys);
-  await replica.serverRecords.loadTypes(FIRST_SCREEN_TYPES);
+  await replica.serverRecords.loadTypes(['clients']);
   replica.refreshView(
-    replica.outbox
-      .getChanges()
-      .filter(({ type }) => FIRST_SCREEN_TYPES.includes(type)),
+    replica.outbox.getChanges().filter(({ type }) => type === 'clients'),
   );
   store.setState({
     replica,
@@ -80,7 +72,9 @@ export const openReplica = async context => {
 
 export const loadRemainingRecords = async store => {
   const { serverRecords, outbox, refreshView } = store.getState().replica;
-  await serverRecords.loadTypes(REMAINING_TYPES);
+  await serverRecords.loadTypes(
+    Object.keys(RECORD_TYPES).filter(type => type !== 'clients'),
+  );
   await Promise.all(
     outbox
       .getChanges()

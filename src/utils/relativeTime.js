@@ -1,11 +1,14 @@
 import { DateTime } from 'luxon';
 
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 const MAX_RELATIVE_DAY_COUNT = 6;
 
 const parseIso = iso => DateTime.fromISO(iso, { locale: 'en-US' });
 
+// Luxon's diff is too slow for list rows. Rounding absorbs daylight saving time.
 const countDaysBetween = (start, end) =>
-  Math.round(end.startOf('day').diff(start.startOf('day'), 'days').days);
+  Math.round((end.startOf('day') - start.startOf('day')) / DAY_MS);
 
 /** Formats an ISO date or timestamp as `May 12`, with the year unless it is the current one. */
 export const formatShortDate = (iso, now = DateTime.now()) => {
@@ -25,7 +28,7 @@ export const formatRelativeDate = (date, today) => {
 /** Formats a past timestamp as `just now`, `10 min ago`, `3 hr ago`, `yesterday`, `4 days ago` or `Apr 2`. */
 export const formatTimeAgo = (timestamp, now = DateTime.now()) => {
   const time = parseIso(timestamp);
-  const minuteCount = Math.floor(now.diff(time, 'minutes').minutes);
+  const minuteCount = Math.floor((now - time) / MINUTE_MS);
   const dayCount = countDaysBetween(time, now);
   if (minuteCount < 60) {
     return minuteCount < 1 ? 'just now' : `${minuteCount} min ago`;

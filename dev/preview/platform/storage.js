@@ -36,9 +36,11 @@ export const openStorage = databaseName => {
       const readEntries =
         keys.length > MAX_KEY_REQUEST_COUNT ? scanEntries : requestEntries;
       const valueByKey = new Map(await readEntries(keys, store));
-      return Object.fromEntries(
-        keys.map(key => [key, valueByKey.get(key) ?? null]),
-      );
+      const values = {};
+      for (const key of keys) {
+        values[key] = valueByKey.get(key) ?? null;
+      }
+      return values;
     },
   };
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { formatCount } from '../../../backend/domain/formatting';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { useSyncStatus } from '../../store';
@@ -59,4 +60,4 @@ const SyncBanner = ({ style }) => {
   );
 };
 
-export default SyncBanner;
+export default memo(SyncBanner);

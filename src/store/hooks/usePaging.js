@@ -36,10 +36,12 @@ export const usePaging = (type, filters = {}, { isEnabled = true } = {}) => {
   }, [isActive, pager, loadNextPage]);
 
   const loadMore = useCallback(async () => {
-    if (isActive) {
+    // A short list reaches its end at once, which must not skip the debounce.
+    const state = pager.getState();
+    if (isActive && (state.cursor || state.error)) {
       await loadNextPage({ skipsKnownPages: true });
     }
-  }, [isActive, loadNextPage]);
+  }, [isActive, pager, loadNextPage]);
 
   return { loadMore, isLoadingMore, hasMore, error };
 };

@@ -1,6 +1,6 @@
 import {
   buildClientDirectory,
-  searchClientDirectory,
+  createClientSearch,
 } from '../../../src/screens/clients/list/clientDirectory';
 
 const CLIENTS = [
@@ -13,9 +13,9 @@ const CLIENTS = [
 const PROPERTY = { clientId: '3', address: '1420 Oak Ridge Dr' };
 
 const findNames = (query, properties = [PROPERTY]) =>
-  searchClientDirectory(buildClientDirectory(CLIENTS, properties), query).map(
-    entry => entry.client.name,
-  );
+  createClientSearch(buildClientDirectory(CLIENTS, properties))
+    .findItems(query)
+    .map(entry => entry.client.name);
 
 test('sorts by name without regard to case or accents', () => {
   expect(findNames('')).toEqual(['de la Cruz', 'Émile Nguyễn', 'Zimmer Farms']);

@@ -6,7 +6,7 @@ jest.useFakeTimers();
 /** Starts the triggers and forgets the sync that they run at once. */
 const startTriggers = async () => {
   const store = createStore(() => ({
-    session: { status: 'signedIn' },
+    isLoadingRecords: false,
     hasNetwork: true,
     isServerReachable: true,
     editCount: 0,
@@ -35,6 +35,15 @@ test('a burst of edits causes one sync', async () => {
 
   [1, 2, 3].forEach(editCount => store.setState({ editCount }));
   await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(syncRecords).toHaveBeenCalledTimes(1);
+});
+
+test('the end of the disk read syncs at once', async () => {
+  const { store, syncRecords } = await startTriggers();
+
+  store.setState({ isLoadingRecords: true });
+  store.setState({ isLoadingRecords: false });
 
   expect(syncRecords).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import useBackHandler from '../../../hooks/useBackHandler';
 import useDisclosure from '../../../hooks/useDisclosure';
 import useIsNarrowWindow from '../../../hooks/useIsNarrowWindow';
@@ -34,19 +34,23 @@ const DocumentListScreen = ({
   const { syncRecords } = useActions();
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowWindow();
-  const listRef = useRef(null);
   const search = useDisclosure();
   const [query, setQuery] = useState('');
   const [filterValue, setFilterValue] = useState(filters[0].value);
   const { statuses } = filters.find(({ value }) => value === filterValue);
   const { documents, hasDocuments, paging } = useDocumentList(type, {
     statuses,
+    isSearching: search.isOpen,
     query,
     getStatus,
   });
   const renderItem = useCallback(
     ({ item }) => <RowComponent document={item} />,
     [],
+  );
+  const chipOptions = useMemo(
+    () => filters.map(({ value, label }) => ({ value, label })),
+    [filters],
   );
   const hasSummary = hasDocuments && !search.isOpen;
 
@@ -61,10 +65,6 @@ const DocumentListScreen = ({
   };
 
   useBackHandler(isFocused && search.isOpen, closeSearch);
-
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   const noMatchState = (
     <EmptyState
@@ -118,7 +118,7 @@ const DocumentListScreen = ({
       }
     >
       <List
-        ref={listRef}
+        query={query}
         data={documents}
         renderItem={renderItem}
         header={
@@ -128,7 +128,7 @@ const DocumentListScreen = ({
               <ChipGroup
                 isScrollable
                 label="Status"
-                options={filters.map(({ value, label }) => ({ value, label }))}
+                options={chipOptions}
                 value={filterValue}
                 onChange={setFilterValue}
               />

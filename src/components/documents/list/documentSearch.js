@@ -1,49 +1,38 @@
 import {
   buildClientSearchText,
   buildSearchText,
-  getSearchTerms,
-  matchesSearchTerms,
 } from '../../../../backend/domain/search';
+import { createListSearch } from '../../../utils/listSearch';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
 
-// Records are immutable, and normalizing their text is most of a search's cost.
-const searchTextByRecord = new WeakMap();
+const getNumberText = memoizeByObject(({ number }) =>
+  buildSearchText([number]),
+);
 
-const getSearchText = (record, buildText) => {
-  if (!searchTextByRecord.has(record)) {
-    searchTextByRecord.set(record, buildText(record));
-  }
-  return searchTextByRecord.get(record);
-};
+const getClientText = memoizeByObject(buildClientSearchText);
 
-const buildNumberText = ({ number }) => buildSearchText([number]);
+const getAddressText = memoizeByObject(({ address }) =>
+  buildSearchText([address]),
+);
 
-const buildAddressText = ({ address }) => buildSearchText([address]);
-
-const createTextLookup = (records, buildText) => {
+const createTextLookup = (records, getText) => {
   const recordsById = new Map(records.map(record => [record.id, record]));
-  return id =>
-    recordsById.has(id) ? getSearchText(recordsById.get(id), buildText) : '';
+  return id => (recordsById.has(id) ? getText(recordsById.get(id)) : '');
 };
 
-/** Returns the text of each document's number, client and property, in order. */
-export const buildSearchTexts = (documents, { clients, properties }) => {
-  const getClientText = createTextLookup(clients, buildClientSearchText);
-  const getPropertyText = createTextLookup(properties, buildAddressText);
-  return documents.map(document =>
+/** Returns an indexed search of each document's number, client and property. */
+export const createDocumentSearch = (documents, { clients, properties }) => {
+  const findClientText = createTextLookup(clients, getClientText);
+  const findAddressText = createTextLookup(properties, getAddressText);
+  const search = createListSearch(documents, document =>
     [
-      getSearchText(document, buildNumberText),
-      getClientText(document.clientId),
-      getPropertyText(document.propertyId),
+      getNumberText(document),
+      findClientText(document.clientId),
+      findAddressText(document.propertyId),
     ].join(' '),
   );
-};
-
-/** Returns the documents whose entry in `searchTexts` holds each word of `query`. */
-export const searchDocuments = (documents, searchTexts, query) => {
-  const terms = getSearchTerms(query);
-  return documents.filter((document, index) =>
-    matchesSearchTerms(searchTexts[index], terms),
-  );
+  search.buildIndex();
+  return search;
 };
 
 export const sortNewestFirst = documents =>

@@ -1,13 +1,9 @@
 import { useMemo } from 'react';
 import { usePaging, useRecords, useToday } from '../../../store';
-import {
-  buildSearchTexts,
-  searchDocuments,
-  sortNewestFirst,
-} from './documentSearch';
+import { createDocumentSearch, sortNewestFirst } from './documentSearch';
 
 /** Returns the documents that match, newest first, and pages older ones in from the server. */
-const useDocumentList = (type, { statuses, query, getStatus }) => {
+const useDocumentList = (type, { statuses, isSearching, query, getStatus }) => {
   const records = useRecords(type);
   const clients = useRecords('clients');
   const properties = useRecords('properties');
@@ -22,20 +18,16 @@ const useDocumentList = (type, { statuses, query, getStatus }) => {
       ),
     [sortedRecords, statuses, getStatus, today],
   );
-  const isSearching = query !== '';
-  const searchTexts = useMemo(
+  const search = useMemo(
     () =>
       isSearching
-        ? buildSearchTexts(candidates, { clients, properties })
+        ? createDocumentSearch(candidates, { clients, properties })
         : null,
     [isSearching, candidates, clients, properties],
   );
   const documents = useMemo(
-    () =>
-      searchTexts
-        ? searchDocuments(candidates, searchTexts, query)
-        : candidates,
-    [candidates, searchTexts, query],
+    () => search?.findItems(query) ?? candidates,
+    [search, query, candidates],
   );
 
   return { documents, hasDocuments: records.length > 0, paging };

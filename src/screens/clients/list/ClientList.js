@@ -1,22 +1,27 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { Button, EmptyState, FirstSyncGate, List } from '../../../components';
-import { useActions } from '../../../store';
+import { useCallback } from 'react';
+import {
+  Button,
+  EmptyState,
+  FirstSyncGate,
+  List,
+  SkeletonRows,
+} from '../../../components';
+import { useActions, useIsLoadingRecords } from '../../../store';
 import ClientRow from './ClientRow';
 
 /** `search` comes from `useClientSearch`; `emptyState` shows when the company has no clients. */
 const ClientList = ({ search, onSelect, onAdd, emptyState }) => {
   const { syncRecords } = useActions();
-  const listRef = useRef(null);
+  const isLoadingRecords = useIsLoadingRecords();
   const renderItem = useCallback(
     ({ item }) => <ClientRow entry={item} onSelect={onSelect} />,
     [onSelect],
   );
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [search.query]);
-
-  const noMatchState = (
+  // A property that is not read yet may still match.
+  const noMatchState = isLoadingRecords ? (
+    <SkeletonRows />
+  ) : (
     <EmptyState
       icon="account-search"
       title="No matching clients"
@@ -34,7 +39,7 @@ const ClientList = ({ search, onSelect, onAdd, emptyState }) => {
 
   return (
     <List
-      ref={listRef}
+      query={search.query}
       variant="grouped"
       data={search.entries}
       renderItem={renderItem}

@@ -1,13 +1,14 @@
-import { memo } from 'react';
 import {
   formatCount,
   formatMoney,
 } from '../../../../backend/domain/formatting';
 import { AppText, Avatar, ListRow, Stack } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { useCompany } from '../../../store';
+import { useCompany, useIsLoadingRecords } from '../../../store';
 import { splitAddress } from '../../../utils/text';
 import useClientBalance from '../useClientBalance';
+
+const BLANK_LINE = '\u00a0';
 
 const getSubtitle = ({ client, properties }) => {
   if (properties.length > 1) {
@@ -20,12 +21,13 @@ const getSubtitle = ({ client, properties }) => {
 
 const ClientRow = ({ entry, onSelect }) => {
   const { currency } = useCompany();
+  const isLoadingRecords = useIsLoadingRecords();
   const { balance, isOverdue } = useClientBalance(entry.id);
 
   return (
     <ListRow
       title={entry.client.name}
-      subtitle={getSubtitle(entry)}
+      subtitle={isLoadingRecords ? BLANK_LINE : getSubtitle(entry)}
       leading={<Avatar name={entry.client.name} />}
       hasChevron={balance === 0}
       onPress={() => onSelect(entry)}
@@ -45,4 +47,4 @@ const ClientRow = ({ entry, onSelect }) => {
   );
 };
 
-export default memo(ClientRow);
+export default ClientRow;

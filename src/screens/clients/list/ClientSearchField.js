@@ -6,6 +6,7 @@ const ClientSearchField = ({ search }) =>
     <SearchField
       placeholder="Search name, phone or address"
       value={search.query}
+      onFocus={search.buildIndex}
       onChangeText={search.setQuery}
     />
   );

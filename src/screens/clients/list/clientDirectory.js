@@ -1,9 +1,9 @@
 import {
   buildClientSearchText,
-  getSearchTerms,
-  matchesSearchTerms,
   normalizeSearchText,
 } from '../../../../backend/domain/search';
+import { createListSearch } from '../../../utils/listSearch';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
 
 // Records are immutable, so an entry stays valid until its client or one of
 // its properties is replaced. Normalizing text dominates the cost of a build.
@@ -23,7 +23,6 @@ const getEntry = (client, properties = []) => {
     client,
     properties,
     sortKey: normalizeSearchText(client.name),
-    searchText: buildClientSearchText(client, properties),
   };
   entryByClient.set(client, entry);
   return entry;
@@ -52,7 +51,9 @@ export const buildClientDirectory = (clients, properties) => {
     .sort(compareEntries);
 };
 
-export const searchClientDirectory = (directory, query) => {
-  const terms = getSearchTerms(query);
-  return directory.filter(entry => matchesSearchTerms(entry.searchText, terms));
-};
+const getSearchText = memoizeByObject(({ client, properties }) =>
+  buildClientSearchText(client, properties),
+);
+
+export const createClientSearch = directory =>
+  createListSearch(directory, getSearchText);

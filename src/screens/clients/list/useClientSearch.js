@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useRecords } from '../../../store';
-import { buildClientDirectory, searchClientDirectory } from './clientDirectory';
+import { buildClientDirectory, createClientSearch } from './clientDirectory';
 
 const useClientSearch = () => {
   const clients = useRecords('clients');
@@ -11,10 +11,8 @@ const useClientSearch = () => {
     () => buildClientDirectory(clients, properties),
     [clients, properties],
   );
-  const entries = useMemo(
-    () => searchClientDirectory(directory, query),
-    [directory, query],
-  );
+  const search = useMemo(() => createClientSearch(directory), [directory]);
+  const entries = useMemo(() => search.findItems(query), [search, query]);
 
   // A query with a digit is an address or a phone number.
   const unmatchedName =
@@ -23,6 +21,7 @@ const useClientSearch = () => {
   return {
     query,
     setQuery,
+    buildIndex: search.buildIndex,
     entries,
     unmatchedName,
     hasClients: directory.length > 0,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import {
   formatDocumentNumber,
   formatMoney,
@@ -57,4 +56,4 @@ const InvoiceRow = ({ document: invoice }) => {
   );
 };
 
-export default memo(InvoiceRow);
+export default InvoiceRow;

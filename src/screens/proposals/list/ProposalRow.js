@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import {
   formatDocumentNumber,
   formatMoney,
@@ -38,4 +37,4 @@ const ProposalRow = ({ document: proposal }) => {
   );
 };
 
-export default memo(ProposalRow);
+export default ProposalRow;

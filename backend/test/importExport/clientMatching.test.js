@@ -118,6 +118,18 @@ test('a new client keeps the notes, emails and phones of its later rows', async 
   ]);
 });
 
+test('a new client keeps the billing address of a later row', async () => {
+  await importClients(owner, [
+    'Name,Email,Billing Address,Service Address',
+    'Birch Hollow,board@example.com,1 Bank St,5 Elm St',
+    'Birch Hollow,board@example.com,2 Court St,7 Elm St',
+  ]);
+
+  expect(await listValues(owner, 'clients', 'notes')).toEqual([
+    'Other billing address: 2 Court St',
+  ]);
+});
+
 test('skips a row that takes the notes above their limit', async () => {
   const result = await importClients(owner, [
     'Name,Notes',

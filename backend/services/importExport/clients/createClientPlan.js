@@ -24,7 +24,7 @@ const MAXIMUM_CLIENTS_PER_NAME = 200;
 
 /** Adds a row's details and property, and returns whether any was new. */
 const mergeRow = (entry, { client, property, addressKey }) => {
-  const details = findAddedDetails(entry, client);
+  const details = findAddedDetails(entry, { client, addressKey });
   const hasNewDetails = Object.keys(details).length > 0;
   if (hasNewDetails) {
     Object.assign(entry.client, details);

@@ -1,14 +1,17 @@
 import { compact, difference, pick } from 'es-toolkit';
 import { clientSchema } from '../../../domain/clientSchemas.js';
 import { validateRow } from '../rowErrors.js';
-import { getPhoneKey } from './comparisonKeys.js';
+import { getAddressKey, getPhoneKey } from './comparisonKeys.js';
 
 export const DETAIL_FIELDS = ['email', 'phone', 'billingAddress', 'notes'];
 
 const notesSchema = clientSchema.pick(['notes']);
 
-/** Returns lines for the notes, email and phone of a row that `client` lacks. */
-const listMissingNoteLines = (client, { email, phone, notes }) =>
+/** Returns lines for a row's details that neither `client` nor the row's property holds. */
+const listMissingNoteLines = (
+  client,
+  { client: { email, phone, billingAddress, notes }, addressKey },
+) =>
   difference(
     compact([
       ...notes.split('\n'),
@@ -16,6 +19,11 @@ const listMissingNoteLines = (client, { email, phone, notes }) =>
       phone &&
         getPhoneKey(phone) !== getPhoneKey(client.phone) &&
         `Other phone: ${phone}`,
+      billingAddress &&
+        ![getAddressKey(client.billingAddress), addressKey].includes(
+          getAddressKey(billingAddress),
+        ) &&
+        `Other billing address: ${billingAddress.replaceAll('\n', ', ')}`,
     ]),
     client.notes.split('\n'),
   );
@@ -25,16 +33,16 @@ const listMissingNoteLines = (client, { email, phone, notes }) =>
  * blank; a new one also keeps the rest of its later rows in its notes.
  * @param {import('./createClientPlan.js').ClientEntry} entry
  */
-export const findAddedDetails = (entry, rowClient) => {
+export const findAddedDetails = (entry, row) => {
   const details = pick(
-    rowClient,
-    DETAIL_FIELDS.filter(field => rowClient[field] && !entry.client[field]),
+    row.client,
+    DETAIL_FIELDS.filter(field => row.client[field] && !entry.client[field]),
   );
   if (entry.outcome !== 'created') {
     return details;
   }
   const client = { ...entry.client, ...details };
-  const lines = listMissingNoteLines(client, rowClient);
+  const lines = listMissingNoteLines(client, row);
   if (lines.length === 0) {
     return details;
   }

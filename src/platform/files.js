@@ -4,9 +4,12 @@ import {
   pickFile,
   read,
   readFile,
+  stat,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
+import { LIMITS } from '../../backend/domain/limits';
+import { ValidationError } from '../../backend/domain/ValidationError';
 import { deleteFileIfPresent, downloadToPath, HTTP_OK } from './fileSystem';
 import { pickImage } from './pickImage';
 
@@ -36,6 +39,14 @@ const pickCsvFile = async () => {
   });
   await deleteFileIfPresent(path);
   await copyFile(sourceUri, path);
+  // An upload holds the whole file in memory, so the server's refusal is too late.
+  if ((await stat(path)).size > LIMITS.csvBytes) {
+    await deleteFileIfPresent(path);
+    throw new ValidationError(
+      'file',
+      'That is larger than the limit of 20 MB.',
+    );
+  }
   return file;
 };
 

@@ -20,6 +20,9 @@ const getContent = uri => {
 
 export const exists = async path => fileContents.has(path);
 
+const getFileStatus = async path => ({ size: getContent(path).length });
+export { getFileStatus as stat };
+
 export const readFile = async (uri, encoding) =>
   getContent(uri).toString(encoding === 'ascii' ? 'latin1' : encoding);
 

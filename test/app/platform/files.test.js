@@ -38,6 +38,14 @@ describe('pickCsvFile', () => {
     expect(Buffer.from(await files.readBytes(file)).toString()).toBe('second');
   });
 
+  test('refuses a file above 20 MB', async () => {
+    mockPickedDocument(Buffer.alloc(20 * 1024 * 1024 + 1));
+
+    await expect(files.pickCsvFile()).rejects.toThrow(
+      'That is larger than the limit of 20 MB.',
+    );
+  });
+
   test('returns null when the user cancels', async () => {
     pickFile.mockResolvedValueOnce([]);
 

@@ -13,6 +13,7 @@ import {
   test,
 } from './support/fixtures.mjs';
 import { fillField } from './support/proposals.mjs';
+import { waitUntilSyncIsStored } from './support/waitUntilSyncIsStored.mjs';
 
 const NOTE = 'Board meets on Thursday.';
 
@@ -35,6 +36,7 @@ const signInWithClient = async (page, owner) => {
   await createProperty(owner, { clientId: client.id, ...place });
   await signIn(page, owner);
   await expect(findVisibleText(page, client.name)).toBeVisible();
+  await waitUntilSyncIsStored(page, owner);
   return client;
 };
 
@@ -116,7 +118,7 @@ test('a cold start in airplane mode finds a client by street and opens its saved
   await createMeasurement(owner);
   await signIn(page, owner);
   await expect(findVisibleText(page, 'Oak Ridge HOA')).toBeVisible();
-  await pressButton(page, 'Jobs');
+  await waitUntilSyncIsStored(page, owner);
   await context.setOffline(true);
   await page.reload();
 

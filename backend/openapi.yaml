@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Yardmark API
-  version: 1.0.0
+  version: 1.1.0
   description: Amounts are numbers in major units, and dates are `YYYY-MM-DD`.
     Another company's record is 404. A `PUT` without `version` creates a record;
     a stale `version` gets 409 `version_conflict` with the stored record in

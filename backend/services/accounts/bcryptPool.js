@@ -1,17 +1,8 @@
-import { Piscina } from 'piscina';
-import { createBoundedQueue } from '../../utils/createBoundedQueue.js';
+import { createWorkerPool } from '../../utils/createWorkerPool.js';
 
-const THREAD_COUNT = 2;
-
-const pool = new Piscina({
-  filename: new URL('bcryptTasks.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: THREAD_COUNT,
-  idleTimeout: 60_000,
-});
-
-const runInQueue = createBoundedQueue({
-  concurrency: THREAD_COUNT,
+const runWithPool = createWorkerPool({
+  moduleUrl: new URL('bcryptTasks.js', import.meta.url),
+  threadCount: 2,
   maximumWaiting: 500,
 });
 
@@ -20,4 +11,4 @@ const runInQueue = createBoundedQueue({
  * event loop. A task can wait for seconds, so never run one in a transaction.
  */
 export const runBcryptTask = (name, input) =>
-  runInQueue(() => pool.run(input, { name }));
+  runWithPool(pool => pool.run(input, { name }));

@@ -1,22 +1,14 @@
-import { Piscina } from 'piscina';
 import {
   assertNoFieldErrors,
   ValidationError,
 } from '../../domain/ValidationError.js';
-import { createBoundedQueue } from '../../utils/createBoundedQueue.js';
+import { createWorkerPool } from '../../utils/createWorkerPool.js';
 
-const THREAD_COUNT = 3;
 const TIMEOUT_SECONDS = 10;
 
-const pool = new Piscina({
-  filename: new URL('geometryTasks.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: THREAD_COUNT,
-  idleTimeout: 60_000,
-});
-
-const runQueuedTask = createBoundedQueue({
-  concurrency: THREAD_COUNT,
+const runWithPool = createWorkerPool({
+  moduleUrl: new URL('geometryTasks.js', import.meta.url),
+  threadCount: 3,
   maximumWaiting: 100,
 });
 
@@ -25,7 +17,7 @@ const runQueuedTask = createBoundedQueue({
  * shapes can take seconds, which other requests must not wait for.
  */
 export const runGeometryTask = (name, ...taskArguments) =>
-  runQueuedTask(async () => {
+  runWithPool(async pool => {
     const signal = AbortSignal.timeout(TIMEOUT_SECONDS * 1000);
     try {
       const { result, errors } = await pool.run(

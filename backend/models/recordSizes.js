@@ -18,6 +18,9 @@ export const buildByteCountSql = table =>
     .join(' + ') ?? '0';
 
 export const sumStoredBytes = async (scope, recordType, ids) => {
+  if (ids.length === 0) {
+    return 0;
+  }
   const [{ byteCount }] = await selectRows(scope, recordType)
     .whereRaw('id = any(?)', [ids])
     .sum({ byteCount: scope.database.raw(buildByteCountSql(recordType)) });

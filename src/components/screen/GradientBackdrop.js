@@ -1,7 +1,12 @@
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { colors, radii } from '../../constants/theme';
-import HeaderGradient from './HeaderGradient';
+import GradientFill from '../GradientFill';
+
+const STOPS = [
+  { offset: 0, stopColor: colors.primary },
+  { offset: 1, stopColor: colors.primaryDark },
+];
 
 /** Fills its parent with the header gradient. */
 const GradientBackdrop = ({ isVertical = false, style }) => (
@@ -9,7 +14,11 @@ const GradientBackdrop = ({ isVertical = false, style }) => (
     aria-hidden
     style={[StyleSheet.absoluteFill, styles.backdrop, style]}
   >
-    <HeaderGradient isVertical={isVertical} />
+    <GradientFill
+      stops={STOPS}
+      endX={isVertical ? 0 : 0.7}
+      endY={isVertical ? 1 : 1.15}
+    />
   </Animated.View>
 );
 

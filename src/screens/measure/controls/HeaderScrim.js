@@ -1,31 +1,19 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import GradientFill from '../../../components/GradientFill';
 import { colors } from '../../../constants/theme';
 
+const STOPS = [
+  { offset: 0, stopColor: colors.scrim, stopOpacity: 0.75 },
+  { offset: 0.6, stopColor: colors.scrim, stopOpacity: 0.45 },
+  { offset: 1, stopColor: colors.scrim, stopOpacity: 0 },
+];
+
 /** Darkens the top of the map, so that the status bar and the title read over any imagery. */
-const HeaderScrim = ({ height }) => {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={[styles.scrim, { height }]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 1 1"
-        preserveAspectRatio="none"
-      >
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset="0" stopColor={colors.scrim} stopOpacity={0.75} />
-            <Stop offset="0.6" stopColor={colors.scrim} stopOpacity={0.45} />
-            <Stop offset="1" stopColor={colors.scrim} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="1" height="1" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-};
+const HeaderScrim = ({ height }) => (
+  <View aria-hidden style={[styles.scrim, { height }]}>
+    <GradientFill stops={STOPS} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   scrim: {

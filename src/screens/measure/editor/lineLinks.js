@@ -1,9 +1,11 @@
+import { getLinkedShapeIds } from '../../../../backend/domain/lineItems';
+
 const getLines = proposals => proposals.flatMap(proposal => proposal.items);
 
 export const isDraft = proposal => proposal.status === 'draft';
 
-export const getLinkedShapeIds = proposals =>
-  new Set(getLines(proposals).flatMap(line => line.measurementIds));
+export const collectLinkedShapeIds = proposals =>
+  new Set(proposals.flatMap(getLinkedShapeIds));
 
 export const getLinkedLineIds = (proposals, shapeId) =>
   getLines(proposals)

@@ -1,17 +1,7 @@
 import { getBounds, getPaths } from '../../../../backend/domain/geometry';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
 
-/** Caches `calculate(geometry)` by object identity; geometries are never mutated. */
-export const memoizeByGeometry = calculate => {
-  const resultByGeometry = new WeakMap();
-  return geometry => {
-    if (!resultByGeometry.has(geometry)) {
-      resultByGeometry.set(geometry, calculate(geometry));
-    }
-    return resultByGeometry.get(geometry);
-  };
-};
-
-export const getGeometryBounds = memoizeByGeometry(geometry =>
+export const getGeometryBounds = memoizeByObject(geometry =>
   getBounds(getPaths(geometry)[0]),
 );
 

@@ -1,6 +1,7 @@
 import { getBounds } from '../../../../backend/domain/geometry';
 import { normalizeGeometry } from '../../../../backend/domain/shapeValidation';
-import { getBoundsCenter, memoizeByGeometry } from './bounds';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
+import { getBoundsCenter } from './bounds';
 import { createLocalFrame } from './localFrame';
 import { rotateVector } from './vectors';
 
@@ -12,7 +13,7 @@ import { rotateVector } from './vectors';
  */
 
 /** @type {(geometry: object) => Outline} */
-export const convertToOutline = memoizeByGeometry(({ type, coordinates }) =>
+export const convertToOutline = memoizeByObject(({ type, coordinates }) =>
   type === 'Polygon'
     ? { paths: coordinates.map(ring => ring.slice(0, -1)), isClosed: true }
     : { paths: [coordinates], isClosed: false },

@@ -6,11 +6,8 @@ import {
   findInteriorPosition,
   isInsidePolygon,
 } from '../../../../backend/domain/intersections';
-import {
-  getBoundsCenter,
-  getGeometryBounds,
-  memoizeByGeometry,
-} from './bounds';
+import { memoizeByObject } from '../../../utils/memoizeByObject';
+import { getBoundsCenter, getGeometryBounds } from './bounds';
 import { createLocalFrame } from './localFrame';
 import {
   findClosestPointOnSegment,
@@ -70,7 +67,7 @@ const findLineAnchor = ({ coordinates }) => {
 };
 
 /** Returns `{ position, clearanceFeet }`: where a shape's tag goes, and the room around it. */
-export const getTagAnchor = memoizeByGeometry(geometry =>
+export const getTagAnchor = memoizeByObject(geometry =>
   geometry.type === 'Polygon'
     ? findAreaAnchor(geometry)
     : findLineAnchor(geometry),

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi, useChildRecords, useIsOnline } from '../../../store';
 import { getErrorMessage, isRetryable } from '../../../utils/errors';
-import { getLinkedShapeIds } from '../editor/lineLinks';
+import { collectLinkedShapeIds } from '../editor/lineLinks';
 import { useEditorDispatch } from '../EditorContext';
 
 const OFFLINE_PROBLEM = {
@@ -67,7 +67,7 @@ const useAutoMeasure = (property, { onMeasured }) => {
     dispatch({
       type: 'applyMeasureResult',
       result,
-      linkedIds: getLinkedShapeIds(proposals),
+      linkedIds: collectLinkedShapeIds(proposals),
     });
     endRun(result.hasImageryGap ? IMAGERY_GAP_PROBLEM : null);
     onMeasured();

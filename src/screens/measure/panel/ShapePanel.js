@@ -11,7 +11,7 @@ import {
 import useConfirmation from '../../../hooks/useConfirmation';
 import useDisclosure from '../../../hooks/useDisclosure';
 import { useChildRecords } from '../../../store';
-import { getLinkedShapeIds, isDraft } from '../editor/lineLinks';
+import { collectLinkedShapeIds, isDraft } from '../editor/lineLinks';
 import { useEditorDispatch, useEditorState } from '../EditorContext';
 import LabelPicker from './LabelPicker';
 import PanelFrame from './PanelFrame';
@@ -37,7 +37,7 @@ const ShapePanel = ({ shape, propertyId }) => {
 
   const deleteShape = async () => {
     const isConfirmed =
-      !getLinkedShapeIds(drafts).has(shape.id) ||
+      !collectLinkedShapeIds(drafts).has(shape.id) ||
       (await requestConfirmation({
         title: `Delete ${name}?`,
         message:

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import useConfirmation from './useConfirmation';
 
 export const DISCARD_CONFIRMATION = {
@@ -9,10 +9,7 @@ export const DISCARD_CONFIRMATION = {
   cancelLabel: 'Keep editing',
 };
 
-/**
- * Asks before leaving the screen while `isDirty`. Returns `allowLeaving()`,
- * to be called before navigating away after a save.
- */
+/** Asks before leaving the screen while `isDirty`. The returned functions are for after a save. */
 const useUnsavedGuard = isDirty => {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -27,9 +24,19 @@ const useUnsavedGuard = isDirty => {
     }
   });
 
-  return useCallback(() => {
+  const allowLeaving = () => {
     isLeavingAllowed.current = true;
-  }, []);
+  };
+
+  // The user can open another screen while a request is pending.
+  const goBackIfFocused = () => {
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  };
+
+  return { allowLeaving, goBackIfFocused };
 };
 
 export default useUnsavedGuard;

@@ -50,7 +50,7 @@ const ClientFormScreen = ({ navigation, route }) => {
     isPropertyRequired: nextAction === 'estimate',
     onSaved: leaveForm,
   });
-  const allowLeaving = useUnsavedGuard(form.dirty);
+  const { allowLeaving } = useUnsavedGuard(form.dirty);
 
   return (
     <Screen

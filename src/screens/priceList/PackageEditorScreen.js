@@ -21,21 +21,13 @@ import useEntryDeletion from './useEntryDeletion';
 
 const NEW_PACKAGE = { name: '', label: null, items: [] };
 
-const PackageEditorScreen = ({ navigation, route }) => {
+const PackageEditorScreen = ({ route }) => {
   const { saveRecordOnline } = useActions();
   const { createId } = usePlatform();
   const showToast = useToast();
   const [initialTemplate] = useState(
     useRecord('lineItemTemplates', route.params?.templateId),
   );
-
-  // The user can leave the screen while a request is pending.
-  const leaveEditor = () => {
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.goBack();
-    }
-  };
 
   const form = useForm({
     initialValues: initialTemplate ?? { ...NEW_PACKAGE, id: createId() },
@@ -45,11 +37,11 @@ const PackageEditorScreen = ({ navigation, route }) => {
         base: initialTemplate,
       });
       showToast(`${values.name} saved`);
-      leaveEditor();
+      goBackIfFocused();
     },
   });
-  const allowLeaving = useUnsavedGuard(form.dirty);
-  const deleteEntry = useEntryDeletion('lineItemTemplates', leaveEditor);
+  const { goBackIfFocused } = useUnsavedGuard(form.dirty);
+  const deleteEntry = useEntryDeletion('lineItemTemplates', goBackIfFocused);
 
   return (
     <Screen

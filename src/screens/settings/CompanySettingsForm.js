@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { companySchema } from '../../../backend/domain/accountSchemas';
 import { Button, Form, Screen } from '../../components';
@@ -15,7 +14,6 @@ const CompanySettingsForm = ({
   isSaveDisabled = false,
   children,
 }) => {
-  const navigation = useNavigation();
   const showToast = useToast();
   const { updateCompany } = useActions();
   const [baseCompany] = useState(useCompany());
@@ -28,11 +26,7 @@ const CompanySettingsForm = ({
       await updateCompany(Object.fromEntries(changes));
       showToast(`${title} saved`);
     }
-    // The user can open another screen while the request is pending.
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.goBack();
-    }
+    goBackIfFocused();
   };
 
   const form = useForm({
@@ -42,7 +36,7 @@ const CompanySettingsForm = ({
     schema: companySchema,
     onSubmit: saveChanges,
   });
-  const allowLeaving = useUnsavedGuard(form.dirty);
+  const { goBackIfFocused } = useUnsavedGuard(form.dirty);
 
   return (
     <Screen

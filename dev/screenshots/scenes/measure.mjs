@@ -69,6 +69,20 @@ test('auto-measure without a result', async ({ page, context, owner }) => {
   await captureAfterPress(page, /^Auto-measure/, 'measure-offline');
 });
 
+test('auto-measure with a gap in the imagery', async ({ page, owner }) => {
+  await openUnmeasuredLot(page, owner);
+  await page.route('**/measure', async route => {
+    const result = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...result, hasImageryGap: true } });
+  });
+  await captureAfterPress(
+    page,
+    'Auto-measure',
+    'measure-imagery-gap',
+    'Draw the rest',
+  );
+});
+
 for (const [name, position] of Object.entries({
   'measure-no-imagery': { lat: 35, lng: -90 },
   'measure-no-location': { lat: null, lng: null },
